@@ -1,0 +1,14 @@
+import "@/device/intl-polyfills";
+
+import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
+
+import { devicePorts, deviceViewPorts } from "@/device";
+import { createRoot } from "@/Root";
+import { createServices } from "@/services";
+
+const services = createServices(devicePorts);
+
+// The splash screen stays until the saved theme is applied and the database is open.
+void preventAutoHideAsync();
+registerRootComponent(createRoot(services, deviceViewPorts));

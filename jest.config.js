@@ -1,0 +1,48 @@
+const androidPreset = require("jest-expo/android/jest-preset");
+const iosPreset = require("jest-expo/ios/jest-preset");
+
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/src/$1" };
+
+// Jest loads CommonJS, so Babel has to convert these packages.
+const ES_MODULE_PACKAGES = [
+  "htmlparser2",
+  "dom-serializer",
+  "domelementtype",
+  "domhandler",
+  "domutils",
+  "entities",
+  "uuid",
+].join("|");
+
+function createPhoneProject(displayName, preset) {
+  return {
+    displayName,
+    preset: `jest-expo/${displayName}`,
+    testMatch: ["<rootDir>/test/phone/**/*.test.{ts,tsx}"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFiles: ["<rootDir>/test/phone/setup.js"],
+    moduleNameMapper,
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace(
+        ".pnpm",
+        `.pnpm|immer|react-redux|@reduxjs|@formatjs|@shopify|@10play|${ES_MODULE_PACKAGES}`,
+      ),
+    ),
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "logic",
+      testMatch: ["<rootDir>/{src,test}/**/*.test.ts"],
+      testPathIgnorePatterns: ["<rootDir>/test/phone/"],
+      setupFiles: ["<rootDir>/test/support/seed-property-tests.ts"],
+      moduleNameMapper,
+      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES})/)`],
+    },
+    createPhoneProject("ios", iosPreset),
+    createPhoneProject("android", androidPreset),
+  ],
+};

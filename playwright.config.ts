@@ -1,0 +1,27 @@
+import { defineConfig } from "@playwright/test";
+
+import { getChromiumLaunchOptions } from "./scripts/chromium";
+
+const port = Number(process.env.E2E_PORT ?? 8090);
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  workers: 2,
+  use: {
+    actionTimeout: 15_000,
+    baseURL: `http://127.0.0.1:${port}`,
+    launchOptions: getChromiumLaunchOptions(),
+    locale: "en-GB",
+    timezoneId: "Europe/London",
+    contextOptions: { reducedMotion: "reduce" },
+    // The app is 390 × 844 in this window, with the device panel beside it.
+    viewport: { width: 900, height: 876 },
+    screenshot: "only-on-failure",
+  },
+  webServer: { command: `node scripts/serve-preview.js ${port}`, port },
+});

@@ -1,0 +1,48 @@
+import { once } from "es-toolkit";
+import { ExpoRoot } from "expo-router";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+import { PersistGate } from "redux-persist/integration/react";
+
+import { ToastProvider } from "@/components/overlays/ToastProvider";
+import { PaletteProvider } from "@/components/PaletteProvider";
+import { ServicesContext, ViewPortsContext } from "@/hooks/use-services";
+import type { ViewPorts } from "@/ports";
+import { routes } from "@/routes";
+import { StartupGate } from "@/screens/shell/StartupGate";
+import type { Services } from "@/services";
+import { createStore } from "@/store/create-store";
+
+/** Returns the root component. The store outlives it, as Android remounts it with each activity. */
+export function createRoot(services: Services, viewPorts: ViewPorts) {
+  const getStore = once(() => createStore(services));
+
+  return function Root() {
+    const { store, persistor } = getStore();
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider preload={false}>
+            <ServicesContext value={services}>
+              <ViewPortsContext value={viewPorts}>
+                <Provider store={store}>
+                  <PersistGate persistor={persistor}>
+                    <PaletteProvider>
+                      <ToastProvider>
+                        <StartupGate>
+                          <ExpoRoot context={routes} />
+                        </StartupGate>
+                      </ToastProvider>
+                    </PaletteProvider>
+                  </PersistGate>
+                </Provider>
+              </ViewPortsContext>
+            </ServicesContext>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

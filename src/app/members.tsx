@@ -1,0 +1,5 @@
+import { TagListScreen } from "@/screens/tags/TagListScreen";
+
+export default function MembersRoute() {
+  return <TagListScreen kind="member" />;
+}

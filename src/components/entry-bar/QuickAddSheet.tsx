@@ -1,0 +1,21 @@
+import { t } from "@lingui/core/macro";
+import { router } from "expo-router";
+
+import type { CalendarDate } from "@/lib/date/calendar-date";
+
+import { MenuSheet } from "../overlays/MenuSheet";
+
+export function QuickAddSheet({ dueDate }: { dueDate?: CalendarDate | null }) {
+  return (
+    <MenuSheet
+      items={[
+        {
+          icon: "checkmark-circle-outline",
+          label: t`Task`,
+          onPress: () => router.navigate(dueDate ? `/task/new?date=${dueDate}` : "/task/new"),
+        },
+      ]}
+      title={t`Quick add`}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+
+import { defineStyles, joinStyles } from "@/hooks/use-styles";
+import { corner, size, space } from "@/theme/tokens";
+
+import { Icon, type IconName } from "../basics/Icon";
+import { ThemedText } from "../basics/ThemedText";
+
+export type FieldRowProps = {
+  icon?: IconName;
+  /** Replaces the icon. */
+  leading?: ReactNode;
+  label: string;
+  description?: string;
+  /** Greys the icon of a field that has no value. */
+  isUnset?: boolean;
+};
+
+/** A flat row over a hairline. `children` are its value or control. */
+export function FieldRow({
+  icon,
+  leading,
+  label,
+  description,
+  isUnset,
+  children,
+}: PropsWithChildren<FieldRowProps>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {leading}
+      {icon && (
+        <View style={joinStyles(styles, "badge", { unsetBadge: isUnset })}>
+          <Icon name={icon} size={19} tone={isUnset ? "quietText" : "accent"} />
+        </View>
+      )}
+      <View style={styles.texts}>
+        <ThemedText>{label}</ThemedText>
+        {description !== undefined && (
+          <ThemedText tone="quietText" variant="detail">
+            {description}
+          </ThemedText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  row: {
+    alignItems: "center",
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+    flexDirection: "row",
+    gap: space.md,
+    minHeight: size.row,
+  },
+  badge: {
+    alignItems: "center",
+    backgroundColor: palette.tint,
+    borderRadius: corner.round,
+    height: 36,
+    justifyContent: "center",
+    width: 36,
+  },
+  unsetBadge: { backgroundColor: palette.well },
+  texts: { flex: 1, minWidth: "28%", paddingVertical: space.sm },
+}));

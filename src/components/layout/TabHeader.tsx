@@ -1,0 +1,41 @@
+import { t } from "@lingui/core/macro";
+import { router } from "expo-router";
+import type { PropsWithChildren } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useOverlay } from "@/hooks/use-overlay";
+import { space } from "@/theme/tokens";
+
+import { IconButton } from "../basics/IconButton";
+import { MenuSheet } from "../overlays/MenuSheet";
+import { TitleHeader } from "./TitleHeader";
+
+type TabHeaderProps = PropsWithChildren<{ title: string; subtitle: string }>;
+
+export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
+  const openOverlay = useOverlay();
+
+  function openMenu() {
+    openOverlay(
+      <MenuSheet
+        items={[
+          { icon: "people-outline", label: t`Members`, onPress: () => router.push("/members") },
+          { icon: "pricetags-outline", label: t`Labels`, onPress: () => router.push("/labels") },
+          { icon: "settings-outline", label: t`Settings`, onPress: () => router.push("/settings") },
+        ]}
+        title={t`More`}
+      />,
+    );
+  }
+
+  return (
+    <View style={styles.header}>
+      <TitleHeader subtitle={subtitle} title={title}>
+        {children}
+        <IconButton icon="grid-outline" label={t`More`} onPress={openMenu} />
+      </TitleHeader>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingTop: space.lg } });

@@ -1,0 +1,110 @@
+import { t } from "@lingui/core/macro";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { router } from "expo-router";
+import { type ReactElement, useRef } from "react";
+import { StyleSheet } from "react-native";
+
+import { usePorts } from "@/hooks/use-services";
+import { useTimeContext } from "@/hooks/use-time-context";
+import { useToast } from "@/hooks/use-toast";
+import { formatDue } from "@/lib/tasks/due";
+import { buildTaskListRows, summarizeNewTask, type TaskListRow } from "@/lib/tasks/list-rows";
+import type { TaskSortKey } from "@/lib/tasks/order";
+import type { TaskDraft, TaskSummary } from "@/lib/tasks/task";
+import { space } from "@/theme/tokens";
+
+import { EntryBar } from "../entry-bar/EntryBar";
+import { LoadFailure } from "../layout/LoadFailure";
+import { getPagingProps, listLoadedItems, type PagedQuery } from "../layout/paged-query";
+import { TaskGroupHeading } from "./TaskGroupHeading";
+import { TaskListItem } from "./TaskListItem";
+import { useOptimisticTasks } from "./use-optimistic-tasks";
+
+type TaskBoardProps = {
+  query: PagedQuery<TaskSummary>;
+  getSortKey: TaskSortKey;
+  /** Initial values of a task added here. */
+  defaults: Partial<TaskDraft>;
+  belongsInList(draft: TaskDraft): boolean;
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyState: ReactElement;
+};
+
+/** A grouped task list with the entry bar beneath it. */
+export function TaskBoard({
+  query,
+  getSortKey,
+  defaults,
+  belongsInList,
+  header,
+  footer,
+  emptyState,
+}: TaskBoardProps) {
+  const timeContext = useTimeContext();
+  const { clock } = usePorts();
+  const showToast = useToast();
+  const listRef = useRef<FlashListRef<TaskListRow>>(null);
+  const { pendingChanges, applyChange, setTaskChecked, deleteTask } = useOptimisticTasks();
+  const tasks = listLoadedItems(query.data);
+  const rows = buildTaskListRows(tasks, pendingChanges, getSortKey, timeContext);
+
+  function isRowVisible(index: number): boolean {
+    if (rows.length === 0 || !listRef.current) return true;
+    const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+    // A new last row can follow a new heading.
+    return index >= startIndex && index <= (endIndex === rows.length - 1 ? endIndex + 2 : endIndex);
+  }
+
+  async function addTask(draft: TaskDraft, write: () => Promise<boolean>) {
+    const change = { task: summarizeNewTask(draft, clock.now()), state: "unchecked" } as const;
+    const index = buildTaskListRows(tasks, [change], getSortKey, timeContext).findIndex(
+      (row) => row.key === draft.id,
+    );
+    const isVisible = belongsInList(draft) && isRowVisible(index);
+    if (isVisible) return applyChange(change, write);
+
+    const isSaved = await write();
+    if (isSaved) {
+      const due = formatDue(draft, timeContext) ?? t`No date`;
+      const action = { label: t`Open`, onPress: () => router.navigate(`/task/${draft.id}`) };
+      showToast({ key: "task-added", message: t`Task added · ${due}`, action });
+    }
+    return isSaved;
+  }
+
+  return (
+    <>
+      <FlashList
+        {...getPagingProps(query)}
+        contentContainerStyle={styles.content}
+        data={rows}
+        getItemType={(row) => row.type}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={(row) => row.key}
+        ListEmptyComponent={query.data ? emptyState : <LoadFailure query={query} />}
+        ListFooterComponent={query.data && footer}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ref={listRef}
+        renderItem={({ item }) =>
+          item.type === "heading" ? (
+            <TaskGroupHeading group={item.group} />
+          ) : (
+            <TaskListItem
+              group={item.group}
+              isChecked={item.isChecked}
+              onCheckedChange={setTaskChecked}
+              onDelete={deleteTask}
+              task={item.task}
+            />
+          )
+        }
+      />
+      <EntryBar defaults={defaults} onAddTask={addTask} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: space.lg } });

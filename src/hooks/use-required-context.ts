@@ -1,0 +1,7 @@
+import { type Context, use } from "react";
+
+export function useRequiredContext<Value>(context: Context<Value | null>, providerName: string) {
+  const value = use(context);
+  if (value === null) throw new Error(`This component must be rendered inside ${providerName}.`);
+  return value;
+}

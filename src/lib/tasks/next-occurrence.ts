@@ -1,0 +1,52 @@
+import { addCalendarDays, type CalendarDate, getLaterDate } from "../date/calendar-date";
+import type { TimeContext } from "../date/time-context";
+import { type Instant, type TimeOfDay, toInstant, toWallClock } from "../date/time-zone";
+import { buildRule, changeInterval, getInterval } from "../repeat/build-rule";
+import { iterateOccurrences } from "../repeat/occurrences";
+import type { RepeatRule } from "../repeat/rule";
+import { createDue, getDeadline, getDueDate } from "./due";
+import type { TaskDue } from "./task";
+
+type RepeatingTask = TaskDue & { rule: RepeatRule; previousDueAt: Instant | null };
+type NextOccurrence = { due: TaskDue; rule: RepeatRule; silentThrough: CalendarDate };
+
+/** The wall-clock time of the next occurrence, or null if it is all-day. */
+function getSeriesTime(task: RepeatingTask, timeZone: string): TimeOfDay | null {
+  if (task.dueDate !== null) return null;
+  if (task.dueAt === null) return task.rule.time;
+
+  // A 02:30 task is due at 03:30 on the day the clocks go forward, and returns to 02:30 after it.
+  const { date, time } = toWallClock(task.dueAt, timeZone);
+  const earlierTime =
+    task.previousDueAt === null ? task.rule.time : toWallClock(task.previousDueAt, timeZone).time;
+  return toInstant({ date, time: earlierTime }, timeZone) === task.dueAt ? earlierTime : time;
+}
+
+/** Makes the completion day the rule's first occurrence. */
+function restartRule(rule: RepeatRule, startDate: CalendarDate): RepeatRule {
+  return changeInterval(buildRule(rule.freq, { ...rule, startDate }), getInterval(rule));
+}
+
+/** Returns the occurrence that follows the completed `task`, or null if the series is over. */
+export function findNextOccurrence(
+  task: RepeatingTask,
+  { now, today, timeZone }: TimeContext,
+): NextOccurrence | null {
+  const { afterCompletion, count } = task.rule;
+  const rule = afterCompletion ? restartRule(task.rule, today) : task.rule;
+  const currentDate = afterCompletion ? today : (getDueDate(task, timeZone) ?? today);
+  const time = getSeriesTime(task, timeZone);
+
+  for (const date of iterateOccurrences(
+    rule,
+    getLaterDate(addCalendarDays(currentDate, 1), today),
+  )) {
+    const due = createDue(date, time, timeZone);
+    if (getDeadline(due, timeZone) <= now) continue;
+    const nextRule = afterCompletion
+      ? { ...rule, startDate: date, count: count && count - 1 }
+      : rule;
+    return { due, rule: nextRule, silentThrough: currentDate };
+  }
+  return null;
+}

@@ -1,0 +1,6 @@
+export type LifecycleState = "active" | "inactive" | "background";
+
+export type AppLifecycle = {
+  /** Returns the unsubscribe function. */
+  subscribe(listener: (state: LifecycleState) => void): () => void;
+};

@@ -1,0 +1,75 @@
+import { t } from "@lingui/core/macro";
+
+import { NotesField } from "@/components/forms/NotesField";
+import { SwitchRow } from "@/components/forms/SwitchRow";
+import { TitleField } from "@/components/forms/TitleField";
+import { ChoiceSheet } from "@/components/overlays/ChoiceSheet";
+import { SheetRow } from "@/components/overlays/SheetRow";
+import { useTags } from "@/components/tags/use-tags";
+import { DueSheet } from "@/components/tasks/DueSheet";
+import { listPriorityChoices } from "@/components/tasks/priority-choices";
+import { useTimeContext } from "@/hooks/use-time-context";
+import { formatDue } from "@/lib/tasks/due";
+import { getPriorityName } from "@/lib/tasks/task";
+
+import { AssigneeSheet } from "./AssigneeSheet";
+import { LabelsSheet } from "./LabelsSheet";
+import type { TaskFormState } from "./use-task-form";
+
+type TaskFieldsProps = { form: TaskFormState; isNew: boolean };
+
+export function TaskFields({ form: { draft, errors, updateDraft }, isNew }: TaskFieldsProps) {
+  const timeContext = useTimeContext();
+  const labels = useTags("label").tags.filter((label) => draft.labelIds.includes(label.id));
+  const assignee = useTags("member").findTag(draft.assigneeId);
+  return (
+    <>
+      <TitleField
+        autoFocus={isNew}
+        error={errors.title}
+        label={t`Title`}
+        onChange={(title) => updateDraft({ title })}
+        value={draft.title}
+      />
+      <NotesField
+        error={errors.notes}
+        onChange={(notes) => updateDraft({ notes })}
+        value={draft.notes}
+      />
+      <SheetRow icon="calendar-outline" label={t`Due`} value={formatDue(draft, timeContext)}>
+        <DueSheet onChange={updateDraft} value={draft} />
+      </SheetRow>
+      <SheetRow
+        icon="flag-outline"
+        label={t`Priority`}
+        value={draft.priority === "none" ? null : getPriorityName(draft.priority)}
+      >
+        <ChoiceSheet
+          choices={listPriorityChoices()}
+          onChange={(priority) => updateDraft({ priority })}
+          title={t`Priority`}
+          value={draft.priority}
+        />
+      </SheetRow>
+      <SheetRow
+        icon="pricetag-outline"
+        label={t`Labels`}
+        value={labels.map((label) => label.name).join(", ")}
+      >
+        <LabelsSheet onChange={(labelIds) => updateDraft({ labelIds })} value={draft.labelIds} />
+      </SheetRow>
+      <SheetRow icon="person-outline" label={t`Assignee`} value={assignee?.name}>
+        <AssigneeSheet
+          onChange={(assigneeId) => updateDraft({ assigneeId })}
+          value={draft.assigneeId}
+        />
+      </SheetRow>
+      <SwitchRow
+        icon="list-outline"
+        label={t`Checklist`}
+        onChange={(isChecklist) => updateDraft({ isChecklist })}
+        value={draft.isChecklist}
+      />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { t } from "@lingui/core/macro";
+import { useState } from "react";
+
+import { ItemFallback } from "@/components/layout/ItemFallback";
+import { usePorts } from "@/hooks/use-services";
+import type { CalendarDate } from "@/lib/date/calendar-date";
+import { createTaskDraft } from "@/lib/tasks/task";
+import { useGetTaskQuery } from "@/store/tasks-api";
+
+import { TaskForm } from "./TaskForm";
+
+export function NewTaskScreen({ dueDate }: { dueDate: CalendarDate | null }) {
+  const [id] = useState(usePorts().createId);
+  return <TaskForm saved={createTaskDraft(id, { dueDate })} status="new" />;
+}
+
+type TaskScreenProps = { id: string; startsCompletion: boolean };
+
+export function TaskScreen({ id, startsCompletion }: TaskScreenProps) {
+  const query = useGetTaskQuery(id);
+  const detail = query.currentData;
+  if (!detail) return <ItemFallback query={query} title={t`Task`} />;
+  return (
+    <TaskForm
+      key={id}
+      saved={detail.draft}
+      startsCompletion={startsCompletion}
+      status={detail.completedAt === null ? "open" : "completed"}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { createEmitter } from "@/lib/async/emitter";
+import { createServices } from "@/services";
+
+import { createMemoryFiles } from "./memory-files";
+import { createSqliteFile } from "./sqlite-file";
+import { createTestClock } from "./test-clock";
+
+let idCount = 0;
+
+export function createTestId() {
+  idCount += 1;
+  return `00000000-0000-4000-8000-${String(idCount).padStart(12, "0")}`;
+}
+
+/** `options` are those of `createTestClock`. */
+export function createTestPorts(options) {
+  return {
+    ...createMemoryFiles(),
+    clock: createTestClock(options),
+    lifecycle: createEmitter(),
+    databaseFile: createSqliteFile(),
+    documents: { pickFile: jest.fn(), shareFile: jest.fn() },
+    createId: createTestId,
+    shareText: jest.fn(),
+  };
+}
+
+export function createTestServices(options) {
+  return createServices(createTestPorts(options));
+}
