@@ -3,11 +3,15 @@ import "@/device/intl-polyfills";
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 
-import { devicePorts, deviceViewPorts } from "@/device";
+import { devicePorts } from "@/device";
+import { registerReminderTasks } from "@/device/notifications/register-tasks";
+import { deviceViewPorts } from "@/device/views";
 import { createRoot } from "@/Root";
 import { createServices } from "@/services";
 
 const services = createServices(devicePorts);
+
+registerReminderTasks(services);
 
 // The splash screen stays until the saved theme is applied and the database is open.
 void preventAutoHideAsync();

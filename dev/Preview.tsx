@@ -1,6 +1,5 @@
-import { type PropsWithChildren, useEffect, useState } from "react";
-
 import type { Services } from "@/services";
+import { type PropsWithChildren, useEffect, useState } from "react";
 
 import { DevicePanel } from "./panel/DevicePanel";
 import { SystemOverlays } from "./system/SystemOverlays";

@@ -1,10 +1,12 @@
+import { createEmitter } from "@/lib/async/emitter";
 import { useSyncExternalStore } from "react";
 
-import { createEmitter } from "@/lib/async/emitter";
+import { INITIAL_NOTIFICATION_STATE } from "./ports/simulated-notifications";
 
 const STORAGE_KEY = "simulated-device";
 
 const INITIAL_STATE = {
+  ...INITIAL_NOTIFICATION_STATE,
   clockOffsetMs: 0,
   /** Null follows the browser. */
   timeZone: null as string | null,
@@ -13,6 +15,9 @@ const INITIAL_STATE = {
   isOffline: false,
   failsAds: false,
   deniesPhotos: false,
+  lacksPasscode: false,
+  isScreenProtected: false,
+  unlockPrompt: null as string | null,
   sharedText: null as string | null,
 };
 
@@ -23,6 +28,8 @@ let state: DeviceState = {
   ...INITIAL_STATE,
   ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? "{}"),
   isInBackground: false,
+  isScreenProtected: false,
+  unlockPrompt: null,
 };
 
 const changes = createEmitter<Partial<DeviceState>>();

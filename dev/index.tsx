@@ -1,15 +1,15 @@
 import "@expo/metro-runtime";
 import "./preview.css";
 
+import { createRoot } from "@/Root";
+import { createServices } from "@/services";
+import { font } from "@/theme/tokens";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { registerRootComponent } from "expo";
 import { loadAsync as loadFonts } from "expo-font";
 
-import { createRoot } from "@/Root";
-import { createServices } from "@/services";
-import { font } from "@/theme/tokens";
-
-import { previewPorts, previewViewPorts } from "./ports";
+import { previewPorts } from "./ports";
+import { previewViewPorts } from "./ports/views";
 import { Preview } from "./Preview";
 
 // Phones have Inter built in by the expo-font config plugin.

@@ -9,7 +9,7 @@ import { PersistGate } from "redux-persist/integration/react";
 import { ToastProvider } from "@/components/overlays/ToastProvider";
 import { PaletteProvider } from "@/components/PaletteProvider";
 import { ServicesContext, ViewPortsContext } from "@/hooks/use-services";
-import type { ViewPorts } from "@/ports";
+import type { ViewPorts } from "@/ports/views";
 import { routes } from "@/routes";
 import { StartupGate } from "@/screens/shell/StartupGate";
 import type { Services } from "@/services";

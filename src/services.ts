@@ -1,6 +1,10 @@
+import { once } from "es-toolkit";
+
 import type { CommandContext } from "@/commands/context";
+import { createDiaryGate } from "@/commands/diary/diary-gate";
 import { createErrorLog } from "@/commands/error-log";
-import { purgeExpiredItems } from "@/commands/trash";
+import { runMaintenance } from "@/commands/maintenance";
+import { createReminderReconciler, REMINDER_SOURCE_KINDS } from "@/commands/reminders/reconciler";
 import { createDatabase } from "@/db/database";
 import { openConnection } from "@/db/open-connection";
 import { createSerialQueue } from "@/lib/async/serial-queue";
@@ -12,12 +16,46 @@ export type Services = ReturnType<typeof createServices>;
 export function createServices(ports: Ports) {
   const database = createDatabase(() => openConnection(ports));
   const errorLog = createErrorLog(ports, database);
-  const context: CommandContext = { ports, database, errorLog, runFileJob: createSerialQueue() };
+  const diaryGate = createDiaryGate(ports, database, errorLog);
+  const context: CommandContext = {
+    ports,
+    database,
+    errorLog,
+    diaryGate,
+    runFileJob: createSerialQueue(),
+  };
+  const reminderReconciler = createReminderReconciler(context);
 
-  async function startApp() {
-    await database.open();
-    purgeExpiredItems(context).catch(errorLog.recordError);
+  database.subscribe((kinds) => {
+    if (kinds.some((kind) => REMINDER_SOURCE_KINDS.includes(kind)))
+      void reminderReconciler.reconcileQueue();
+  });
+
+  /** Brings everything outside the app up to date. A headless task awaits it before it ends. */
+  async function refreshSystem() {
+    await reminderReconciler.rearmQueue();
   }
 
-  return { ...context, startApp };
+  function handleResume() {
+    void refreshSystem();
+    runMaintenance(context).catch(errorLog.recordError);
+  }
+
+  const subscribeToDevice = once(() => {
+    // Each delivered notification frees a slot in the queue.
+    ports.clock.subscribe(reminderReconciler.reconcileQueue);
+    ports.lifecycle.subscribe((state) => {
+      if (state === "active") handleResume();
+    });
+  });
+
+  /** Called when the screens mount. Rejects if the database cannot be opened. */
+  async function startApp() {
+    await database.open();
+    await diaryGate.loadSetting();
+    subscribeToDevice();
+    handleResume();
+  }
+
+  return { ...context, reminderReconciler, refreshSystem, startApp };
 }

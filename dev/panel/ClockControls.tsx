@@ -1,8 +1,7 @@
-import { useSyncExternalStore } from "react";
-
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/lib/date/calendar-date";
 import { toInstant, toWallClock } from "@/lib/date/time-zone";
 import { calendarDateSchema } from "@/lib/validation/fields";
+import { useSyncExternalStore } from "react";
 
 import { getDeviceState, updateDeviceState, useDeviceValue } from "../device-state";
 import { previewClock } from "../ports/clock";

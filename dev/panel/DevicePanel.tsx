@@ -1,11 +1,11 @@
-import { useTransition } from "react";
-
 import type { Services } from "@/services";
+import { useTransition } from "react";
 
 import { updateDeviceState } from "../device-state";
 import { loadSampleData } from "../sample-data";
 import { ClockControls } from "./ClockControls";
 import { DeviceCheckbox } from "./DeviceCheckbox";
+import { NotificationControls } from "./NotificationControls";
 
 export function DevicePanel({ services }: { services: Services }) {
   const [isLoading, startLoading] = useTransition();
@@ -22,12 +22,14 @@ export function DevicePanel({ services }: { services: Services }) {
         </button>
       </fieldset>
       <ClockControls />
+      <NotificationControls />
       <fieldset>
         <legend>Failures</legend>
         <DeviceCheckbox label="Fail the next write" name="failsNextWrite" />
         <DeviceCheckbox label="No network" name="isOffline" />
         <DeviceCheckbox label="Ad fails to load" name="failsAds" />
         <DeviceCheckbox label="Deny photo access" name="deniesPhotos" />
+        <DeviceCheckbox label="No passcode or biometrics" name="lacksPasscode" />
       </fieldset>
     </aside>
   );

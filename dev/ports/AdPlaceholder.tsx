@@ -1,8 +1,7 @@
-import { useSyncExternalStore } from "react";
-import { View } from "react-native";
-
 import { ThemedText } from "@/components/basics/ThemedText";
 import { defineStyles } from "@/hooks/use-styles";
+import { useSyncExternalStore } from "react";
+import { View } from "react-native";
 
 import { useDeviceValue } from "../device-state";
 

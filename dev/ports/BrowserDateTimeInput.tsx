@@ -1,9 +1,8 @@
-import { useState } from "react";
-
 import { usePalette } from "@/hooks/use-styles";
 import { calendarDateSchema, timeOfDaySchema } from "@/lib/validation/fields";
 import type { DateTimeInputProps } from "@/ports/views";
 import { corner, font } from "@/theme/tokens";
+import { useState } from "react";
 
 export function BrowserDateTimeInput({ mode, label, value, onChange }: DateTimeInputProps) {
   const palette = usePalette();

@@ -1,7 +1,6 @@
-import { openDatabaseAsync } from "expo-sqlite";
-
 import { DATABASE_NAME, wrapDatabase } from "@/device/sql-connection";
 import type { DatabaseFile } from "@/ports/sqlite";
+import { openDatabaseAsync } from "expo-sqlite";
 
 import { getDeviceState, updateDeviceState } from "../device-state";
 

@@ -1,6 +1,5 @@
-import { getDocumentAsync } from "expo-document-picker";
-
 import type { Documents } from "@/ports/files";
+import { getDocumentAsync } from "expo-document-picker";
 
 import { previewFileStore, toReadableFile } from "./file-store";
 

@@ -1,16 +1,15 @@
+import { devicePhotos } from "@/device/photos";
+import type { Ports } from "@/ports";
 import { randomUUID } from "expo-crypto";
 
-import { devicePhotos } from "@/device/photos";
-import type { Ports, ViewPorts } from "@/ports";
-
 import { getDeviceState, updateDeviceState } from "../device-state";
-import { AdPlaceholder } from "./AdPlaceholder";
 import { previewLifecycle } from "./app-lifecycle";
-import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
 import { previewClock } from "./clock";
 import { previewDatabaseFile } from "./database-file";
+import { previewDeviceLock } from "./device-lock";
 import { previewDocuments } from "./documents";
 import { previewFileStore } from "./file-store";
+import { previewNotifications } from "./notifications";
 
 export const previewPorts: Ports = {
   clock: previewClock,
@@ -23,11 +22,9 @@ export const previewPorts: Ports = {
     pickPhotos: async () =>
       getDeviceState().deniesPhotos ? { status: "denied" } : devicePhotos.pickPhotos(),
   },
+  reminderScheduler: previewNotifications.reminderScheduler,
+  notifications: previewNotifications.notifications,
+  deviceLock: previewDeviceLock,
   createId: randomUUID,
   shareText: async (sharedText) => updateDeviceState({ sharedText }),
-};
-
-export const previewViewPorts: ViewPorts = {
-  AdSlot: AdPlaceholder,
-  DateTimeInput: BrowserDateTimeInput,
 };

@@ -1,5 +1,3 @@
-import { eq } from "drizzle-orm";
-
 import { saveTasks } from "@/commands/tasks/edit-task";
 import { tasks } from "@/db/schema/tasks";
 import { writeTask } from "@/db/writes/tasks";
@@ -8,6 +6,7 @@ import { readTimeContext } from "@/lib/date/time-context";
 import { createDue } from "@/lib/tasks/due";
 import { createTaskDraft, type TaskDraft } from "@/lib/tasks/task";
 import type { Services } from "@/services";
+import { eq } from "drizzle-orm";
 
 import { ensureTag } from "./tags";
 

@@ -7,7 +7,7 @@ import type { Transaction } from "./transaction";
 // Both helpers bind a list as one JSON parameter. That avoids SQLite's parameter limit and is much
 // faster than binding each value across the native bridge.
 
-const INSERT_BATCH_SIZE = 500;
+export const INSERT_BATCH_SIZE = 500;
 
 /** Inserts any number of rows. An omitted column is null. */
 export async function insertRows<Table extends SQLiteTable>(

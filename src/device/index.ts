@@ -1,14 +1,16 @@
 import { randomUUID } from "expo-crypto";
 import { Share } from "react-native";
 
-import type { Ports, ViewPorts } from "@/ports";
+import type { Ports } from "@/ports";
 
 import { deviceLifecycle } from "./app-lifecycle";
 import { deviceClock } from "./clock";
 import { deviceDatabaseFile } from "./database-file";
-import { DateTimeInput } from "./DateTimeInput";
+import { deviceLock } from "./device-lock";
 import { deviceDocuments } from "./documents";
 import { deviceFileStore } from "./file-store";
+import { deviceNotifications } from "./notifications/notifications";
+import { deviceReminderScheduler } from "./notifications/reminder-scheduler";
 import { devicePhotos } from "./photos";
 
 export const devicePorts: Ports = {
@@ -18,14 +20,11 @@ export const devicePorts: Ports = {
   files: deviceFileStore,
   documents: deviceDocuments,
   photos: devicePhotos,
+  reminderScheduler: deviceReminderScheduler,
+  notifications: deviceNotifications,
+  deviceLock,
   createId: randomUUID,
   async shareText(message) {
     await Share.share({ message });
   },
-};
-
-export const deviceViewPorts: ViewPorts = {
-  // The app ships with no ad service, so the slot is always collapsed.
-  AdSlot: () => null,
-  DateTimeInput,
 };

@@ -1,6 +1,6 @@
 import { createContext } from "react";
 
-import type { ViewPorts } from "@/ports";
+import type { ViewPorts } from "@/ports/views";
 import type { Services } from "@/services";
 
 import { useRequiredContext } from "./use-required-context";

@@ -1,11 +1,11 @@
-import type { ComponentType } from "react";
-
 import type { AppLifecycle } from "./app-lifecycle";
 import type { Clock } from "./clock";
+import type { DeviceLock } from "./device-lock";
 import type { Documents, FileStore } from "./files";
+import type { Notifications } from "./notifications";
 import type { Photos } from "./photos";
+import type { ReminderScheduler } from "./reminder-scheduler";
 import type { DatabaseFile } from "./sqlite";
-import type { AdSlot, DateTimeInputProps } from "./views";
 
 /** Device capabilities that commands use. An entry point supplies them. */
 export type Ports = {
@@ -15,14 +15,11 @@ export type Ports = {
   files: FileStore;
   documents: Documents;
   photos: Photos;
+  reminderScheduler: ReminderScheduler;
+  notifications: Notifications;
+  deviceLock: DeviceLock;
   /** Returns a random UUID. */
   createId(): string;
   /** Opens the system share sheet. */
   shareText(text: string): Promise<void>;
-};
-
-/** Views that depend on the device. An entry point supplies them. */
-export type ViewPorts = {
-  AdSlot: AdSlot;
-  DateTimeInput: ComponentType<DateTimeInputProps>;
 };

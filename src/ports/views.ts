@@ -10,3 +10,9 @@ export type DateTimeInputProps = {
   value: string;
   onChange(value: string): void;
 };
+
+/** Views that depend on the device. An entry point supplies them. */
+export type ViewPorts = {
+  AdSlot: AdSlot;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+};

@@ -4,6 +4,10 @@ import { createServices } from "@/services";
 import { createMemoryFiles } from "./memory-files";
 import { createSqliteFile } from "./sqlite-file";
 import { createTestClock } from "./test-clock";
+import {
+  createSimulatedNotifications,
+  INITIAL_NOTIFICATION_STATE,
+} from "../../dev/ports/simulated-notifications";
 
 let idCount = 0;
 
@@ -14,9 +18,22 @@ export function createTestId() {
 
 /** `options` are those of `createTestClock`. */
 export function createTestPorts(options) {
+  const clock = createTestClock(options);
+  const notificationState = { ...INITIAL_NOTIFICATION_STATE, notificationPermission: "granted" };
   return {
     ...createMemoryFiles(),
-    clock: createTestClock(options),
+    ...createSimulatedNotifications(
+      clock,
+      () => notificationState,
+      (update) => Object.assign(notificationState, update),
+    ),
+    notificationState,
+    clock,
+    deviceLock: {
+      isAvailable: jest.fn(async () => true),
+      authenticate: jest.fn(async () => true),
+      setScreenProtected: jest.fn(async () => {}),
+    },
     lifecycle: createEmitter(),
     databaseFile: createSqliteFile(),
     documents: { pickFile: jest.fn(), shareFile: jest.fn() },

@@ -58,7 +58,7 @@ const useStyles = defineStyles((palette) => ({
     gap: space.xs,
     justifyContent: "center",
     minHeight: 34,
-    paddingHorizontal: space.md - 1,
+    paddingHorizontal: 10,
   },
   selected: { backgroundColor: palette.tint, borderColor: palette.accent },
   label: { flexShrink: 1 },

@@ -10,10 +10,10 @@ import { createTaskDraft, type TaskDraft } from "@/lib/tasks/task";
 import { taskCommands } from "@/store/tasks-api";
 import { space } from "@/theme/tokens";
 
+import { QuickAddSheet } from "./QuickAddSheet";
 import { IconButton } from "../basics/IconButton";
 import { FieldError } from "../forms/FieldError";
 import { WrappingField } from "../forms/WrappingField";
-import { QuickAddSheet } from "./QuickAddSheet";
 
 type EntryBarProps = {
   defaults: Partial<TaskDraft>;

@@ -4,10 +4,10 @@ import { View } from "react-native";
 import { defineStyles, usePalette } from "@/hooks/use-styles";
 import { size } from "@/theme/tokens";
 
-import { Icon } from "../basics/Icon";
-import { IconButton } from "../basics/IconButton";
 import { FieldError } from "./FieldError";
 import { WrappingField } from "./WrappingField";
+import { Icon } from "../basics/Icon";
+import { IconButton } from "../basics/IconButton";
 
 type AddFieldProps = {
   label: string;

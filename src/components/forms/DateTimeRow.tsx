@@ -6,8 +6,8 @@ import type { WallClock } from "@/lib/date/time-zone";
 import type { DateTimeInputProps } from "@/ports/views";
 import { space } from "@/theme/tokens";
 
-import type { IconName } from "../basics/Icon";
 import { FieldRow } from "./FieldRow";
+import type { IconName } from "../basics/Icon";
 
 /** A row with a date picker or a time picker. */
 export function PickerRow({ icon, ...input }: DateTimeInputProps & { icon?: IconName }) {

@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { defineStyles, joinStyles } from "@/hooks/use-styles";
 import { corner } from "@/theme/tokens";
 
-import { Touchable } from "../basics/Touchable";
 import { FieldRow, type FieldRowProps } from "./FieldRow";
+import { Touchable } from "../basics/Touchable";
 
 type SwitchRowProps = FieldRowProps & {
   value: boolean;

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 
-import { Button } from "../basics/Button";
 import { EmptyState } from "./EmptyState";
+import { Button } from "../basics/Button";
 
 export type QueryStatus = { isError: boolean; refetch(): unknown };
 

@@ -6,9 +6,9 @@ import { StyleSheet, View } from "react-native";
 import { useOverlay } from "@/hooks/use-overlay";
 import { space } from "@/theme/tokens";
 
+import { TitleHeader } from "./TitleHeader";
 import { IconButton } from "../basics/IconButton";
 import { MenuSheet } from "../overlays/MenuSheet";
-import { TitleHeader } from "./TitleHeader";
 
 type TabHeaderProps = PropsWithChildren<{ title: string; subtitle: string }>;
 

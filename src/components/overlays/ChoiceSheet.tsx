@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { useCloseOverlay } from "@/hooks/use-overlay";
 
-import { OptionRow } from "../forms/OptionRow";
 import { Sheet } from "./Sheet";
+import { OptionRow } from "../forms/OptionRow";
 
 export type Choice<Value> = { value: Value; label: string; leading?: ReactNode };
 

@@ -7,10 +7,10 @@ import { useCloseOverlay } from "@/hooks/use-overlay";
 import { defineStyles } from "@/hooks/use-styles";
 import { corner, space } from "@/theme/tokens";
 
-import { Button, type ButtonVariant } from "../basics/Button";
-import { ThemedText } from "../basics/ThemedText";
 import { Backdrop } from "./Backdrop";
 import { FADE } from "./transitions";
+import { Button, type ButtonVariant } from "../basics/Button";
+import { ThemedText } from "../basics/ThemedText";
 
 export type DialogOptions<Value> = {
   title: string;

@@ -1,8 +1,8 @@
 import { useCloseOverlay } from "@/hooks/use-overlay";
 
+import { Sheet } from "./Sheet";
 import type { IconName } from "../basics/Icon";
 import { ButtonRow } from "../forms/ButtonRow";
-import { Sheet } from "./Sheet";
 
 export type MenuItem = { icon: IconName; label: string; isHidden?: boolean; onPress(): void };
 

@@ -9,10 +9,10 @@ import { useCloseOverlay } from "@/hooks/use-overlay";
 import { defineStyles } from "@/hooks/use-styles";
 import { corner, size, space } from "@/theme/tokens";
 
-import { IconButton } from "../basics/IconButton";
-import { ThemedText } from "../basics/ThemedText";
 import { Backdrop } from "./Backdrop";
 import { RISE } from "./transitions";
+import { IconButton } from "../basics/IconButton";
+import { ThemedText } from "../basics/ThemedText";
 
 type SheetProps = PropsWithChildren<{
   title: string;

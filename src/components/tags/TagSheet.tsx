@@ -1,19 +1,18 @@
 import { t } from "@lingui/core/macro";
 
-import type { TagKind } from "@/lib/tags/tag";
 import { useCommand } from "@/hooks/use-command";
 import { useDraft } from "@/hooks/use-draft";
 import { useCloseOverlay } from "@/hooks/use-overlay";
-import type { Label } from "@/lib/tags/tag";
+import type { TagKind, Label } from "@/lib/tags/tag";
 import { tagCommands } from "@/store/tags-api";
 
+import { getTagWording } from "./tag-wording";
 import { Button } from "../basics/Button";
 import { FieldError } from "../forms/FieldError";
 import { ColourPicker } from "../forms/SwatchPicker";
 import { TextField } from "../forms/TextField";
 import { Sheet } from "../overlays/Sheet";
 import { useDialog } from "../overlays/use-dialog";
-import { getTagWording } from "./tag-wording";
 
 const SAVE_COMMANDS = {
   label: tagCommands.saveLabel,

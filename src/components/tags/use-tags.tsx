@@ -1,12 +1,11 @@
-import type { TagKind } from "@/lib/tags/tag";
 import { useOverlay } from "@/hooks/use-overlay";
 import { usePorts } from "@/hooks/use-services";
-import type { Tag } from "@/lib/tags/tag";
+import type { TagKind, Tag } from "@/lib/tags/tag";
 import { useListTagsQuery } from "@/store/tags-api";
 import { getSwatchAt } from "@/theme/palette";
 
-import { Avatar, ColourDot } from "../basics/Avatar";
 import { TagSheet } from "./TagSheet";
+import { Avatar, ColourDot } from "../basics/Avatar";
 
 const NO_TAGS: Tag[] = [];
 

@@ -5,7 +5,7 @@ import { Icon } from "../basics/Icon";
 // The shape differs too, so that colour is not the only cue.
 const FLAGS = {
   none: { name: "remove", tone: "quietText" },
-  low: { name: "chevron-down", tone: "info" },
+  low: { name: "arrow-down", tone: "info" },
   medium: { name: "flag-outline", tone: "warning" },
   high: { name: "flag", tone: "danger" },
 } as const;

@@ -13,12 +13,12 @@ import type { TaskSortKey } from "@/lib/tasks/order";
 import type { TaskDraft, TaskSummary } from "@/lib/tasks/task";
 import { space } from "@/theme/tokens";
 
-import { EntryBar } from "../entry-bar/EntryBar";
-import { LoadFailure } from "../layout/LoadFailure";
-import { getPagingProps, listLoadedItems, type PagedQuery } from "../layout/paged-query";
 import { TaskGroupHeading } from "./TaskGroupHeading";
 import { TaskListItem } from "./TaskListItem";
 import { useOptimisticTasks } from "./use-optimistic-tasks";
+import { EntryBar } from "../entry-bar/EntryBar";
+import { LoadFailure } from "../layout/LoadFailure";
+import { getPagingProps, listLoadedItems, type PagedQuery } from "../layout/paged-query";
 
 type TaskBoardProps = {
   query: PagedQuery<TaskSummary>;
@@ -27,6 +27,7 @@ type TaskBoardProps = {
   defaults: Partial<TaskDraft>;
   belongsInList(draft: TaskDraft): boolean;
   header?: ReactElement;
+  /** Follows the open tasks, and precedes the completed ones. */
   footer?: ReactElement;
   emptyState: ReactElement;
 };
@@ -84,13 +85,18 @@ export function TaskBoard({
         keyboardShouldPersistTaps="handled"
         keyExtractor={(row) => row.key}
         ListEmptyComponent={query.data ? emptyState : <LoadFailure query={query} />}
-        ListFooterComponent={query.data && footer}
+        ListFooterComponent={
+          query.data && !query.hasNextPage && rows.at(-1)?.group !== "completed" ? footer : null
+        }
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: true }}
         ref={listRef}
         renderItem={({ item }) =>
           item.type === "heading" ? (
-            <TaskGroupHeading group={item.group} />
+            <>
+              {item.group === "completed" && footer}
+              <TaskGroupHeading group={item.group} />
+            </>
           ) : (
             <TaskListItem
               group={item.group}

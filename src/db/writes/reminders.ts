@@ -1,4 +1,4 @@
-import { and, eq, not } from "drizzle-orm";
+import { and, eq, isNotNull, not } from "drizzle-orm";
 import { isEqual, omit } from "es-toolkit";
 
 import type { Instant } from "@/lib/date/time-zone";
@@ -12,6 +12,14 @@ import { reminders } from "../schema/reminders";
 import type { Transaction } from "../transaction";
 
 export const NO_SNOOZE = { snoozedUntil: null, snoozedDate: null };
+
+/** Call it when targets move in time: a snooze or silence belonged to the previous time. */
+export function resetRelativeReminders(transaction: Transaction, targetIds: string[]) {
+  return transaction
+    .update(reminders)
+    .set({ ...NO_SNOOZE, silentThrough: null })
+    .where(and(isInList(reminders.targetId, targetIds), isNotNull(reminders.offsetMinutes)));
+}
 
 /** Makes the target's reminders equal `drafts`. An unchanged reminder keeps its snooze. */
 export async function writeReminders(

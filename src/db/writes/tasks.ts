@@ -2,12 +2,13 @@ import { eq, type SQL, sql } from "drizzle-orm";
 
 import type { Instant } from "@/lib/date/time-zone";
 import type { TaskDraft } from "@/lib/tasks/task";
-import { buildSearchText } from "@/lib/text/fold";
 
 import { insertRows } from "../bulk";
+import { pickColumns } from "../columns";
 import { subtasks, taskLabels, tasks } from "../schema/tasks";
 import type { Transaction } from "../transaction";
-import { writeReminders } from "./reminders";
+import { addTitleColumns } from "./derived-columns";
+import { resetRelativeReminders, writeReminders } from "./reminders";
 
 /** `updatedAt` always increases, so it equals `createdAt` only on a task that was never edited. */
 export function updateTasks(
@@ -29,18 +30,22 @@ export async function writeTask(
   now: Instant,
 ): Promise<void> {
   const { labelIds, subtasks: subtaskDrafts, reminders, id: taskId, ...fields } = draft;
-  const values = { ...fields, searchText: buildSearchText(fields.title, fields.notes) };
+  const values = addTitleColumns(fields);
 
-  const updatedRows = await updateTasks(transaction, eq(tasks.id, taskId), values, now).returning({
-    id: tasks.id,
-  });
-  const isNew = updatedRows.length === 0;
-  if (isNew) {
+  const stored = await transaction
+    .select(pickColumns(tasks, ["dueAt", "dueDate"]))
+    .from(tasks)
+    .where(eq(tasks.id, taskId))
+    .get();
+  if (!stored) {
     const sortOrder = sql`(select coalesce(max(${tasks.sortOrder}), 0) + 1 from ${tasks})`;
     await transaction
       .insert(tasks)
       .values({ ...values, id: taskId, sortOrder, createdAt: now, updatedAt: now });
   } else {
+    await updateTasks(transaction, eq(tasks.id, taskId), values, now);
+    if (stored.dueAt !== fields.dueAt || stored.dueDate !== fields.dueDate)
+      await resetRelativeReminders(transaction, [taskId]);
     await transaction.delete(taskLabels).where(eq(taskLabels.taskId, taskId));
     await transaction.delete(subtasks).where(eq(subtasks.taskId, taskId));
   }
@@ -53,12 +58,7 @@ export async function writeTask(
   await insertRows(
     transaction,
     subtasks,
-    subtaskDrafts.map((subtask, sortOrder) => ({
-      ...subtask,
-      taskId,
-      sortOrder,
-      searchText: buildSearchText(subtask.title),
-    })),
+    subtaskDrafts.map((subtask, sortOrder) => addTitleColumns({ ...subtask, taskId, sortOrder })),
   );
   await writeReminders(transaction, { targetType: "task", targetId: taskId }, reminders, now);
 }

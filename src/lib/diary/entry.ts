@@ -1,7 +1,6 @@
 import * as z from "zod";
 
-import { bodyHtmlSchema } from "../rich-text/body";
-import { calendarDateSchema, idSchema, instantSchema } from "../validation/fields";
+import { bodyHtmlSchema, calendarDateSchema, idSchema, instantSchema } from "../validation/fields";
 
 export const MOODS = [1, 2, 3, 4, 5] as const;
 

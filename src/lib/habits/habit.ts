@@ -38,3 +38,11 @@ export const habitCheckSchema = z.object({
 export type Habit = z.output<typeof habitSchema>;
 export type HabitDraft = z.output<typeof habitDraftSchema>;
 export type HabitCheck = z.output<typeof habitCheckSchema>;
+export type HabitMark = "checked" | "skipped";
+
+export type HabitSummary = Omit<Habit, "deletedAt"> & {
+  /** By date, for the range that was queried. */
+  marks: Record<string, HabitMark>;
+  reminderTime: string | null;
+  streak: number;
+};

@@ -2,8 +2,13 @@ import * as z from "zod";
 
 import { NOTE_COLOURS } from "@/theme/palette";
 
-import { bodyHtmlSchema } from "../rich-text/body";
-import { createTextSchema, idSchema, instantSchema, MAX_TITLE_LENGTH } from "../validation/fields";
+import {
+  bodyHtmlSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  MAX_TITLE_LENGTH,
+} from "../validation/fields";
 
 export const noteDraftSchema = z.object({
   id: idSchema,

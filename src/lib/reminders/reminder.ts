@@ -6,6 +6,9 @@ import { REMINDER_TARGET_TYPES } from "@/ports/reminder-scheduler";
 import { repeatRuleSchema } from "../repeat/rule";
 import { calendarDateSchema, idSchema, instantSchema } from "../validation/fields";
 
+/** The target of the evening reminder, which is the diary as a whole and not one entry. */
+export const DIARY_PROMPT_ID = "00000000-0000-0000-0000-000000000000";
+
 export const MINUTES_PER_DAY = 24 * 60;
 const MAX_OFFSET_MINUTES = 366 * MINUTES_PER_DAY;
 

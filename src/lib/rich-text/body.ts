@@ -1,5 +1,36 @@
-import { createTextSchema } from "../validation/fields";
+import { type Block, getBlockText, toPlainText } from "./document";
+import { parseHtml } from "./parse-html";
+import { toHtml } from "./to-html";
+import { toMarkdown } from "./to-markdown";
+import { truncateText } from "../text/truncate";
 
-export const MAX_BODY_HTML_LENGTH = 5_000_000;
+const PREVIEW_LENGTH = 140;
+const PREVIEW_BLOCK_COUNT = 5;
 
-export const bodyHtmlSchema = createTextSchema(MAX_BODY_HTML_LENGTH);
+function createPreview(blocks: Block[]): Block[] {
+  const preview: Block[] = [];
+  let remainingLength = PREVIEW_LENGTH;
+  for (const block of blocks) {
+    if (remainingLength <= 0 || preview.length === PREVIEW_BLOCK_COUNT) break;
+    if (getBlockText(block).trim() === "") continue;
+
+    const spans = [];
+    for (const span of block.spans) {
+      if (remainingLength <= 0) break;
+      spans.push({ ...span, text: truncateText(span.text, remainingLength).replaceAll("\n", " ") });
+      remainingLength -= span.text.length;
+    }
+    preview.push({ ...block, spans });
+  }
+  return preview;
+}
+
+/** Sanitizes `html`, and derives the other stored forms of the body from it. */
+export function deriveBody(html: string) {
+  const blocks = parseHtml(html);
+  return {
+    bodyHtml: toHtml(blocks),
+    bodyText: toPlainText(blocks),
+    previewMarkdown: toMarkdown(createPreview(blocks)),
+  };
+}

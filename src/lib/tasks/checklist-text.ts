@@ -1,5 +1,5 @@
-import type { Tag } from "../tags/tag";
 import type { TaskDraft } from "./task";
+import type { Tag } from "../tags/tag";
 
 export const OPEN_BOX = "☐";
 export const TICKED_BOX = "☑";

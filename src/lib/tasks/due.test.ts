@@ -1,5 +1,5 @@
-import { createTimeContext, parseWallClock } from "../../../test/support/test-clock";
 import { getDueGroup } from "./due";
+import { createTimeContext, parseWallClock } from "../../../test/support/test-clock";
 
 describe.each(["America/Los_Angeles", "Pacific/Auckland"])("an all-day task in %s", (timeZone) => {
   test.each([

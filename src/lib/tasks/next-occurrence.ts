@@ -1,11 +1,11 @@
+import { createDue, getDeadline, getDueDate } from "./due";
+import type { TaskDue } from "./task";
 import { addCalendarDays, type CalendarDate, getLaterDate } from "../date/calendar-date";
 import type { TimeContext } from "../date/time-context";
 import { type Instant, type TimeOfDay, toInstant, toWallClock } from "../date/time-zone";
 import { buildRule, changeInterval, getInterval } from "../repeat/build-rule";
 import { iterateOccurrences } from "../repeat/occurrences";
 import type { RepeatRule } from "../repeat/rule";
-import { createDue, getDeadline, getDueDate } from "./due";
-import type { TaskDue } from "./task";
 
 type RepeatingTask = TaskDue & { rule: RepeatRule; previousDueAt: Instant | null };
 type NextOccurrence = { due: TaskDue; rule: RepeatRule; silentThrough: CalendarDate };

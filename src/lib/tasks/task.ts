@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import * as z from "zod";
 
+import { PRIORITIES, type Priority } from "./priority";
 import { reminderListSchema } from "../reminders/reminder";
 import type { RepeatRule } from "../repeat/rule";
 import {
@@ -10,7 +11,6 @@ import {
   instantSchema,
   titleSchema,
 } from "../validation/fields";
-import { PRIORITIES, type Priority } from "./priority";
 
 export const MAX_NOTES_LENGTH = 100_000;
 

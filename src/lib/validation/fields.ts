@@ -43,6 +43,9 @@ function createRequiredTextSchema(maxLength: number, getEmptyMessage: () => stri
 export const MAX_TITLE_LENGTH = 200;
 export const titleSchema = createRequiredTextSchema(MAX_TITLE_LENGTH, () => t`Enter a title.`);
 
+export const MAX_BODY_HTML_LENGTH = 5_000_000;
+export const bodyHtmlSchema = createTextSchema(MAX_BODY_HTML_LENGTH);
+
 export function createNameSchema(maxLength: number) {
   return createRequiredTextSchema(maxLength, () => t`Enter a name.`);
 }

@@ -1,7 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 
-import type { TagKind } from "@/lib/tags/tag";
 import { ButtonRow } from "@/components/forms/ButtonRow";
 import { EmptyState } from "@/components/layout/EmptyState";
 import {
@@ -14,6 +13,7 @@ import { TitleHeader } from "@/components/layout/TitleHeader";
 import { TopBar } from "@/components/layout/TopBar";
 import { getTagWording } from "@/components/tags/tag-wording";
 import { renderTagMark, useTags } from "@/components/tags/use-tags";
+import type { TagKind } from "@/lib/tags/tag";
 import { space } from "@/theme/tokens";
 
 const EMPTY_ICONS = {

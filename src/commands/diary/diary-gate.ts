@@ -1,0 +1,111 @@
+import { t } from "@lingui/core/macro";
+
+import type { Database } from "@/db/database";
+import type { DiaryReader } from "@/db/diary/diary-reader";
+import { selectSettings } from "@/db/queries/settings";
+import { createEmitter } from "@/lib/async/emitter";
+import type { Ports } from "@/ports";
+
+import type { ErrorLog } from "../error-log";
+
+const BACKGROUND_TIMEOUT_MS = 60_000;
+
+/** `unknown` lasts until the setting has been read, and counts as locked. */
+export type DiaryLockState = "unknown" | "off" | "locked" | "unlocked";
+export type UnlockResult = "open" | "refused" | "noPasscode";
+export type DiaryGate = ReturnType<typeof createDiaryGate>;
+
+export class DiaryLockedError extends Error {
+  override name = "DiaryLockedError";
+}
+
+export function createDiaryGate(
+  { deviceLock, clock, lifecycle }: Ports,
+  database: Database,
+  errorLog: ErrorLog,
+) {
+  const changes = createEmitter<DiaryLockState>();
+  let state: DiaryLockState = "unknown";
+  let activePrompt: Promise<UnlockResult> | null = null;
+  let backgroundedAt: number | null = null;
+
+  function setState(nextState: DiaryLockState) {
+    if (nextState === state) return;
+    if (state === "unlocked" || nextState === "unlocked") {
+      deviceLock.setScreenProtected(nextState === "unlocked").catch(errorLog.recordError);
+    }
+    state = nextState;
+    changes.emit(state);
+  }
+
+  const isOpen = () => state === "off" || state === "unlocked";
+
+  async function loadSetting() {
+    const { diaryLock } = await database.read(selectSettings);
+    if (!diaryLock) setState("off");
+    else if (state !== "unlocked") setState("locked");
+  }
+
+  function lockDiary() {
+    if (state === "unlocked") setState("locked");
+  }
+
+  async function runPrompt(): Promise<UnlockResult> {
+    if (!(await deviceLock.isAvailable())) return "noPasscode";
+    if (!(await deviceLock.authenticate(t`Unlock your diary`))) return "refused";
+    setState("unlocked");
+    return "open";
+  }
+
+  /** Prompts whatever the state. Overlapping calls share one prompt. */
+  function authenticateUser(): Promise<UnlockResult> {
+    activePrompt ??= runPrompt().finally(() => {
+      activePrompt = null;
+    });
+    return activePrompt;
+  }
+
+  async function assertOpen() {
+    if (state === "unknown") await loadSetting();
+    if (!isOpen()) throw new DiaryLockedError("The diary gate is locked.");
+  }
+
+  database.subscribe((kinds) => {
+    if (kinds.includes("settings")) loadSetting().catch(errorLog.recordError);
+  });
+
+  lifecycle.subscribe((lifecycleState) => {
+    // Android's prompt sends the app to the background too, which must not start the timeout.
+    if (lifecycleState === "background" && !activePrompt) backgroundedAt ??= clock.now();
+    if (lifecycleState !== "active" || backgroundedAt === null) return;
+
+    const elapsedMs = clock.now() - backgroundedAt;
+    backgroundedAt = null;
+    if (elapsedMs >= BACKGROUND_TIMEOUT_MS || elapsedMs < 0) lockDiary();
+  });
+
+  return {
+    getState: () => state,
+    isOpen,
+    subscribe: changes.subscribe,
+    loadSetting,
+    lockDiary,
+    authenticateUser,
+    /** Throws `DiaryLockedError` unless the lock is off or unlocked. */
+    assertOpen,
+
+    /** Prompts only if the diary is locked. */
+    async unlockDiary(): Promise<UnlockResult> {
+      if (state === "unknown") await loadSetting();
+      return isOpen() ? "open" : authenticateUser();
+    },
+
+    /** The only source of a `DiaryReader`. A result is discarded if the gate closes meanwhile. */
+    async read<Result>(job: (reader: DiaryReader) => Promise<Result>): Promise<Result> {
+      await assertOpen();
+      const result = await database.read((reader) => job(reader as DiaryReader));
+      await assertOpen();
+      return result;
+    },
+  };
+}

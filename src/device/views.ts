@@ -1,0 +1,9 @@
+import type { ViewPorts } from "@/ports/views";
+
+import { DateTimeInput } from "./DateTimeInput";
+
+export const deviceViewPorts: ViewPorts = {
+  // The app ships with no ad service, so the slot is always collapsed.
+  AdSlot: () => null,
+  DateTimeInput,
+};

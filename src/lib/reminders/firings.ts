@@ -1,0 +1,83 @@
+import { minBy } from "es-toolkit";
+
+import { type FiringTime, iterateFiringTimes, type ReminderAnchor } from "./firing-times";
+import type { Reminder } from "./reminder";
+import type { CalendarDate } from "../date/calendar-date";
+import { getDayEnd, type Instant } from "../date/time-zone";
+
+/** An enabled reminder whose target is not completed, archived or deleted. */
+export type ActiveReminder = Omit<Reminder, "enabled"> & {
+  /** Null for a diary reminder. */
+  targetTitle: string | null;
+  anchor: ReminderAnchor | null;
+  hasOpenSubtasks: boolean;
+  /** Recent days on which a habit is checked or skipped. */
+  checkedDates: CalendarDate[];
+  snooze: FiringTime | null;
+};
+
+export type Firing = FiringTime & { reminder: ActiveReminder };
+
+/** Whether the occurrence on `date` is a habit day that is checked, or a cancelled event. */
+export function isOccurrenceClosed(
+  { checkedDates, anchor, offsetMinutes }: ActiveReminder,
+  date: CalendarDate,
+) {
+  return (
+    checkedDates.includes(date) ||
+    (offsetMinutes !== null && anchor !== null && anchor.excludedDates.includes(date))
+  );
+}
+
+/** The reminder's first firing later than `after`, leaving out its snooze. */
+export function findRegularFiring(
+  reminder: ActiveReminder,
+  after: Instant,
+  timeZone: string,
+): Firing | null {
+  const silentUntil = reminder.silentThrough
+    ? getDayEnd(reminder.silentThrough, timeZone) - 1
+    : after;
+  for (const firingTime of iterateFiringTimes(
+    reminder,
+    reminder.anchor,
+    Math.max(after, silentUntil),
+    timeZone,
+  )) {
+    if (!isOccurrenceClosed(reminder, firingTime.date)) return { ...firingTime, reminder };
+  }
+  return null;
+}
+
+function findNextFiring(reminder: ActiveReminder, after: Instant, timeZone: string): Firing | null {
+  const { snooze } = reminder;
+  const firing = findRegularFiring(reminder, after, timeZone);
+  const isSnoozeNext =
+    snooze && snooze.fireAt > after && snooze.fireAt < (firing?.fireAt ?? Infinity);
+  return isSnoozeNext ? { ...snooze, reminder } : firing;
+}
+
+/** The first `limit` firings later than `after`. A target fires at most once per instant. */
+export function listEarliestFirings(
+  reminders: ActiveReminder[],
+  after: Instant,
+  timeZone: string,
+  limit: number,
+): Firing[] {
+  const candidates = reminders.flatMap(
+    (reminder) => findNextFiring(reminder, after, timeZone) ?? [],
+  );
+  const firingByKey = new Map<string, Firing>();
+
+  while (firingByKey.size < limit) {
+    const firing = minBy(candidates, (candidate) => candidate.fireAt);
+    if (!firing) break;
+
+    const key = `${firing.reminder.targetId} ${firing.fireAt}`;
+    if (!firingByKey.has(key)) firingByKey.set(key, firing);
+
+    const nextFiring = findNextFiring(firing.reminder, firing.fireAt, timeZone);
+    candidates.splice(candidates.indexOf(firing), 1, ...(nextFiring ? [nextFiring] : []));
+  }
+  return [...firingByKey.values()];
+}
