@@ -1,7 +1,11 @@
 const androidPreset = require("jest-expo/android/jest-preset");
 const iosPreset = require("jest-expo/ios/jest-preset");
 
-const moduleNameMapper = { "^@/(.*)$": "<rootDir>/src/$1" };
+const moduleNameMapper = {
+  "^@/(.*)$": "<rootDir>/src/$1",
+  // Jest 29 cannot resolve this package's export pattern.
+  "^chrono-node/en$": require.resolve("chrono-node/en"),
+};
 
 // Jest loads CommonJS, so Babel has to convert these packages.
 const ES_MODULE_PACKAGES = [
