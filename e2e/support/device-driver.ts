@@ -3,6 +3,10 @@ export function createDeviceDriver(page) {
   const panel = page.getByRole("complementary");
   return {
     pressButton: (name) => panel.getByRole("button", { name, exact: true }).click(),
+    waitForPendingCount: (count) => panel.getByText(`${count} pending`, { exact: true }).waitFor(),
+    /** A delivered notification, or one of its buttons. */
+    getNotification: (name) =>
+      page.getByRole("region", { name: "Notifications" }).getByRole("button", { name }),
     enableOption: (label) => panel.getByLabel(label).click(),
     /** `wallClock` is `YYYY-MM-DDTHH:mm` in the device's zone. */
     setClock: (wallClock) => panel.getByLabel("Set clock").fill(wallClock),

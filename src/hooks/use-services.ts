@@ -1,4 +1,4 @@
-import { createContext } from "react";
+import { createContext, useState } from "react";
 
 import type { ViewPorts } from "@/ports/views";
 import type { Services } from "@/services";
@@ -14,6 +14,12 @@ export function useServices() {
 
 export function usePorts() {
   return useServices().ports;
+}
+
+/** An id for a new record, the same for the component's lifetime. */
+export function useNewId(): string {
+  const [id] = useState(usePorts().createId);
+  return id;
 }
 
 export function useViewPorts() {

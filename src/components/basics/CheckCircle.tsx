@@ -6,28 +6,34 @@ import { corner } from "@/theme/tokens";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-type CheckMarkProps = { isChecked: boolean; isOverdue?: boolean };
+type CheckCircleProps = {
+  label: string;
+  isChecked: boolean;
+  isOverdue?: boolean;
+  /** By default, the circle aligns with the start of its touch target. */
+  isCentered?: boolean;
+  onPress(): void;
+};
 
-export function CheckMark({ isChecked, isOverdue }: CheckMarkProps) {
+export function CheckCircle({
+  label,
+  isChecked,
+  isOverdue,
+  isCentered,
+  onPress,
+}: CheckCircleProps) {
   const styles = useStyles();
-  return (
-    <View style={joinStyles(styles, "circle", { overdue: isOverdue, checked: isChecked })}>
-      {isChecked && <Icon name="checkmark" size={17} tone="onAccent" />}
-    </View>
-  );
-}
-
-type CheckCircleProps = CheckMarkProps & { label: string; onPress(): void };
-
-export function CheckCircle({ label, isChecked, isOverdue, onPress }: CheckCircleProps) {
   return (
     <Touchable
       aria-checked={isChecked}
       aria-label={label}
       onPress={() => onPress()}
       role="checkbox"
+      style={isCentered && styles.centered}
     >
-      <CheckMark isChecked={isChecked} isOverdue={isOverdue} />
+      <View style={joinStyles(styles, "circle", { overdue: isOverdue, checked: isChecked })}>
+        {isChecked && <Icon name="checkmark" size={17} tone="onAccent" />}
+      </View>
     </Touchable>
   );
 }
@@ -40,9 +46,9 @@ const useStyles = defineStyles((palette) => ({
     borderWidth: 1.5,
     height: 26,
     justifyContent: "center",
-    marginStart: 2,
     width: 26,
   },
+  centered: { alignItems: "center" },
   overdue: { borderColor: palette.danger },
   checked: { backgroundColor: palette.accent, borderColor: palette.accent },
 }));

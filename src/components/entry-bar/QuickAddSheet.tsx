@@ -14,6 +14,7 @@ export function QuickAddSheet({ dueDate }: { dueDate?: CalendarDate | null }) {
           label: t`Task`,
           onPress: () => router.navigate(dueDate ? `/task/new?date=${dueDate}` : "/task/new"),
         },
+        { icon: "flame-outline", label: t`Habit`, onPress: () => router.navigate("/habit/new") },
       ]}
       title={t`Quick add`}
     />

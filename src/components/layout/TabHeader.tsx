@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useOverlay } from "@/hooks/use-overlay";
 import { space } from "@/theme/tokens";
 
+import { NotificationBanner } from "../reminders/NotificationBanner";
 import { TitleHeader } from "./TitleHeader";
 import { IconButton } from "../basics/IconButton";
 import { MenuSheet } from "../overlays/MenuSheet";
@@ -19,6 +20,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
     openOverlay(
       <MenuSheet
         items={[
+          { icon: "flame-outline", label: t`Habits`, onPress: () => router.push("/habits") },
           { icon: "people-outline", label: t`Members`, onPress: () => router.push("/members") },
           { icon: "pricetags-outline", label: t`Labels`, onPress: () => router.push("/labels") },
           { icon: "settings-outline", label: t`Settings`, onPress: () => router.push("/settings") },
@@ -34,6 +36,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
         {children}
         <IconButton icon="grid-outline" label={t`More`} onPress={openMenu} />
       </TitleHeader>
+      <NotificationBanner />
     </View>
   );
 }

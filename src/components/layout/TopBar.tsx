@@ -7,6 +7,7 @@ import { space } from "@/theme/tokens";
 
 import { IconButton } from "../basics/IconButton";
 import { ThemedText } from "../basics/ThemedText";
+import { NotificationBanner } from "../reminders/NotificationBanner";
 
 type TopBarProps = PropsWithChildren<{
   title?: string;
@@ -19,28 +20,33 @@ type TopBarProps = PropsWithChildren<{
 /** The bar of a stacked screen. `children` are its buttons. */
 export function TopBar({ title, status, onSave, children }: TopBarProps) {
   return (
-    <View style={styles.bar}>
-      <IconButton
-        icon={onSave ? "close" : "chevron-back"}
-        label={onSave ? t`Close` : t`Back`}
-        onPress={navigateBack}
-        variant="strong"
-      />
-      <View style={styles.title}>
-        {title !== undefined && (
-          <ThemedText numberOfLines={1} role="heading" variant="heading">
-            {title}
-          </ThemedText>
-        )}
-        {status !== undefined && (
-          <ThemedText numberOfLines={1} tone="quietText" variant="caption">
-            {status}
-          </ThemedText>
+    <>
+      <View style={styles.bar}>
+        <IconButton
+          icon={onSave ? "close" : "chevron-back"}
+          label={onSave ? t`Close` : t`Back`}
+          onPress={navigateBack}
+          variant="strong"
+        />
+        <View style={styles.title}>
+          {title !== undefined && (
+            <ThemedText numberOfLines={1} role="heading" variant="heading">
+              {title}
+            </ThemedText>
+          )}
+          {status !== undefined && (
+            <ThemedText numberOfLines={1} tone="quietText" variant="caption">
+              {status}
+            </ThemedText>
+          )}
+        </View>
+        {children}
+        {onSave && (
+          <IconButton icon="checkmark" label={t`Save`} onPress={onSave} variant="filled" />
         )}
       </View>
-      {children}
-      {onSave && <IconButton icon="checkmark" label={t`Save`} onPress={onSave} variant="filled" />}
-    </View>
+      <NotificationBanner />
+    </>
   );
 }
 

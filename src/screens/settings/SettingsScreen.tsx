@@ -6,6 +6,7 @@ import { TitleHeader } from "@/components/layout/TitleHeader";
 import { TopBar } from "@/components/layout/TopBar";
 
 import { AppearanceSection } from "./AppearanceSection";
+import { NotificationSection } from "./NotificationSection";
 
 export function SettingsScreen() {
   return (
@@ -14,6 +15,7 @@ export function SettingsScreen() {
       <TitleHeader title={t`Settings`} />
       <ScrollBody>
         <AppearanceSection />
+        <NotificationSection />
       </ScrollBody>
     </Screen>
   );

@@ -3,9 +3,14 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider, usePathname } from "expo
 import { OverlayProvider } from "@/components/overlays/OverlayProvider";
 import { usePalette } from "@/hooks/use-styles";
 
+import { useNotificationPermissionPrompt, useNotificationResponses } from "./use-notifications";
+
 export function RootNavigator() {
   const palette = usePalette();
   const pathname = usePathname();
+  useNotificationResponses();
+  useNotificationPermissionPrompt();
+
   const baseTheme = palette.scheme === "dark" ? DarkTheme : DefaultTheme;
   const colors = {
     ...baseTheme.colors,

@@ -1,14 +1,17 @@
 import { t } from "@lingui/core/macro";
 
+import { FieldError } from "@/components/forms/FieldError";
 import { NotesField } from "@/components/forms/NotesField";
 import { SwitchRow } from "@/components/forms/SwitchRow";
 import { TitleField } from "@/components/forms/TitleField";
 import { ChoiceSheet } from "@/components/overlays/ChoiceSheet";
 import { SheetRow } from "@/components/overlays/SheetRow";
+import { ReminderRows } from "@/components/reminders/ReminderRows";
 import { useTags } from "@/components/tags/use-tags";
 import { DueSheet } from "@/components/tasks/DueSheet";
 import { listPriorityChoices } from "@/components/tasks/priority-choices";
 import { useTimeContext } from "@/hooks/use-time-context";
+import { getTaskAnchor } from "@/lib/reminders/firing-times";
 import { formatDue } from "@/lib/tasks/due";
 import { getPriorityName } from "@/lib/tasks/task";
 
@@ -39,6 +42,12 @@ export function TaskFields({ form: { draft, errors, updateDraft }, isNew }: Task
       <SheetRow icon="calendar-outline" label={t`Due`} value={formatDue(draft, timeContext)}>
         <DueSheet onChange={updateDraft} value={draft} />
       </SheetRow>
+      <ReminderRows
+        onChange={(reminders) => updateDraft({ reminders })}
+        reminders={draft.reminders}
+        subject={{ type: "task", anchor: getTaskAnchor(draft, timeContext.timeZone) }}
+      />
+      <FieldError message={errors.reminders} />
       <SheetRow
         icon="flag-outline"
         label={t`Priority`}

@@ -1,8 +1,7 @@
 import { t } from "@lingui/core/macro";
-import { useState } from "react";
 
 import { ItemFallback } from "@/components/layout/ItemFallback";
-import { usePorts } from "@/hooks/use-services";
+import { useNewId } from "@/hooks/use-services";
 import type { CalendarDate } from "@/lib/date/calendar-date";
 import { createTaskDraft } from "@/lib/tasks/task";
 import { useGetTaskQuery } from "@/store/tasks-api";
@@ -10,7 +9,7 @@ import { useGetTaskQuery } from "@/store/tasks-api";
 import { TaskForm } from "./TaskForm";
 
 export function NewTaskScreen({ dueDate }: { dueDate: CalendarDate | null }) {
-  const [id] = useState(usePorts().createId);
+  const id = useNewId();
   return <TaskForm saved={createTaskDraft(id, { dueDate })} status="new" />;
 }
 

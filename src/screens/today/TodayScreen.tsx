@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/components/layout/EmptyState";
 import { Screen } from "@/components/layout/Screen";
@@ -10,8 +11,11 @@ import { formatDayHeading } from "@/lib/date/format";
 import { getDueGroup } from "@/lib/tasks/due";
 import { getTodaySortKey } from "@/lib/tasks/order";
 import { useListTodayTasksInfiniteQuery } from "@/store/tasks-api";
+import { space } from "@/theme/tokens";
 
 import { ProgressSummary } from "./ProgressSummary";
+import { TodayAgenda } from "./TodayAgenda";
+import { TodayHabits } from "./TodayHabits";
 
 export function TodayScreen() {
   const timeContext = useTimeContext();
@@ -26,6 +30,12 @@ export function TodayScreen() {
         emptyState={
           <EmptyState icon="sunny-outline" message={t`Nothing is due today. Add a task below.`} />
         }
+        footer={
+          <View style={styles.sections}>
+            <TodayHabits />
+            <TodayAgenda />
+          </View>
+        }
         getSortKey={getTodaySortKey}
         header={<ProgressSummary />}
         query={query}
@@ -34,3 +44,5 @@ export function TodayScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ sections: { paddingHorizontal: space.lg } });
