@@ -1,0 +1,178 @@
+import { compact, groupBy } from "es-toolkit";
+import ICAL from "ical.js";
+
+import { ALL_DAY_ANCHOR_MINUTES, formatUtcValue, toMinuteOfDay } from "./date-value";
+import { formatRrule } from "./format-rrule";
+import { formatUid } from "./uid";
+import { createTimeZoneComponent, type JcalComponent, type JcalProperty } from "./write-time-zone";
+import { addCalendarDays, type CalendarDate, splitDate } from "../date/calendar-date";
+import type { TimeContext } from "../date/time-context";
+import { type Instant, toWallClock } from "../date/time-zone";
+import type { CalendarEvent, EventSpan } from "../events/event";
+import { alignRuleToSpan } from "../events/occurrences";
+import { getSpanStart, moveSpanToDate } from "../events/span";
+import { mapWithProgress } from "../import/map-with-progress";
+import type { JobControl } from "../jobs/job";
+import { getTaskAnchor } from "../reminders/firing-times";
+import type { Reminder } from "../reminders/reminder";
+import { countOccurrencesBefore, findOccurrenceOnOrAfter } from "../repeat/occurrences";
+import type { RepeatRule } from "../repeat/rule";
+import type { Task } from "../tasks/task";
+
+const HEADER = "BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Do List Diary//EN\r\n";
+const FOOTER = "END:VCALENDAR\r\n";
+const PRIORITY_LEVELS = { none: 0, high: 1, medium: 5, low: 9 };
+const ZONE_YEARS_AHEAD = 20;
+
+type ExportedReminder = Pick<
+  Reminder,
+  "targetId" | "fireAt" | "offsetMinutes" | "rule" | "enabled"
+>;
+type ExportedEvent = Pick<
+  CalendarEvent,
+  "id" | "title" | "notes" | "span" | "rule" | "excludedDates"
+>;
+type ExportedTask = Pick<Task, "id" | "title" | "notes" | "priority" | "dueAt" | "dueDate">;
+type ExportedItem = ExportedEvent | ExportedTask;
+
+export type CalendarContent = { items: ExportedItem[]; reminders: ExportedReminder[] };
+
+/** `span` is the first occurrence. */
+type Schedule = { span: EventSpan; rule: RepeatRule | null };
+
+/** Only a series needs its zone. A one-off time is written in UTC, which every calendar reads. */
+function getSeriesZone({ span, rule }: Schedule): string | null {
+  return rule && !span.allDay ? span.timeZone : null;
+}
+
+function createTimeProperty(
+  name: string,
+  value: CalendarDate | Instant,
+  tzid: string | null,
+): JcalProperty {
+  if (typeof value === "string") return [name, {}, "date", value];
+  if (tzid === null) return [name, {}, "date-time", formatUtcValue(value)];
+  const { date, time } = toWallClock(value, tzid);
+  return [name, { tzid }, "date-time", `${date}T${time}:00`];
+}
+
+function getStartValue(span: EventSpan): CalendarDate | Instant {
+  return span.allDay ? span.startDate : span.startAt;
+}
+
+/** iCalendar counts DTSTART as an occurrence, so the span moves to the rule's first date. */
+function getEventSchedule({ span, rule }: ExportedEvent): Schedule | null {
+  if (!rule) return { span, rule };
+  const firstDate = findOccurrenceOnOrAfter(rule, rule.startDate);
+  return firstDate ? { span: moveSpanToDate(span, firstDate), rule } : null;
+}
+
+/** The series restarts at the task's due date, with the occurrences that remain. */
+function getTaskSchedule(
+  task: ExportedTask,
+  reminders: ExportedReminder[],
+  timeZone: string,
+): Schedule | null {
+  const span = getTaskAnchor(task, timeZone)?.span;
+  if (!span) return null;
+  const rule = reminders.find((reminder) => reminder.rule)?.rule;
+  if (!rule) return { span, rule: null };
+  const count =
+    rule.count && Math.max(1, rule.count - countOccurrencesBefore(rule, getSpanStart(span).date));
+  return { span, rule: { ...alignRuleToSpan(rule, span), count } };
+}
+
+function createTrigger(
+  { fireAt, offsetMinutes, rule }: ExportedReminder,
+  span: EventSpan,
+  isTask: boolean,
+): JcalProperty | null {
+  if (fireAt !== null) return createTimeProperty("trigger", fireAt, null);
+  // An alarm cannot have a rule of its own, but a task's rule is also its repeat.
+  if (rule && !isTask) return null;
+  const minutesAfter = rule
+    ? toMinuteOfDay(rule.time) - toMinuteOfDay(getSpanStart(span).time)
+    : (span.allDay ? ALL_DAY_ANCHOR_MINUTES : 0) - (offsetMinutes ?? 0);
+  const duration = ICAL.Duration.fromSeconds(minutesAfter * 60).toString();
+  return ["trigger", isTask ? { related: "END" } : {}, "duration", duration];
+}
+
+function listEventProperties({ excludedDates }: ExportedEvent, schedule: Schedule): JcalProperty[] {
+  const { span, rule } = schedule;
+  const tzid = getSeriesZone(schedule);
+  return [
+    createTimeProperty("dtstart", getStartValue(span), tzid),
+    createTimeProperty("dtend", span.allDay ? addCalendarDays(span.endDate, 1) : span.endAt, tzid),
+    ...(rule ? excludedDates : []).map((date) =>
+      createTimeProperty("exdate", getStartValue(moveSpanToDate(span, date)), tzid),
+    ),
+  ];
+}
+
+function listTaskProperties({ priority }: ExportedTask, schedule: Schedule): JcalProperty[] {
+  // An RRULE requires DTSTART.
+  const timeNames = schedule.rule ? ["dtstart", "due"] : ["due"];
+  return [
+    ...timeNames.map((name) =>
+      createTimeProperty(name, getStartValue(schedule.span), getSeriesZone(schedule)),
+    ),
+    ["priority", {}, "integer", PRIORITY_LEVELS[priority]],
+  ];
+}
+
+function createItemComponent(
+  item: ExportedItem,
+  schedule: Schedule,
+  reminders: ExportedReminder[],
+  now: Instant,
+): JcalComponent {
+  const isTask = "priority" in item;
+  const properties: JcalProperty[] = [
+    ["uid", {}, "text", formatUid(item.id)],
+    createTimeProperty("dtstamp", now, null),
+    ["summary", {}, "text", item.title],
+    ...(isTask ? listTaskProperties(item, schedule) : listEventProperties(item, schedule)),
+  ];
+  if (item.notes) properties.push(["description", {}, "text", item.notes.replace(/\r\n?/g, "\n")]);
+  // The "unknown" type writes the text as it is.
+  if (schedule.rule)
+    properties.push(["rrule", {}, "unknown", formatRrule(schedule.rule, getSeriesZone(schedule))]);
+
+  const triggers = reminders.map(
+    (reminder) => reminder.enabled && createTrigger(reminder, schedule.span, isTask),
+  );
+  const alarms = compact(triggers).map((trigger): JcalComponent => [
+    "valarm",
+    [["action", {}, "text", "DISPLAY"], ["description", {}, "text", item.title], trigger],
+    [],
+  ]);
+  return [isTask ? "vtodo" : "vevent", properties, alarms];
+}
+
+/** Returns the text of an .ics file, with events as VEVENT and tasks as VTODO. */
+export async function writeCalendar(
+  { items, reminders }: CalendarContent,
+  { now, today, timeZone }: TimeContext,
+  control: JobControl,
+): Promise<string> {
+  const remindersByTargetId = groupBy(reminders, ({ targetId }) => targetId);
+  const currentYear = splitDate(today).year;
+  const firstYearByZone = new Map<string, number>();
+
+  const itemTexts = await mapWithProgress(items, control, (item) => {
+    const itemReminders = remindersByTargetId[item.id] ?? [];
+    const schedule =
+      "span" in item ? getEventSchedule(item) : getTaskSchedule(item, itemReminders, timeZone);
+    if (!schedule) return "";
+    const tzid = getSeriesZone(schedule);
+    if (tzid) {
+      const { year } = splitDate(getSpanStart(schedule.span).date);
+      firstYearByZone.set(tzid, Math.min(year, firstYearByZone.get(tzid) ?? currentYear));
+    }
+    return ICAL.stringify(createItemComponent(item, schedule, itemReminders, now));
+  });
+  const zoneTexts = [...firstYearByZone].map(([tzid, firstYear]) =>
+    ICAL.stringify(createTimeZoneComponent(tzid, firstYear, currentYear + ZONE_YEARS_AHEAD)),
+  );
+  return [HEADER, ...zoneTexts, ...itemTexts, FOOTER].join("");
+}
