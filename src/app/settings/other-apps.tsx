@@ -1,0 +1,1 @@
+export { OtherAppsScreen as default } from "@/screens/other-apps/OtherAppsScreen";
