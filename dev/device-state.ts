@@ -19,6 +19,7 @@ const INITIAL_STATE = {
   isScreenProtected: false,
   unlockPrompt: null as string | null,
   sharedText: null as string | null,
+  widgetSnapshotJson: null as string | null,
 };
 
 export type DeviceState = typeof INITIAL_STATE;

@@ -5,6 +5,7 @@ import { createDiaryGate } from "@/commands/diary/diary-gate";
 import { createErrorLog } from "@/commands/error-log";
 import { runMaintenance } from "@/commands/maintenance";
 import { createReminderReconciler, REMINDER_SOURCE_KINDS } from "@/commands/reminders/reconciler";
+import { createWidgetWriter } from "@/commands/widget-writer";
 import { createDatabase } from "@/db/database";
 import { openConnection } from "@/db/open-connection";
 import { createSerialQueue } from "@/lib/async/serial-queue";
@@ -25,6 +26,7 @@ export function createServices(ports: Ports) {
     runFileJob: createSerialQueue(),
   };
   const reminderReconciler = createReminderReconciler(context);
+  const widgetWriter = createWidgetWriter(context);
 
   database.subscribe((kinds) => {
     if (kinds.some((kind) => REMINDER_SOURCE_KINDS.includes(kind)))
@@ -33,7 +35,9 @@ export function createServices(ports: Ports) {
 
   /** Brings everything outside the app up to date. A headless task awaits it before it ends. */
   async function refreshSystem() {
+    // The reconciler comes first, because it moves repeating tasks after a time zone change.
     await reminderReconciler.rearmQueue();
+    await widgetWriter.refreshWidgets();
   }
 
   function handleResume() {
@@ -42,6 +46,7 @@ export function createServices(ports: Ports) {
   }
 
   const subscribeToDevice = once(() => {
+    widgetWriter.subscribeToChanges();
     // Each delivered notification frees a slot in the queue.
     ports.clock.subscribe(reminderReconciler.reconcileQueue);
     ports.lifecycle.subscribe((state) => {
@@ -57,5 +62,5 @@ export function createServices(ports: Ports) {
     handleResume();
   }
 
-  return { ...context, reminderReconciler, refreshSystem, startApp };
+  return { ...context, reminderReconciler, widgetWriter, refreshSystem, startApp };
 }

@@ -5,6 +5,7 @@ import { updateDeviceState } from "../device-state";
 import { loadSampleData } from "../sample-data";
 import { ClockControls } from "./ClockControls";
 import { DeviceCheckbox } from "./DeviceCheckbox";
+import { HomeScreenControls } from "./HomeScreenControls";
 import { NotificationControls } from "./NotificationControls";
 
 export function DevicePanel({ services }: { services: Services }) {
@@ -23,6 +24,7 @@ export function DevicePanel({ services }: { services: Services }) {
       </fieldset>
       <ClockControls />
       <NotificationControls />
+      <HomeScreenControls services={services} />
       <fieldset>
         <legend>Failures</legend>
         <DeviceCheckbox label="Fail the next write" name="failsNextWrite" />

@@ -9,6 +9,7 @@ import { previewDatabaseFile } from "./database-file";
 import { previewDeviceLock } from "./device-lock";
 import { previewDocuments } from "./documents";
 import { previewFileStore } from "./file-store";
+import { previewLauncherShortcuts } from "./launcher-shortcuts";
 import { previewNotifications } from "./notifications";
 
 export const previewPorts: Ports = {
@@ -25,6 +26,10 @@ export const previewPorts: Ports = {
   reminderScheduler: previewNotifications.reminderScheduler,
   notifications: previewNotifications.notifications,
   deviceLock: previewDeviceLock,
+  widgets: {
+    publishSnapshot: async (widgetSnapshotJson) => updateDeviceState({ widgetSnapshotJson }),
+  },
+  launcherShortcuts: previewLauncherShortcuts,
   createId: randomUUID,
   shareText: async (sharedText) => updateDeviceState({ sharedText }),
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { Share } from "react-native";
+import { Platform, Share } from "react-native";
 
 import type { Ports } from "@/ports";
 
@@ -9,9 +9,12 @@ import { deviceDatabaseFile } from "./database-file";
 import { deviceLock } from "./device-lock";
 import { deviceDocuments } from "./documents";
 import { deviceFileStore } from "./file-store";
+import { deviceLauncherShortcuts } from "./launcher-shortcuts";
 import { deviceNotifications } from "./notifications/notifications";
 import { deviceReminderScheduler } from "./notifications/reminder-scheduler";
 import { devicePhotos } from "./photos";
+import { androidWidgets } from "./widgets/android-widgets";
+import { iosWidgets } from "./widgets/ios-widgets";
 
 export const devicePorts: Ports = {
   clock: deviceClock,
@@ -23,6 +26,8 @@ export const devicePorts: Ports = {
   reminderScheduler: deviceReminderScheduler,
   notifications: deviceNotifications,
   deviceLock,
+  widgets: Platform.OS === "android" ? androidWidgets : iosWidgets,
+  launcherShortcuts: deviceLauncherShortcuts,
   createId: randomUUID,
   async shareText(message) {
     await Share.share({ message });

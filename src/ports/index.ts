@@ -2,6 +2,7 @@ import type { AppLifecycle } from "./app-lifecycle";
 import type { Clock } from "./clock";
 import type { DeviceLock } from "./device-lock";
 import type { Documents, FileStore } from "./files";
+import type { LauncherShortcuts, Widgets } from "./home-screen";
 import type { Notifications } from "./notifications";
 import type { Photos } from "./photos";
 import type { ReminderScheduler } from "./reminder-scheduler";
@@ -18,6 +19,8 @@ export type Ports = {
   reminderScheduler: ReminderScheduler;
   notifications: Notifications;
   deviceLock: DeviceLock;
+  widgets: Widgets;
+  launcherShortcuts: LauncherShortcuts;
   /** Returns a random UUID. */
   createId(): string;
   /** Opens the system share sheet. */

@@ -1,5 +1,6 @@
 /* global jest */
 require("react-native-gesture-handler/jestSetup");
+require("./support/native-modules");
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),

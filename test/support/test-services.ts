@@ -34,6 +34,8 @@ export function createTestPorts(options) {
       authenticate: jest.fn(async () => true),
       setScreenProtected: jest.fn(async () => {}),
     },
+    widgets: { publishSnapshot: jest.fn(async () => {}) },
+    launcherShortcuts: createEmitter(),
     lifecycle: createEmitter(),
     databaseFile: createSqliteFile(),
     documents: { pickFile: jest.fn(), shareFile: jest.fn() },

@@ -1,0 +1,39 @@
+/* global jest */
+// Adjusts the preset's mocks of native modules. The libraries' JavaScript runs unchanged.
+const { NativeModules } = require("react-native");
+
+const expoModules = globalThis.expo.modules;
+
+// The preset simulates Expo Go, where notifications and background tasks are restricted.
+delete require("expo-modules-core").NativeModulesProxy.ExpoGo;
+
+// The preset lacks the modules that only Android has.
+for (const name of [
+  "RNCDatePicker",
+  "RNCTimePicker",
+  "RNCMaterialDatePicker",
+  "RNCMaterialTimePicker",
+])
+  NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
+expoModules.ExpoNotificationChannelGroupManager = {};
+expoModules.ExpoNotificationChannelManager = {
+  getNotificationChannelAsync: async () => null,
+  setNotificationChannelAsync: async () => null,
+};
+
+// The preset's functions resolve to undefined, where callers expect a list or a permission.
+expoModules.ExpoNotificationScheduler = {
+  ...NativeModules.ExpoNotificationScheduler,
+  getAllScheduledNotificationsAsync: async () => [],
+};
+expoModules.ExpoNotificationPresenter = {
+  ...NativeModules.ExpoNotificationPresenter,
+  getPresentedNotificationsAsync: async () => [],
+};
+expoModules.ExpoNotificationPermissionsModule = {
+  ...NativeModules.ExpoNotificationPermissionsModule,
+  getPermissionsAsync: async () => ({ status: "granted", canAskAgain: true }),
+};
+
+expoModules.ExtensionStorage = { setString: jest.fn(), reloadWidget: jest.fn() };
+NativeModules.AndroidWidget = { getWidgetInfo: jest.fn(async () => []), drawWidgetById: jest.fn() };
