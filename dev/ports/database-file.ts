@@ -1,16 +1,25 @@
+import { readBytesFile, writeBytesFile } from "@/db/files";
 import { DATABASE_NAME, wrapDatabase } from "@/device/sql-connection";
 import type { DatabaseFile } from "@/ports/sqlite";
-import { openDatabaseAsync } from "expo-sqlite";
+import { deleteDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 import { getDeviceState, updateDeviceState } from "../device-state";
+import { previewFileStore } from "./file-store";
+import { createTransactionLock } from "./transaction-lock";
 
 const WRITE_STATEMENT = /^(insert|update|delete)\b/;
 
+const transactionLock = createTransactionLock();
+let database: Awaited<ReturnType<typeof openDatabaseAsync>>;
+
+// The browser's SQLite storage holds only six files, so copies go to the file store as bytes.
 export const previewDatabaseFile: DatabaseFile = {
   async open() {
-    const connection = wrapDatabase(await openDatabaseAsync(DATABASE_NAME));
+    database = await openDatabaseAsync(DATABASE_NAME);
+    const connection = wrapDatabase(database);
     return {
       ...connection,
+      execute: transactionLock.wrapExecute(connection.execute),
       async query(sql, parameters) {
         if (getDeviceState().failsNextWrite && WRITE_STATEMENT.test(sql)) {
           updateDeviceState({ failsNextWrite: false });
@@ -20,4 +29,35 @@ export const previewDatabaseFile: DatabaseFile = {
       },
     };
   },
+
+  async copyTo(file) {
+    const bytes = await transactionLock.runBetweenTransactions(() => database.serializeAsync());
+    await writeBytesFile(previewFileStore, file, bytes);
+  },
+
+  async openCopy(file) {
+    const bytes = await readBytesFile(previewFileStore, file);
+    if (!bytes) throw new Error(`File "${file.name}" does not exist.`);
+    return wrapDatabase(await deserializeDatabaseAsync(bytes));
+  },
+
+  async moveTo(file) {
+    const connection = await previewDatabaseFile.open();
+    try {
+      // Only SQLite can read the browser's file. This makes it tolerate a malformed schema.
+      await connection.execute("PRAGMA writable_schema = ON");
+      await previewDatabaseFile.copyTo(file);
+    } finally {
+      await connection.close();
+    }
+    await deleteDatabaseAsync(DATABASE_NAME);
+  },
 };
+
+/** Runs `script` on the app's database, then restarts the app. */
+export function alterDatabaseAndRestart(script: string) {
+  return transactionLock.runBetweenTransactions(async () => {
+    await database.execAsync(script);
+    location.reload();
+  });
+}

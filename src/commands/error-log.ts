@@ -1,6 +1,7 @@
 import type { Database } from "@/db/database";
 import { readTextFile, writeTextFile } from "@/db/files";
 import { selectSettings, updateSettings } from "@/db/queries/settings";
+import { readSettingsMirror } from "@/db/settings-mirror";
 import { createSerialQueue } from "@/lib/async/serial-queue";
 import { redactError } from "@/lib/errors/redact-error";
 import type { Ports } from "@/ports";
@@ -14,13 +15,18 @@ export type ErrorLog = ReturnType<typeof createErrorLog>;
 export function createErrorLog({ files, clock, documents }: Ports, database: Database) {
   const enqueueJob = createSerialQueue();
 
+  async function isEnabled(): Promise<boolean> {
+    // The error being logged may be that the database will not open.
+    const settings = await database.read(selectSettings).catch(() => readSettingsMirror(files));
+    return settings?.crashReports ?? false;
+  }
+
   async function readRecords(): Promise<string[]> {
     return (await readTextFile(files, LOG_FILE))?.split(RECORD_SEPARATOR) ?? [];
   }
 
   async function appendRecord(error: unknown) {
-    const { crashReports } = await database.read(selectSettings);
-    if (!crashReports) return;
+    if (!(await isEnabled())) return;
     const record = `${new Date(clock.now()).toISOString()} ${redactError(error)}`;
     const records = [...(await readRecords()), record].slice(-MAX_RECORD_COUNT);
     await writeTextFile(files, LOG_FILE, records.join(RECORD_SEPARATOR));
@@ -34,10 +40,10 @@ export function createErrorLog({ files, clock, documents }: Ports, database: Dat
 
     shareLog: () => documents.shareFile(LOG_FILE, "text/plain"),
 
-    setEnabled: (crashReports: boolean) =>
-      enqueueJob(async () => {
-        await database.write((transaction) => updateSettings(transaction, { crashReports }));
-        if (!crashReports) await files.remove(LOG_FILE);
-      }),
+    clearLog: () => enqueueJob(() => files.remove(LOG_FILE)),
+
+    async setEnabled(crashReports: boolean) {
+      await database.write((transaction) => updateSettings(transaction, { crashReports }));
+    },
   };
 }

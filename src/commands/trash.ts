@@ -31,19 +31,23 @@ export async function deleteItem({ database, ports }: CommandContext, { type, id
   });
 }
 
+/** Detached occurrences that were deleted with their series have its `deletedAt`. */
+function wasDeletedWithSeries(transaction: Transaction, seriesId: string) {
+  const seriesDeletedAt = transaction
+    .select({ deletedAt: events.deletedAt })
+    .from(events)
+    .where(eq(events.id, seriesId));
+  return and(eq(events.seriesId, seriesId), inArray(events.deletedAt, seriesDeletedAt));
+}
+
 export async function restoreItem({ database }: CommandContext, { type, id }: ItemRef) {
   const table = getItemTable(type);
   await database.write(async (transaction) => {
     if (type === "event") {
-      // Detached occurrences that were deleted with their series have its `deletedAt`.
-      const seriesDeletedAt = transaction
-        .select({ deletedAt: events.deletedAt })
-        .from(events)
-        .where(eq(events.id, id));
       await transaction
         .update(events)
         .set({ deletedAt: null })
-        .where(and(eq(events.seriesId, id), inArray(events.deletedAt, seriesDeletedAt)));
+        .where(wasDeletedWithSeries(transaction, id));
     }
     await transaction.update(table).set({ deletedAt: null }).where(eq(table.id, id));
   });
@@ -58,11 +62,13 @@ async function purgeRows(transaction: Transaction, type: ItemType, where: SQL | 
   await transaction.delete(table).where(where);
 }
 
-export async function purgeItem({ database }: CommandContext, { type, id }: ItemRef) {
+export async function purgeItem({ database, diaryGate }: CommandContext, { type, id }: ItemRef) {
+  if (type === "diary") await diaryGate.assertOpen();
   const table = getItemTable(type);
-  await database.write((transaction) =>
-    purgeRows(transaction, type, and(eq(table.id, id), isNotNull(table.deletedAt))),
-  );
+  await database.write(async (transaction) => {
+    if (type === "event") await purgeRows(transaction, type, wasDeletedWithSeries(transaction, id));
+    await purgeRows(transaction, type, and(eq(table.id, id), isNotNull(table.deletedAt)));
+  });
 }
 
 export async function purgeExpiredItems({ database, ports }: CommandContext) {

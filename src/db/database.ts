@@ -23,13 +23,24 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>) {
   const enqueueJob = createSerialQueue();
   const changes = createEmitter<DataKind[]>();
   let session: Session | undefined;
+  let lastOpenFailure: { error: unknown } | undefined;
+
+  async function openSession(): Promise<Session> {
+    try {
+      const connection = await openConnection();
+      return { connection, builder: createQueryBuilder(connection) };
+    } catch (error) {
+      lastOpenFailure = { error };
+      throw error;
+    }
+  }
 
   function runJob<Result>(job: (session: Session) => Promise<Result>): Promise<Result> {
+    const earlierFailure = lastOpenFailure;
     return enqueueJob(async () => {
-      if (!session) {
-        const connection = await openConnection();
-        session = { connection, builder: createQueryBuilder(connection) };
-      }
+      // Jobs queued behind a failed attempt share its error: an attempt can include a migration.
+      if (lastOpenFailure && lastOpenFailure !== earlierFailure) throw lastOpenFailure.error;
+      session ??= await openSession();
       return job(session);
     });
   }
@@ -51,6 +62,15 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>) {
       if (changedKinds.size > 0) changes.emit([...changedKinds]);
       return result;
     },
+
+    /** Closes the connection and runs `job`, which may move the file. The next job reopens it. */
+    runClosed: (job: () => Promise<void>) =>
+      enqueueJob(async () => {
+        const connection = session?.connection;
+        session = undefined;
+        await connection?.close();
+        await job();
+      }),
 
     subscribe: changes.subscribe,
   };

@@ -1,4 +1,4 @@
-import type { FileStore, FileWriter, StoredFile } from "@/ports/files";
+import type { FileStore, FileWriter, StorageDirectory, StoredFile } from "@/ports/files";
 
 /** Replaces `file` with the bytes that `produce` writes, or leaves it unchanged if that fails. */
 export async function streamToFile(
@@ -35,4 +35,14 @@ export async function readBytesFile(
 export async function readTextFile(files: FileStore, file: StoredFile): Promise<string | null> {
   const bytes = await readBytesFile(files, file);
   return bytes && new TextDecoder().decode(bytes);
+}
+
+export async function removeFiles(
+  files: FileStore,
+  directory: StorageDirectory,
+  isRemoved: (name: string) => boolean,
+): Promise<void> {
+  for (const name of await files.list(directory)) {
+    if (isRemoved(name)) await files.remove({ directory, name });
+  }
 }

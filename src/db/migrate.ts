@@ -15,19 +15,23 @@ export async function readSchemaVersion(connection: SqlConnection): Promise<numb
   return Number(rows[0]?.[0]);
 }
 
+type MigrationOptions = {
+  scripts?: string[];
+  /** Writes initial rows, in the migration's transaction. */
+  seedRows?(): Promise<void>;
+};
+
 /** Applies the pending `scripts` in one transaction. Foreign key enforcement must be off. */
 export async function migrateSchema(
   connection: SqlConnection,
   fromVersion: number,
-  scripts = MIGRATION_SCRIPTS,
+  { scripts = MIGRATION_SCRIPTS, seedRows }: MigrationOptions = {},
 ): Promise<void> {
-  if (fromVersion > scripts.length) {
-    throw new NewerDatabaseError(`user_version ${fromVersion} exceeds ${scripts.length}.`);
-  }
-  if (fromVersion === scripts.length) return;
+  if (fromVersion >= scripts.length) return;
 
   await runInTransaction(connection, async () => {
     for (const script of scripts.slice(fromVersion)) await connection.execute(script);
+    await seedRows?.();
     const violations = await connection.query("PRAGMA foreign_key_check", []);
     if (violations.length > 0) {
       throw new Error(`Migration left ${violations.length} foreign key violations.`);

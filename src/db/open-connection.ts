@@ -1,20 +1,48 @@
 import type { Ports } from "@/ports";
 import type { SqlConnection } from "@/ports/sqlite";
 
-import { migrateSchema, readSchemaVersion } from "./migrate";
+import { MIGRATION_SCRIPTS, migrateSchema, NewerDatabaseError, readSchemaVersion } from "./migrate";
+import { updateSettings } from "./queries/settings";
+import { readSettingsMirror } from "./settings-mirror";
+import { runAfterSnapshot } from "./snapshots/snapshot-store";
+import { createQueryBuilder } from "./transaction";
 
-export async function openConnection({ databaseFile }: Ports): Promise<SqlConnection> {
-  const connection = await databaseFile.open();
+async function prepareSchema(ports: Ports, connection: SqlConnection, scripts: string[]) {
+  const builder = createQueryBuilder(connection);
+  const version = await readSchemaVersion(connection);
+
+  // A new database that replaces a lost one keeps its settings, so the diary stays locked.
+  async function seedRows() {
+    const settings = await readSettingsMirror(ports.files);
+    if (settings) await updateSettings(builder, settings);
+  }
+
+  if (version === 0) {
+    await migrateSchema(connection, version, { scripts, seedRows });
+  } else if (version < scripts.length) {
+    const runMigration = () => migrateSchema(connection, version, { scripts });
+    await runAfterSnapshot(ports, (job) => job(builder), "migration", runMigration);
+  } else if (version > scripts.length) {
+    throw new NewerDatabaseError(`user_version ${version} exceeds ${scripts.length}.`);
+  }
+}
+
+export async function openConnection(
+  ports: Ports,
+  scripts = MIGRATION_SCRIPTS,
+): Promise<SqlConnection> {
+  const connection = await ports.databaseFile.open();
   try {
     // With foreign keys on, a migration that rebuilds a table would cascade-delete its children.
     await connection.execute("PRAGMA busy_timeout = 5000; PRAGMA foreign_keys = OFF");
-    await migrateSchema(connection, await readSchemaVersion(connection));
+    await prepareSchema(ports, connection, scripts);
     await connection.execute(
       "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON",
     );
     return connection;
   } catch (error) {
-    await connection.close();
+    // A failure to close would replace the error that says whether the file is damaged.
+    await connection.close().catch(() => undefined);
     throw error;
   }
 }

@@ -46,7 +46,8 @@ export const deviceFileStore: FileStore = {
   },
 
   async createWriter(storedFile) {
-    const partialFile = getFile({ ...storedFile, name: `${storedFile.name}.partial` });
+    // No stored file has "~" in its name, so the partial file cannot replace one.
+    const partialFile = getFile({ ...storedFile, name: `${storedFile.name}~partial` });
     partialFile.create({ overwrite: true });
     const handle = partialFile.open(FileMode.WriteOnly);
     return {

@@ -1,3 +1,5 @@
+import type { StoredFile } from "./files";
+
 export type SqlValue = string | number | null;
 
 export type SqlConnection = {
@@ -10,4 +12,10 @@ export type SqlConnection = {
 
 export type DatabaseFile = {
   open(): Promise<SqlConnection>;
+  /** Writes the committed data to a new `file`. The open connection stays usable meanwhile. */
+  copyTo(file: StoredFile): Promise<void>;
+  /** Opens a scratch copy of the database in `file`. Changes never reach `file`. */
+  openCopy(file: StoredFile): Promise<SqlConnection>;
+  /** Moves the closed database to `file`, unread, so that the next `open` creates a new one. */
+  moveTo(file: StoredFile): Promise<void>;
 };

@@ -1,31 +1,82 @@
 import initSqlJs from "sql.js";
 
+import { readBytesFile, writeBytesFile } from "@/db/files";
+
+import { createMemoryFiles } from "./memory-files";
+import { createTransactionLock } from "../../dev/ports/transaction-lock";
+
 const sqlJs = initSqlJs();
 
-/** Real SQLite in memory. The data outlives a connection, as a file's would. */
-export function createSqliteFile() {
+async function openSqlite(bytes) {
+  // sql.js would write to a Buffer in place.
+  return new (await sqlJs).Database(bytes && Uint8Array.from(bytes));
+}
+
+function runQuery(sqlite, sql, parameters = []) {
+  return sqlite.exec(sql, parameters)[0]?.values ?? [];
+}
+
+/** Real SQLite in memory. The data outlives a connection, as a file's would. Copies go to `files`. */
+export function createSqliteFile(files = createMemoryFiles().files) {
+  const transactionLock = createTransactionLock();
   let sqlite;
+
+  function createConnection(database) {
+    return {
+      async query(sql, parameters) {
+        databaseFile.onStatement(sql, parameters);
+        return runQuery(database, sql, parameters);
+      },
+      async execute(script) {
+        databaseFile.onStatement(script, []);
+        database.run(script);
+      },
+      async close() {},
+    };
+  }
 
   const databaseFile = {
     /** Called before each statement. A test replaces it to record statements or to throw. */
     onStatement: (_sql, _parameters) => {},
 
     async open() {
-      sqlite ??= new (await sqlJs).Database();
-      return {
-        async query(sql, parameters) {
-          databaseFile.onStatement(sql, parameters);
-          return databaseFile.runQuery(sql, parameters);
-        },
-        async execute(script) {
-          databaseFile.onStatement(script, []);
-          sqlite.run(script);
-        },
-        async close() {},
-      };
+      sqlite ??= await openSqlite();
+      const connection = createConnection(sqlite);
+      return { ...connection, execute: transactionLock.wrapExecute(connection.execute) };
     },
 
-    runQuery: (sql, parameters = []) => sqlite.exec(sql, parameters)[0]?.values ?? [],
+    async copyTo(file) {
+      const bytes = await transactionLock.runBetweenTransactions(async () =>
+        databaseFile.readBytes(),
+      );
+      await writeBytesFile(files, file, bytes);
+    },
+
+    async openCopy(file) {
+      const copy = await openSqlite(await readBytesFile(files, file));
+      return { ...createConnection(copy), close: async () => copy.close() };
+    },
+
+    async moveTo(file) {
+      await databaseFile.copyTo(file);
+      await databaseFile.writeBytes(undefined);
+    },
+
+    readBytes() {
+      // Exporting reopens the database, which resets its pragmas.
+      const [[foreignKeys]] = runQuery(sqlite, "PRAGMA foreign_keys");
+      const bytes = sqlite.export();
+      sqlite.run(`PRAGMA foreign_keys = ${foreignKeys}`);
+      return bytes;
+    },
+
+    /** Replaces the file's content. Connections to the previous content stop working. */
+    async writeBytes(bytes) {
+      sqlite?.close();
+      sqlite = await openSqlite(bytes);
+    },
+
+    runQuery: (sql, parameters) => runQuery(sqlite, sql, parameters),
 
     /** Every row of every table, by table name. */
     dumpTables() {

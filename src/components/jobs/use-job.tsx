@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 
+import { DiaryLockedError } from "@/commands/diary/diary-gate";
 import { OverlayStackContext, useOverlay } from "@/hooks/use-overlay";
 import { useRequiredContext } from "@/hooks/use-required-context";
 import { useServices } from "@/hooks/use-services";
@@ -21,6 +22,13 @@ type JobOptions<Output> = {
 
 type JobResult<Output> = { ok: true; value: Output } | { ok: false };
 
+/** Returns null for an unexpected error. */
+function describeRefusal(error: unknown): string | null {
+  if (error instanceof DiaryLockedError)
+    return t`Your diary locked before this finished. Try again.`;
+  return error instanceof InputError ? error.message : null;
+}
+
 /**
  * Returns a function that runs a long command behind a progress dialog. It never rejects: a failure
  * is shown in an alert that stays until dismissed, and a cancellation is silent.
@@ -33,11 +41,10 @@ export function useJob() {
   function reportFailure(error: unknown, title: string) {
     if (error instanceof JobCancelledError) return;
 
-    const isRefusal = error instanceof InputError;
-    if (!isRefusal) void services.errorLog.recordError(error);
-    const message = isRefusal
-      ? error.message
-      : t`Something went wrong. Check that this device has free storage, then try again.`;
+    const refusal = describeRefusal(error);
+    if (refusal === null) void services.errorLog.recordError(error);
+    const message =
+      refusal ?? t`Something went wrong. Check that this device has free storage, then try again.`;
     openOverlay(<JobFailureDialog message={message} title={title} />);
   }
 

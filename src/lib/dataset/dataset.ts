@@ -29,6 +29,8 @@ export const RECORD_SCHEMAS = {
 
 export type CollectionName = keyof typeof RECORD_SCHEMAS;
 
+export const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS) as CollectionName[];
+
 /** Validated records of every kind, without the columns that are derived from them. */
 export type Dataset = { [Name in CollectionName]: z.output<(typeof RECORD_SCHEMAS)[Name]>[] };
 

@@ -10,6 +10,7 @@ const SQLITE_FAILURES = [
   "database or disk is full",
   "disk I/O error",
   "file is not a database",
+  "malformed database schema",
 ];
 
 /** Describes `error` by type and stack frames. The message is left out: it can quote user text. */

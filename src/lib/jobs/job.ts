@@ -20,6 +20,16 @@ export function createPhaseControl(control: JobControl, start: number, end: numb
   };
 }
 
+/** Returns a function that adds finished units of work to the progress, or throws if cancelled. */
+export function createProgressCounter(control: JobControl, totalCount: number) {
+  let finishedCount = 0;
+  return function addProgress(count: number) {
+    control.throwIfCancelled();
+    finishedCount += count;
+    control.reportProgress(finishedCount / totalCount);
+  };
+}
+
 /**
  * Reports progress and yields to the event loop. File access is synchronous on phones, so a loop
  * over it would otherwise block rendering and the Cancel button.

@@ -1,0 +1,8 @@
+import type { DiaryReader } from "./diary-reader";
+import { selectDeletedItemPage } from "../queries/deleted-items";
+import { diaryEntries } from "../schema/diary";
+
+export function selectDeletedItemPageWithDiary(reader: DiaryReader, offset: number) {
+  const { bodyText, date } = diaryEntries;
+  return selectDeletedItemPage(reader, offset, { type: "diary", title: bodyText, date });
+}
