@@ -12,6 +12,7 @@ import { ServicesContext, ViewPortsContext } from "@/hooks/use-services";
 import type { ViewPorts } from "@/ports/views";
 import { routes } from "@/routes";
 import { StartupGate } from "@/screens/shell/StartupGate";
+import { UncaughtErrorGate } from "@/screens/shell/UncaughtErrorGate";
 import type { Services } from "@/services";
 import { createStore } from "@/store/create-store";
 
@@ -31,9 +32,11 @@ export function createRoot(services: Services, viewPorts: ViewPorts) {
                   <PersistGate persistor={persistor}>
                     <PaletteProvider>
                       <ToastProvider>
-                        <StartupGate>
-                          <ExpoRoot context={routes} />
-                        </StartupGate>
+                        <UncaughtErrorGate>
+                          <StartupGate>
+                            <ExpoRoot context={routes} />
+                          </StartupGate>
+                        </UncaughtErrorGate>
                       </ToastProvider>
                     </PaletteProvider>
                   </PersistGate>

@@ -3,27 +3,37 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type PropsWithChildren, useEffect } from "react";
 
 import { Button } from "@/components/basics/Button";
-import { EmptyState } from "@/components/layout/EmptyState";
-import { Screen } from "@/components/layout/Screen";
 import { useStartAppQuery } from "@/store/startup-api";
+
+import { ProblemScreen } from "./ProblemScreen";
+import { RecoveryScreen } from "./RecoveryScreen";
 
 /** Renders `children` at once, so that they load while the database opens behind the splash screen. */
 export function StartupGate({ children }: PropsWithChildren) {
-  const { isLoading, isError, refetch } = useStartAppQuery();
+  const { data: startup, isLoading, refetch } = useStartAppQuery();
 
   useEffect(() => {
     if (!isLoading) hideSplashScreen();
   }, [isLoading]);
 
-  if (!isError) return children;
+  if (isLoading || startup?.status === "ready") return children;
+  if (startup?.status === "damaged") {
+    return <RecoveryScreen onRestart={refetch} snapshot={startup.snapshot} />;
+  }
+  if (startup?.status === "newer") {
+    return (
+      <ProblemScreen
+        message={t`Your data was saved by a newer version of Do List Diary. It hasn't been changed, and will open once the app is updated.`}
+        title={t`Update the app`}
+      />
+    );
+  }
   return (
-    <Screen>
-      <EmptyState
-        icon="alert-circle-outline"
-        message={t`Your data couldn't be opened. Nothing has been changed.`}
-      >
-        <Button label={t`Try again`} onPress={refetch} variant="filled" />
-      </EmptyState>
-    </Screen>
+    <ProblemScreen
+      message={t`Nothing has been changed. Check that this device has free storage, then try again.`}
+      title={t`Your data couldn't be opened`}
+    >
+      <Button label={t`Try again`} onPress={refetch} variant="filled" />
+    </ProblemScreen>
   );
 }
