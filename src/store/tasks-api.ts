@@ -1,3 +1,5 @@
+import { addTasks } from "@/commands/tasks/add-tasks";
+import { catchUpTasks, undoCatchUp } from "@/commands/tasks/catch-up";
 import { completeTask, reopenTask } from "@/commands/tasks/complete-task";
 import { saveTasks, setSubtasksDone } from "@/commands/tasks/edit-task";
 import type { Page } from "@/db/page";
@@ -47,6 +49,9 @@ export const {
 export const taskCommands = api.injectEndpoints({
   endpoints: (build) => ({
     saveTasks: build.mutation(defineCommand(saveTasks)),
+    addTasks: build.mutation(defineCommand(addTasks)),
+    catchUpTasks: build.mutation(defineCommand(catchUpTasks)),
+    undoCatchUp: build.mutation(defineCommand(undoCatchUp)),
     completeTask: build.mutation(defineCommand(completeTask)),
     reopenTask: build.mutation(defineCommand(reopenTask)),
     setSubtasksDone: build.mutation({

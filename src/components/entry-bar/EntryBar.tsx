@@ -1,53 +1,33 @@
 import { t } from "@lingui/core/macro";
-import { useState } from "react";
-import { View } from "react-native";
+import { useRef } from "react";
+import { type TextInput, View } from "react-native";
 
-import { useCommand } from "@/hooks/use-command";
 import { useOverlay } from "@/hooks/use-overlay";
-import { usePorts } from "@/hooks/use-services";
 import { defineStyles } from "@/hooks/use-styles";
-import { createTaskDraft, type TaskDraft } from "@/lib/tasks/task";
-import { taskCommands } from "@/store/tasks-api";
 import { space } from "@/theme/tokens";
 
+import { EntryChips } from "./EntryChips";
 import { QuickAddSheet } from "./QuickAddSheet";
+import { type EntryFormOptions, useEntryForm } from "./use-entry-form";
 import { IconButton } from "../basics/IconButton";
 import { FieldError } from "../forms/FieldError";
 import { WrappingField } from "../forms/WrappingField";
 
-type EntryBarProps = {
-  defaults: Partial<TaskDraft>;
-  /** Calls `write` and shows the new task. Resolves to whether it was saved. */
-  onAddTask(draft: TaskDraft, write: () => Promise<boolean>): Promise<boolean>;
-};
-
-export function EntryBar({ defaults, onAddTask }: EntryBarProps) {
+export function EntryBar({ defaults, onAddTasks }: EntryFormOptions) {
   const styles = useStyles();
-  const { createId } = usePorts();
   const openOverlay = useOverlay();
-  const [text, setText] = useState("");
-  const [error, setError] = useState<string>();
-  const saveTasks = useCommand(taskCommands.saveTasks, (errors) =>
-    setError(Object.values(errors)[0]),
-  );
-  const hasText = text.trim() !== "";
+  const inputRef = useRef<TextInput>(null);
+  const form = useEntryForm({ defaults, onAddTasks });
 
-  function changeText(nextText: string) {
-    setText(nextText);
-    setError(undefined);
-  }
-
-  async function submitTask() {
-    if (!hasText) return;
-    const draft = createTaskDraft(createId(), { ...defaults, title: text.trim() });
-    changeText("");
-    const isSaved = await onAddTask(draft, async () => (await saveTasks([draft])).ok);
-    if (!isSaved) setText((typedSince) => `${text} ${typedSince}`.trimEnd());
+  function dismissChip(key: string) {
+    form.dismissChip(key);
+    inputRef.current?.focus();
   }
 
   return (
     <View style={styles.container}>
-      <FieldError message={error} />
+      <FieldError message={form.error} />
+      {form.chips.length > 0 && <EntryChips chips={form.chips} onDismiss={dismissChip} />}
       <View style={styles.bar}>
         <IconButton
           icon="add"
@@ -57,16 +37,19 @@ export function EntryBar({ defaults, onAddTask }: EntryBarProps) {
         />
         <WrappingField
           label={t`Add a task`}
-          onChangeText={changeText}
-          onSubmit={submitTask}
+          onChangeText={form.changeText}
+          onFocus={form.preloadParser}
+          onPasteLines={form.pasteLines}
+          onSubmit={form.submitEntry}
+          ref={inputRef}
           style={styles.input}
-          value={text}
+          value={form.text}
         />
         <IconButton
-          disabled={!hasText}
+          disabled={!form.hasText}
           icon="arrow-up"
           label={t`Add`}
-          onPress={submitTask}
+          onPress={form.submitEntry}
           variant="filled"
         />
       </View>

@@ -1,3 +1,5 @@
+import { splitLines } from "@/lib/text/lines";
+
 import { TextField, type TextFieldProps } from "./TextField";
 
 type WrappingFieldProps = Omit<TextFieldProps, "value" | "onChangeText"> & {
@@ -17,14 +19,15 @@ export function WrappingField({
   ...props
 }: WrappingFieldProps) {
   function handleChange(text: string) {
-    const lines = text.split(/\r?\n/);
+    const textWithoutBreak = text.replace(/\r?\n/, "");
     // A hardware keyboard's Enter can arrive as an inserted line break.
-    const isEnterKey = lines.length === 2 && lines.join("") === value;
+    const isEnterKey = textWithoutBreak !== text && textWithoutBreak === value;
     if (isEnterKey) return onSubmit?.();
 
-    const nonEmptyLines = lines.filter(Boolean);
-    onChangeText(nonEmptyLines.join(" "));
-    if (nonEmptyLines.length > 1) onPasteLines?.(text);
+    const lines = splitLines(text);
+    if (lines.length <= 1) return onChangeText(text.replace(/[\r\n]/g, ""));
+    onChangeText(lines.join(" "));
+    onPasteLines?.(text);
   }
 
   return (

@@ -1,4 +1,4 @@
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { type ReactElement, useRef } from "react";
@@ -15,6 +15,7 @@ import { space } from "@/theme/tokens";
 
 import { TaskGroupHeading } from "./TaskGroupHeading";
 import { TaskListItem } from "./TaskListItem";
+import { useCatchUp } from "./use-catch-up";
 import { useOptimisticTasks } from "./use-optimistic-tasks";
 import { EntryBar } from "../entry-bar/EntryBar";
 import { LoadFailure } from "../layout/LoadFailure";
@@ -26,6 +27,8 @@ type TaskBoardProps = {
   /** Initial values of a task added here. */
   defaults: Partial<TaskDraft>;
   belongsInList(draft: TaskDraft): boolean;
+  /** Only for a list that shows every overdue task, because the action moves them all. */
+  offersCatchUp?: boolean;
   header?: ReactElement;
   /** Follows the open tasks, and precedes the completed ones. */
   footer?: ReactElement;
@@ -38,6 +41,7 @@ export function TaskBoard({
   getSortKey,
   defaults,
   belongsInList,
+  offersCatchUp,
   header,
   footer,
   emptyState,
@@ -45,6 +49,7 @@ export function TaskBoard({
   const timeContext = useTimeContext();
   const { clock } = usePorts();
   const showToast = useToast();
+  const openCatchUp = useCatchUp();
   const listRef = useRef<FlashListRef<TaskListRow>>(null);
   const { pendingChanges, applyChange, setTaskChecked, deleteTask } = useOptimisticTasks();
   const tasks = listLoadedItems(query.data);
@@ -58,7 +63,7 @@ export function TaskBoard({
   }
 
   async function addTask(draft: TaskDraft, write: () => Promise<boolean>) {
-    const change = { task: summarizeNewTask(draft, clock.now()), state: "unchecked" } as const;
+    const change = { task: summarizeNewTask(draft, clock.now()), state: "added" } as const;
     const index = buildTaskListRows(tasks, [change], getSortKey, timeContext).findIndex(
       (row) => row.key === draft.id,
     );
@@ -71,6 +76,17 @@ export function TaskBoard({
       const action = { label: t`Open`, onPress: () => router.navigate(`/task/${draft.id}`) };
       showToast({ key: "task-added", message: t`Task added · ${due}`, action });
     }
+    return isSaved;
+  }
+
+  async function addTasks(drafts: TaskDraft[], write: () => Promise<boolean>) {
+    if (drafts[0] && drafts.length === 1) return addTask(drafts[0], write);
+
+    const isSaved = await write();
+    if (isSaved)
+      showToast({
+        message: plural(drafts.length, { one: "# task added", other: "# tasks added" }),
+      });
     return isSaved;
   }
 
@@ -95,7 +111,10 @@ export function TaskBoard({
           item.type === "heading" ? (
             <>
               {item.group === "completed" && footer}
-              <TaskGroupHeading group={item.group} />
+              <TaskGroupHeading
+                group={item.group}
+                onCatchUp={offersCatchUp ? openCatchUp : undefined}
+              />
             </>
           ) : (
             <TaskListItem
@@ -108,7 +127,7 @@ export function TaskBoard({
           )
         }
       />
-      <EntryBar defaults={defaults} onAddTask={addTask} />
+      <EntryBar defaults={defaults} onAddTasks={addTasks} />
     </>
   );
 }

@@ -6,7 +6,14 @@ import { space } from "@/theme/tokens";
 
 import { SectionHeading } from "../layout/SectionHeading";
 
-export function TaskGroupHeading({ group }: { group: TaskGroup }) {
+type TaskGroupHeadingProps = {
+  group: TaskGroup;
+  /** Adds an action to the Overdue heading. */
+  onCatchUp?(): void;
+};
+
+export function TaskGroupHeading({ group, onCatchUp }: TaskGroupHeadingProps) {
+  const isOverdue = group === "overdue";
   const titles = {
     overdue: t`Overdue`,
     today: t`Due today`,
@@ -18,7 +25,11 @@ export function TaskGroupHeading({ group }: { group: TaskGroup }) {
   };
   return (
     <View style={styles.heading}>
-      <SectionHeading title={titles[group]} tone={group === "overdue" ? "danger" : "text"} />
+      <SectionHeading
+        action={isOverdue && onCatchUp ? { label: t`Catch up`, onPress: onCatchUp } : undefined}
+        title={titles[group]}
+        tone={isOverdue ? "danger" : "text"}
+      />
     </View>
   );
 }

@@ -15,17 +15,14 @@ const NEW_NAME = new RegExp(`^\\p{L}(?:[\\p{L}\\p{M}\\p{N}_-]|['’](?!s\\b))*${
 /** A hex colour, or a reference such as "A1234". */
 const CODE = /^(?:(?=.*\d)[\da-f]{6}|[a-z]{1,3}-?\d{3,})$/i;
 
-export type MarkedTagKind = keyof typeof TAG_SYNTAX;
+type MarkedTagKind = keyof typeof TAG_SYNTAX;
 /** `id` is null for a tag that does not exist yet. */
 export type TagValue = { id: string | null; name: string };
 
-export function isValidTagName(kind: MarkedTagKind, name: string): boolean {
-  return TAG_SYNTAX[kind].nameSchema.safeParse(name).success;
-}
-
 /** Matches "#label" or "@member": the longest name among `tags`, or else one new word. */
 export function matchTag(text: string, kind: MarkedTagKind, tags: Tag[]): Match<TagValue> | null {
-  if (!text.startsWith(TAG_SYNTAX[kind].marker)) return null;
+  const { marker, nameSchema } = TAG_SYNTAX[kind];
+  if (!text.startsWith(marker)) return null;
 
   const rest = text.slice(1);
   const matchingTags = tags.filter(
@@ -37,7 +34,7 @@ export function matchTag(text: string, kind: MarkedTagKind, tags: Tag[]): Match<
   if (tag) return { length: tag.name.length + 1, value: { id: tag.id, name: tag.name } };
 
   const name = NEW_NAME.exec(rest)?.[0];
-  if (!name || CODE.test(name) || !isValidTagName(kind, name)) return null;
+  if (!name || CODE.test(name) || !nameSchema.safeParse(name).success) return null;
   return { length: name.length + 1, value: { id: null, name } };
 }
 

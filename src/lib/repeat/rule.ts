@@ -29,6 +29,8 @@ const seriesSchema = z.object({
   count: createCountSchema(MAX_OCCURRENCE_COUNT).nullable().default(null),
   /** Tasks only: the interval restarts on the day the task is completed. */
   afterCompletion: z.boolean().default(false),
+  /** Tasks only: the time that the series returns to after an occurrence that was made all-day. */
+  resumeTime: timeOfDaySchema.optional(),
 });
 
 export const repeatRuleSchema = z.discriminatedUnion("freq", [

@@ -6,7 +6,10 @@ import type { TimeContext } from "../date/time-context";
 export type TaskGroup = DueGroup | "completed";
 
 /** A change that is drawn while its write is in progress. `task` fixes the row's position. */
-export type PendingTaskChange = { task: TaskSummary; state: "checked" | "unchecked" | "removed" };
+export type PendingTaskChange = {
+  task: TaskSummary;
+  state: "added" | "checked" | "unchecked" | "removed";
+};
 
 export type TaskListRow =
   | { type: "heading"; key: string; group: TaskGroup }
@@ -19,8 +22,11 @@ export function buildTaskListRows(
   timeContext: TimeContext,
 ): TaskListRow[] {
   const stateById = new Map(pendingChanges.map(({ task, state }) => [task.id, state]));
-  const allTasks = [...storedTasks, ...pendingChanges.map(({ task }) => task)];
-  const taskById = new Map(allTasks.map((task) => [task.id, task]));
+  const taskById = new Map(storedTasks.map((task) => [task.id, task]));
+  for (const { task, state } of pendingChanges) {
+    // The stored row of an added task is complete, with its labels and assignee.
+    if (state !== "added" || !taskById.has(task.id)) taskById.set(task.id, task);
+  }
 
   const rows: TaskListRow[] = [];
   for (const task of sortTasks([...taskById.values()], getSortKey, timeContext)) {
@@ -37,7 +43,7 @@ export function buildTaskListRows(
 
 /** The row of a task that is being added. `now` sorts it as the newest. */
 export function summarizeNewTask(
-  { id, title, priority, dueAt, dueDate, subtasks }: TaskDraft,
+  { id, title, priority, dueAt, dueDate, subtasks, reminders }: TaskDraft,
   now: number,
 ): TaskSummary {
   return {
@@ -52,6 +58,6 @@ export function summarizeNewTask(
     doneSubtaskCount: subtasks.filter((subtask) => subtask.done).length,
     labelNames: null,
     assignee: null,
-    rule: null,
+    rule: reminders.find(({ rule }) => rule)?.rule ?? null,
   };
 }

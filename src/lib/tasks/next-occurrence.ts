@@ -12,7 +12,7 @@ type NextOccurrence = { due: TaskDue; rule: RepeatRule; silentThrough: CalendarD
 
 /** The wall-clock time of the next occurrence, or null if it is all-day. */
 function getSeriesTime(task: RepeatingTask, timeZone: string): TimeOfDay | null {
-  if (task.dueDate !== null) return null;
+  if (task.dueDate !== null) return task.rule.resumeTime ?? null;
   if (task.dueAt === null) return task.rule.time;
 
   // A 02:30 task is due at 03:30 on the day the clocks go forward, and returns to 02:30 after it.
@@ -32,8 +32,9 @@ export function findNextOccurrence(
   task: RepeatingTask,
   { now, today, timeZone }: TimeContext,
 ): NextOccurrence | null {
-  const { afterCompletion, count } = task.rule;
-  const rule = afterCompletion ? restartRule(task.rule, today) : task.rule;
+  const { resumeTime: _resumeTime, ...seriesRule } = task.rule;
+  const { afterCompletion, count } = seriesRule;
+  const rule = afterCompletion ? restartRule(seriesRule, today) : seriesRule;
   const currentDate = afterCompletion ? today : (getDueDate(task, timeZone) ?? today);
   const time = getSeriesTime(task, timeZone);
 
