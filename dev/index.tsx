@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./phone-gestures";
 import "./preview.css";
 
 import { createRoot } from "@/Root";
@@ -19,6 +20,8 @@ void loadFonts({
   [font.medium]: require("../assets/fonts/Inter-Medium.ttf"),
   [font.semiBold]: require("../assets/fonts/Inter-SemiBold.ttf"),
   [font.bold]: require("../assets/fonts/Inter-Bold.ttf"),
+  [font.italic]: require("../assets/fonts/Inter-Italic.ttf"),
+  [font.boldItalic]: require("../assets/fonts/Inter-BoldItalic.ttf"),
 });
 
 const services = createServices(previewPorts);

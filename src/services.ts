@@ -5,6 +5,7 @@ import { createDiaryGate } from "@/commands/diary/diary-gate";
 import { createErrorLog } from "@/commands/error-log";
 import { runMaintenance } from "@/commands/maintenance";
 import { createReminderReconciler, REMINDER_SOURCE_KINDS } from "@/commands/reminders/reconciler";
+import { createSettingsSync } from "@/commands/settings-sync";
 import { createWidgetWriter } from "@/commands/widget-writer";
 import { createDatabase } from "@/db/database";
 import { openConnection } from "@/db/open-connection";
@@ -17,6 +18,7 @@ export type Services = ReturnType<typeof createServices>;
 export function createServices(ports: Ports) {
   const database = createDatabase(() => openConnection(ports));
   const errorLog = createErrorLog(ports, database);
+  const syncSettings = createSettingsSync(ports, database, errorLog);
   const diaryGate = createDiaryGate(ports, database, errorLog);
   const context: CommandContext = {
     ports,
@@ -42,6 +44,7 @@ export function createServices(ports: Ports) {
 
   function handleResume() {
     void refreshSystem();
+    void syncSettings();
     runMaintenance(context).catch(errorLog.recordError);
   }
 
@@ -62,5 +65,5 @@ export function createServices(ports: Ports) {
     handleResume();
   }
 
-  return { ...context, reminderReconciler, widgetWriter, refreshSystem, startApp };
+  return { ...context, reminderReconciler, widgetWriter, syncSettings, refreshSystem, startApp };
 }

@@ -4,6 +4,7 @@ import { useTransition } from "react";
 import { updateDeviceState } from "../device-state";
 import { loadSampleData } from "../sample-data";
 import { ClockControls } from "./ClockControls";
+import { DatabaseControls } from "./DatabaseControls";
 import { DeviceCheckbox } from "./DeviceCheckbox";
 import { HomeScreenControls } from "./HomeScreenControls";
 import { NotificationControls } from "./NotificationControls";
@@ -33,6 +34,7 @@ export function DevicePanel({ services }: { services: Services }) {
         <DeviceCheckbox label="Deny photo access" name="deniesPhotos" />
         <DeviceCheckbox label="No passcode or biometrics" name="lacksPasscode" />
       </fieldset>
+      <DatabaseControls />
     </aside>
   );
 }

@@ -2,8 +2,10 @@ import type { ViewPorts } from "@/ports/views";
 
 import { AdPlaceholder } from "./AdPlaceholder";
 import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
+import { IframeEditorHost } from "./IframeEditorHost";
 
 export const previewViewPorts: ViewPorts = {
   AdSlot: AdPlaceholder,
   DateTimeInput: BrowserDateTimeInput,
+  EditorHost: IframeEditorHost,
 };

@@ -3,7 +3,10 @@ export function createDeviceDriver(page) {
   const panel = page.getByRole("complementary");
   return {
     pressButton: (name) => panel.getByRole("button", { name, exact: true }).click(),
-    waitForPendingCount: (count) => panel.getByText(`${count} pending`, { exact: true }).waitFor(),
+    async waitForPendingCount(count) {
+      await panel.getByText(`${count} pending`, { exact: true }).waitFor();
+      await panel.getByText("Permission: granted").waitFor();
+    },
     /** A delivered notification, or one of its buttons. */
     getNotification: (name) =>
       page.getByRole("region", { name: "Notifications" }).getByRole("button", { name }),

@@ -1,12 +1,22 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { launchImageLibraryAsync } from "expo-image-picker";
+import {
+  getPendingResultAsync,
+  type ImagePickerAsset,
+  launchImageLibraryAsync,
+} from "expo-image-picker";
 
-import type { Photos } from "@/ports/photos";
+import type { PhotoPick, Photos } from "@/ports/photos";
 
 const JPEG_QUALITY = 0.85;
 
 function isPermissionError(error: unknown): boolean {
   return error instanceof Error && "code" in error && String(error.code).includes("PERMISSION");
+}
+
+function toPhotoPick(assets: ImagePickerAsset[] | null): PhotoPick {
+  return assets
+    ? { status: "picked", uris: assets.map((asset) => asset.uri) }
+    : { status: "cancelled" };
 }
 
 export const devicePhotos: Photos = {
@@ -18,13 +28,16 @@ export const devicePhotos: Photos = {
         allowsMultipleSelection: true,
         orderedSelection: true,
       });
-      return result.canceled
-        ? { status: "cancelled" }
-        : { status: "picked", uris: result.assets.map((asset) => asset.uri) };
+      return toPhotoPick(result.assets);
     } catch (error) {
       if (isPermissionError(error)) return { status: "denied" };
       throw error;
     }
+  },
+
+  async takeInterruptedPick() {
+    const result = await getPendingResultAsync();
+    return toPhotoPick(result && "assets" in result ? result.assets : null);
   },
 
   async encodeJpeg(uri, maxEdge) {

@@ -1,3 +1,4 @@
+import { createLazyComponent } from "@/components/lazy-component";
 import type { ViewPorts } from "@/ports/views";
 
 import { DateTimeInput } from "./DateTimeInput";
@@ -6,4 +7,5 @@ export const deviceViewPorts: ViewPorts = {
   // The app ships with no ad service, so the slot is always collapsed.
   AdSlot: () => null,
   DateTimeInput,
+  EditorHost: createLazyComponent(() => import("./EditorHost")),
 };

@@ -1,3 +1,4 @@
+import type { EditorBridge } from "@10play/tentap-editor";
 import type { ComponentType } from "react";
 
 /** The banner at the bottom of Today. It renders nothing while offline or after a failed load. */
@@ -11,8 +12,17 @@ export type DateTimeInputProps = {
   onChange(value: string): void;
 };
 
+export type EditorHostProps = {
+  editor: EditorBridge;
+  label: string;
+  /** Called when the system has ended the web view's process. */
+  onCrash(): void;
+};
+
 /** Views that depend on the device. An entry point supplies them. */
 export type ViewPorts = {
   AdSlot: AdSlot;
+  /** The web view that runs the rich text editor's page. */
+  EditorHost: ComponentType<EditorHostProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 };

@@ -1,5 +1,6 @@
 import { type BaseQueryApi, createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
 
+import { DiaryLockedError } from "@/commands/diary/diary-gate";
 import { DATA_KINDS } from "@/db/data-kinds";
 import type { Page } from "@/db/page";
 import type { Reader } from "@/db/transaction";
@@ -8,11 +9,14 @@ import { type FieldErrors, InputError } from "@/lib/validation/input-error";
 import type { Services } from "@/services";
 
 /** `minute` is invalidated each minute, and `day` when the date or the time zone changes. */
-const CACHE_TAGS = [...DATA_KINDS, "minute", "day"] as const;
+export const CACHE_TAGS = [...DATA_KINDS, "minute", "day"] as const;
 
 export type CacheTag = (typeof CACHE_TAGS)[number];
 /** `fieldErrors` is null when the failure was not caused by the input. */
 export type JobError = { fieldErrors: FieldErrors | null };
+
+/** A `readKey` that is unique to the caller makes the query bypass the cache. */
+export type FreshReadInput = { id: string; readKey: string };
 
 export const api = createApi({
   baseQuery: fakeBaseQuery<JobError>(),
@@ -33,7 +37,7 @@ export function createQueryFn<Input, Output>(
       return { data: ((await job(services, input)) ?? null) as Output };
     } catch (error) {
       if (error instanceof InputError) return { error: { fieldErrors: error.fieldErrors } };
-      void services.errorLog.recordError(error);
+      if (!(error instanceof DiaryLockedError)) void services.errorLog.recordError(error);
       return { error: { fieldErrors: null } };
     }
   };

@@ -6,6 +6,7 @@ import { readTimeContext } from "@/lib/date/time-context";
 import type { Services } from "@/services";
 
 import { api } from "./api";
+import { diaryApi } from "./diary-base-api";
 import { settingsSlice } from "./settings-slice";
 import { loadSettings, subscribeToServices } from "./subscriptions";
 import { createTimeReducer } from "./time-slice";
@@ -18,6 +19,7 @@ export function createStore(services: Services) {
   const store = configureStore({
     reducer: combineReducers({
       api: api.reducer,
+      diaryApi: diaryApi.reducer,
       settings: persistReducer(SETTINGS_PERSISTENCE, settingsSlice.reducer),
       time: createTimeReducer(readTimeContext(services.ports.clock)),
       view: viewSlice.reducer,
@@ -26,7 +28,7 @@ export function createStore(services: Services) {
       getDefaultMiddleware({
         thunk: { extraArgument: services },
         serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] },
-      }).concat(api.middleware),
+      }).concat(api.middleware, diaryApi.middleware),
     // The default batches until the next animation frame, which delays each result by a frame.
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: "tick" } }),
     devTools: __DEV__,

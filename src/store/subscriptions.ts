@@ -4,7 +4,8 @@ import { selectSettings } from "@/db/queries/settings";
 import { readTimeContext } from "@/lib/date/time-context";
 import type { Services } from "@/services";
 
-import { api } from "./api";
+import { api, type CacheTag } from "./api";
+import { diaryApi } from "./diary-base-api";
 import { settingsSlice } from "./settings-slice";
 import { timeChanged } from "./time-slice";
 
@@ -21,8 +22,17 @@ export function loadSettings({ database, errorLog }: Services, dispatch: Dispatc
 export function subscribeToServices(services: Services, dispatch: Dispatch) {
   const { clock, lifecycle } = services.ports;
 
+  function invalidateTags(tags: CacheTag[]) {
+    dispatch(api.util.invalidateTags(tags));
+    dispatch(diaryApi.util.invalidateTags(tags));
+  }
+
+  services.diaryGate.subscribe((state) => {
+    if (state === "locked") dispatch(diaryApi.util.resetApiState());
+  });
+
   services.database.subscribe((kinds) => {
-    dispatch(api.util.invalidateTags(kinds));
+    invalidateTags(kinds);
     if (kinds.includes("settings")) loadSettings(services, dispatch);
   });
 
@@ -32,7 +42,7 @@ export function subscribeToServices(services: Services, dispatch: Dispatch) {
     const isSameDay = time.today === previousTime.today && time.timeZone === previousTime.timeZone;
     previousTime = time;
     dispatch(timeChanged(time));
-    dispatch(api.util.invalidateTags(isSameDay ? ["minute"] : ["minute", "day"]));
+    invalidateTags(isSameDay ? ["minute"] : ["minute", "day"]);
   }
   clock.subscribe(refreshTime);
   lifecycle.subscribe((state) => {

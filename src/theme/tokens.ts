@@ -15,6 +15,8 @@ export const font = {
   medium: "Inter-Medium",
   semiBold: "Inter-SemiBold",
   bold: "Inter-Bold",
+  italic: "Inter-Italic",
+  boldItalic: "Inter-BoldItalic",
 } as const;
 
 export const textStyles = {

@@ -18,10 +18,11 @@ export function createTestId() {
 
 /** `options` are those of `createTestClock`. */
 export function createTestPorts(options) {
+  const memoryFiles = createMemoryFiles();
   const clock = createTestClock(options);
   const notificationState = { ...INITIAL_NOTIFICATION_STATE, notificationPermission: "granted" };
   return {
-    ...createMemoryFiles(),
+    ...memoryFiles,
     ...createSimulatedNotifications(
       clock,
       () => notificationState,
@@ -37,7 +38,7 @@ export function createTestPorts(options) {
     widgets: { publishSnapshot: jest.fn(async () => {}) },
     launcherShortcuts: createEmitter(),
     lifecycle: createEmitter(),
-    databaseFile: createSqliteFile(),
+    databaseFile: createSqliteFile(memoryFiles.files),
     documents: { pickFile: jest.fn(), shareFile: jest.fn() },
     createId: createTestId,
     shareText: jest.fn(),

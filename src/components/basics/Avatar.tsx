@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { usePalette } from "@/hooks/use-styles";
 import { corner } from "@/theme/tokens";
 
 import { ThemedText } from "./ThemedText";
@@ -17,8 +18,13 @@ export function Avatar({ name, colour }: AvatarProps) {
   );
 }
 
-export function ColourDot({ colour }: Pick<AvatarProps, "colour">) {
-  return <View style={[styles.dot, { backgroundColor: colour }]} />;
+export function ColourDot({ colour, isLarge }: { colour: string; isLarge?: boolean }) {
+  const borderColor = usePalette().outline;
+  return (
+    <View
+      style={[styles.dot, isLarge && styles.largeDot, { backgroundColor: colour, borderColor }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -30,4 +36,5 @@ const styles = StyleSheet.create({
     width: 28,
   },
   dot: { borderRadius: corner.round, height: 12, width: 12 },
+  largeDot: { borderWidth: 1, height: 28, width: 28 },
 });

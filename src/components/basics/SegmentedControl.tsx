@@ -6,13 +6,13 @@ import { corner } from "@/theme/tokens";
 import { ThemedText } from "./ThemedText";
 import { Touchable } from "./Touchable";
 
-type SegmentedControlProps<Value> = {
+export type SegmentedControlProps<Value> = {
   label: string;
   /** `tab` switches a view, and `radio` sets a value. */
   role: "tab" | "radio";
-  options: { value: Value; label: string }[];
+  options: { value: NoInfer<Value>; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 export function SegmentedControl<Value extends string>({

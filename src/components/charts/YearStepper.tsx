@@ -1,5 +1,4 @@
 import { t } from "@lingui/core/macro";
-import { StyleSheet, View } from "react-native";
 
 import { useTimeContext } from "@/hooks/use-time-context";
 import {
@@ -10,8 +9,8 @@ import {
 } from "@/lib/date/calendar-date";
 import { formatDate } from "@/lib/date/format";
 
-import { IconButton } from "../basics/IconButton";
 import { ThemedText } from "../basics/ThemedText";
+import { PeriodStepper } from "../calendar/PeriodStepper";
 
 /** The twelve whole months that end with the month of `date`. */
 export function getYearRange(date: CalendarDate): DateRange {
@@ -30,24 +29,17 @@ export function YearStepper({
   const stepYear = (direction: number) =>
     onChange(getYearRange(addCalendarMonths(range.lastDate, 12 * direction)));
   return (
-    <View style={styles.row}>
-      <IconButton icon="chevron-back" label={t`Previous year`} onPress={() => stepYear(-1)} />
-      <ThemedText style={styles.label} variant="label">
+    <PeriodStepper
+      isAtEnd={range.lastDate >= timeContext.today}
+      nextLabel={t`Next year`}
+      onStep={stepYear}
+      previousLabel={t`Previous year`}
+    >
+      <ThemedText variant="label">
         {[range.firstDate, range.lastDate]
           .map((date) => formatDate(date, "monthYear", timeContext))
           .join(" – ")}
       </ThemedText>
-      <IconButton
-        disabled={range.lastDate >= timeContext.today}
-        icon="chevron-forward"
-        label={t`Next year`}
-        onPress={() => stepYear(1)}
-      />
-    </View>
+    </PeriodStepper>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: "center", flexDirection: "row" },
-  label: { flex: 1, textAlign: "center" },
-});

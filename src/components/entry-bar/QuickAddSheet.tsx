@@ -14,6 +14,16 @@ export function QuickAddSheet({ dueDate }: { dueDate?: CalendarDate | null }) {
           label: t`Task`,
           onPress: () => router.navigate(dueDate ? `/task/new?date=${dueDate}` : "/task/new"),
         },
+        {
+          icon: "document-text-outline",
+          label: t`Note`,
+          onPress: () => router.navigate("/note/new"),
+        },
+        {
+          icon: "book-outline",
+          label: t`Diary entry`,
+          onPress: () => router.navigate("/entry/new"),
+        },
         { icon: "flame-outline", label: t`Habit`, onPress: () => router.navigate("/habit/new") },
       ]}
       title={t`Quick add`}

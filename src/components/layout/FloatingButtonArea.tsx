@@ -9,8 +9,11 @@ import { Touchable } from "../basics/Touchable";
 
 const DIAMETER = 56;
 
-/** The bottom padding that lets a list's last row scroll clear of the button. */
-export const FLOATING_BUTTON_CLEARANCE = DIAMETER + space.xxl;
+/** Side margins, and a bottom padding that lets a list's last row scroll clear of the button. */
+export const FLOATING_LIST_STYLE = {
+  paddingBottom: DIAMETER + space.xxl,
+  paddingHorizontal: space.lg,
+};
 
 type FloatingButtonAreaProps = PropsWithChildren<{
   icon?: IconName;

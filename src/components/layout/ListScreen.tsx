@@ -1,12 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
-
-import { space } from "@/theme/tokens";
 
 import type { IconName } from "../basics/Icon";
 import { EmptyState } from "./EmptyState";
-import { FLOATING_BUTTON_CLEARANCE, FloatingButtonArea } from "./FloatingButtonArea";
+import { FLOATING_LIST_STYLE, FloatingButtonArea } from "./FloatingButtonArea";
 import { LoadFailure, type QueryStatus } from "./LoadFailure";
 import { Screen } from "./Screen";
 import { TitleHeader } from "./TitleHeader";
@@ -42,7 +39,7 @@ export function ListScreen<Item extends { id: string }>({
       <TitleHeader subtitle={subtitle} title={title} />
       <FloatingButtonArea label={addLabel} onPress={onAdd}>
         <FlashList
-          contentContainerStyle={styles.list}
+          contentContainerStyle={FLOATING_LIST_STYLE}
           data={items}
           keyExtractor={(item) => item.id}
           ListEmptyComponent={
@@ -59,7 +56,3 @@ export function ListScreen<Item extends { id: string }>({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingBottom: FLOATING_BUTTON_CLEARANCE, paddingHorizontal: space.lg },
-});

@@ -11,9 +11,13 @@ import { TitleHeader } from "./TitleHeader";
 import { IconButton } from "../basics/IconButton";
 import { MenuSheet } from "../overlays/MenuSheet";
 
-type TabHeaderProps = PropsWithChildren<{ title: string; subtitle: string }>;
+type TabHeaderProps = PropsWithChildren<{
+  title: string;
+  subtitle: string;
+  hidesCommonButtons?: boolean;
+}>;
 
-export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
+export function TabHeader({ title, subtitle, hidesCommonButtons, children }: TabHeaderProps) {
   const openOverlay = useOverlay();
 
   function openMenu() {
@@ -21,6 +25,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
       <MenuSheet
         items={[
           { icon: "flame-outline", label: t`Habits`, onPress: () => router.push("/habits") },
+          { icon: "trophy-outline", label: t`Goals`, onPress: () => router.push("/goals") },
           { icon: "people-outline", label: t`Members`, onPress: () => router.push("/members") },
           { icon: "pricetags-outline", label: t`Labels`, onPress: () => router.push("/labels") },
           { icon: "settings-outline", label: t`Settings`, onPress: () => router.push("/settings") },
@@ -34,7 +39,9 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
     <View style={styles.header}>
       <TitleHeader subtitle={subtitle} title={title}>
         {children}
-        <IconButton icon="grid-outline" label={t`More`} onPress={openMenu} />
+        {!hidesCommonButtons && (
+          <IconButton icon="grid-outline" label={t`More`} onPress={openMenu} />
+        )}
       </TitleHeader>
       <NotificationBanner />
     </View>

@@ -16,7 +16,7 @@ type ChoiceSheetProps<Value> = PropsWithChildren<{
 }>;
 
 /** Picks one value and closes. `children` follow the choices. */
-export function ChoiceSheet<Value>({
+export function ChoiceSheet<Value extends string | null>({
   title,
   choices,
   value,

@@ -1,5 +1,6 @@
 import { type PropsWithChildren, useEffect, useState } from "react";
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
+import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 import { type Overlay, OverlayKeyContext, OverlayStackContext } from "@/hooks/use-overlay";
 
@@ -22,7 +23,8 @@ export function OverlayProvider({ resetKey, children }: OverlayProviderProps) {
 
   const [stack] = useState(() => ({
     open(overlay: Overlay) {
-      Keyboard.dismiss();
+      // Unlike Keyboard.dismiss, this also closes a web view's keyboard.
+      void KeyboardController.dismiss();
       setOverlays((current) => [...removeOverlay(current, overlay.key), overlay]);
     },
     close: (key: string) => setOverlays((current) => removeOverlay(current, key)),

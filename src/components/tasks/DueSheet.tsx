@@ -18,9 +18,9 @@ import { Sheet } from "../overlays/Sheet";
 
 const MONDAY = 1;
 
-type DueSheetProps = { value: TaskDue; onChange(value: TaskDue): void };
+type DueSheetProps = { title: string; value: TaskDue; onChange(value: TaskDue): void };
 
-export function DueSheet({ value, onChange }: DueSheetProps) {
+export function DueSheet({ title, value, onChange }: DueSheetProps) {
   const timeContext = useTimeContext();
   const { today, timeZone } = timeContext;
   const closeOverlay = useCloseOverlay();
@@ -41,7 +41,7 @@ export function DueSheet({ value, onChange }: DueSheetProps) {
   }
 
   return (
-    <Sheet onConfirm={() => confirmDue(createDue(date, time, timeZone))} title={t`Due`}>
+    <Sheet onConfirm={() => confirmDue(createDue(date, time, timeZone))} title={title}>
       <ChipGroup>
         {shortcuts.map((shortcut) => (
           <Chip

@@ -10,6 +10,10 @@ import { subtasks, taskLabels, tasks } from "../schema/tasks";
 export const IS_OPEN_TASK = sql`${tasks.completedAt} is null and ${tasks.deletedAt} is null`;
 export const IS_COMPLETED_TASK = sql`${tasks.completedAt} is not null and ${tasks.deletedAt} is null`;
 
+export const OPEN_SUBTASK_COUNT = sql<number>`(
+  select count(*) from ${subtasks} where ${and(eq(subtasks.taskId, tasks.id), eq(subtasks.done, false))}
+)`;
+
 /** Timed tasks due before `end` and, if given, at or after `start`. */
 export function isTimedBefore(end: Instant, start?: Instant) {
   // `dueDate` precedes `dueAt` in the indexes, so it has to be constrained too.

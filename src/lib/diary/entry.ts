@@ -21,3 +21,11 @@ export const diaryEntrySchema = diaryEntryDraftSchema.extend({
 export type Mood = (typeof MOODS)[number];
 export type DiaryEntry = z.output<typeof diaryEntrySchema>;
 export type DiaryEntryDraft = z.output<typeof diaryEntryDraftSchema>;
+
+/** What a list row shows. */
+export type EntryPreview = Pick<DiaryEntry, "id" | "date" | "mood"> & {
+  previewMarkdown: string;
+  coverFileName: string | null;
+};
+
+export type DiaryDay = { date: string; entryCount: number; meanMood: number | null };

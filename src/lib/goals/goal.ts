@@ -19,6 +19,13 @@ export const goalDraftSchema = goalFieldsSchema.extend({
 });
 
 export type GoalDraft = z.output<typeof goalDraftSchema>;
+export type LinkedTask = {
+  id: string;
+  title: string;
+  completedAt: number | null;
+  openSubtaskCount?: number;
+};
+export type GoalDetail = z.output<typeof goalFieldsSchema> & { tasks: LinkedTask[] };
 export type GoalSummary = z.output<typeof goalFieldsSchema> & {
   taskCount: number;
   completedTaskCount: number;

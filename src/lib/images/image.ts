@@ -14,4 +14,5 @@ export const imageSchema = z.object({
   createdAt: instantSchema,
 });
 
+export type ImageOwner = { type: "note" | "diary"; id: string };
 export type StoredImage = z.output<typeof imageSchema>;

@@ -28,3 +28,21 @@ export const noteSchema = noteDraftSchema.extend({
 
 export type Note = z.output<typeof noteSchema>;
 export type NoteDraft = z.output<typeof noteDraftSchema>;
+
+/** What a card shows. */
+export type NotePreview = Pick<Note, "id" | "title" | "colour" | "pinned"> & {
+  previewMarkdown: string;
+  /** The timestamp that the grid is sorted by. */
+  sortedAt: number;
+  categoryName: string | null;
+  coverFileName: string | null;
+};
+
+export type NoteView = {
+  colour: Note["colour"] | null;
+  categoryId: string | null;
+  sortBy: "updatedAt" | "createdAt";
+};
+export type NoteFilters = NoteView & { searchQuery: string };
+
+export const DEFAULT_NOTE_VIEW: NoteView = { colour: null, categoryId: null, sortBy: "updatedAt" };

@@ -75,6 +75,9 @@ export type TaskSummary = Pick<
   rule: RepeatRule | null;
 };
 
+/** What a task picker shows. */
+export type TaskChoice = Pick<Task, "id" | "title" | "dueAt" | "dueDate" | "completedAt">;
+
 export type TaskFilters = {
   labelId: string | null;
   priority: Priority | null;

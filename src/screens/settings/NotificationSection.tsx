@@ -29,7 +29,7 @@ export function NotificationSection() {
   }
 
   async function sendTestReminder() {
-    if (permission?.canAsk) await reminderReconciler.requestPermission();
+    if (!permission?.isGranted) await reminderReconciler.requestPermission();
     await reminderReconciler.sendTestReminder();
     const status = reminderReconciler.getStatus();
     const isError = status.hasError || !status.permission?.isGranted;

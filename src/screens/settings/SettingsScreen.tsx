@@ -6,7 +6,11 @@ import { TitleHeader } from "@/components/layout/TitleHeader";
 import { TopBar } from "@/components/layout/TopBar";
 
 import { AppearanceSection } from "./AppearanceSection";
+import { CrashReportSection } from "./CrashReportSection";
+import { DataSection } from "./DataSection";
+import { DiarySection } from "./DiarySection";
 import { NotificationSection } from "./NotificationSection";
+import { OtherAppsSection } from "./OtherAppsSection";
 
 export function SettingsScreen() {
   return (
@@ -15,7 +19,11 @@ export function SettingsScreen() {
       <TitleHeader title={t`Settings`} />
       <ScrollBody>
         <AppearanceSection />
+        <DiarySection />
         <NotificationSection />
+        <DataSection />
+        <OtherAppsSection />
+        <CrashReportSection />
       </ScrollBody>
     </Screen>
   );

@@ -1,15 +1,23 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider, usePathname } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
 
 import { OverlayProvider } from "@/components/overlays/OverlayProvider";
+import { useCommand } from "@/hooks/use-command";
 import { usePalette } from "@/hooks/use-styles";
+import { writingCommands } from "@/store/writing-api";
 
+import { DiaryLockWatcher } from "./DiaryLockWatcher";
+import { useLauncherShortcuts } from "./use-launcher-shortcuts";
 import { useNotificationPermissionPrompt, useNotificationResponses } from "./use-notifications";
 
 export function RootNavigator() {
   const palette = usePalette();
   const pathname = usePathname();
+  useLauncherShortcuts();
   useNotificationResponses();
   useNotificationPermissionPrompt();
+  const recoverPhotoPick = useEffectEvent(useCommand(writingCommands.recoverPhotoPick));
+  useEffect(() => void recoverPhotoPick(), []);
 
   const baseTheme = palette.scheme === "dark" ? DarkTheme : DefaultTheme;
   const colors = {
@@ -24,6 +32,7 @@ export function RootNavigator() {
       <OverlayProvider resetKey={pathname}>
         <Stack screenOptions={{ headerShown: false }} />
       </OverlayProvider>
+      <DiaryLockWatcher />
     </ThemeProvider>
   );
 }

@@ -12,6 +12,9 @@ export function TabNavigator() {
   const tabs = [
     { name: "index", title: t`Today`, icon: "sunny" },
     { name: "tasks", title: t`Tasks`, icon: "checkmark-circle" },
+    { name: "calendar", title: t`Calendar`, icon: "calendar" },
+    { name: "diary", title: t`Diary`, icon: "book" },
+    { name: "notes", title: t`Notes`, icon: "document-text" },
   ] as const;
 
   return (

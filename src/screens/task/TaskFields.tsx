@@ -16,6 +16,7 @@ import { formatDue } from "@/lib/tasks/due";
 import { getPriorityName } from "@/lib/tasks/task";
 
 import { AssigneeSheet } from "./AssigneeSheet";
+import { GoalRow } from "./GoalRow";
 import { LabelsSheet } from "./LabelsSheet";
 import type { TaskFormState } from "./use-task-form";
 
@@ -40,7 +41,7 @@ export function TaskFields({ form: { draft, errors, updateDraft }, isNew }: Task
         value={draft.notes}
       />
       <SheetRow icon="calendar-outline" label={t`Due`} value={formatDue(draft, timeContext)}>
-        <DueSheet onChange={updateDraft} value={draft} />
+        <DueSheet onChange={updateDraft} title={t`Due`} value={draft} />
       </SheetRow>
       <ReminderRows
         onChange={(reminders) => updateDraft({ reminders })}
@@ -73,6 +74,7 @@ export function TaskFields({ form: { draft, errors, updateDraft }, isNew }: Task
           value={draft.assigneeId}
         />
       </SheetRow>
+      <GoalRow goalId={draft.goalId} onChange={(goalId) => updateDraft({ goalId })} />
       <SwitchRow
         icon="list-outline"
         label={t`Checklist`}

@@ -1,33 +1,41 @@
 import { t } from "@lingui/core/macro";
 
 import { ThemedText } from "@/components/basics/ThemedText";
-import { type AgendaItem, AgendaRow } from "@/components/layout/AgendaRow";
+import { toEventAgendaItem } from "@/components/calendar/describe-item";
+import { Agenda, type AgendaItem } from "@/components/layout/Agenda";
 import { LoadFailure } from "@/components/layout/LoadFailure";
 import { SectionHeading } from "@/components/layout/SectionHeading";
 import { useTimeContext } from "@/hooks/use-time-context";
-import { formatInstantTime } from "@/lib/date/format";
 import { getReminderPath } from "@/lib/reminders/notification";
+import { useListEventsQuery } from "@/store/calendar-api";
 import { useListTodayRemindersQuery } from "@/store/reminders-api";
 
 export function TodayAgenda() {
   const timeContext = useTimeContext();
+  const { today } = timeContext;
   const reminderQuery = useListTodayRemindersQuery();
+  const eventQuery = useListEventsQuery({ firstDate: today, lastDate: today });
   if (!reminderQuery.data) return <LoadFailure query={reminderQuery} />;
+  if (!eventQuery.data) return <LoadFailure query={eventQuery} />;
 
-  const items = reminderQuery.data.firings.map(({ fireAt, title, payload }): AgendaItem => ({
-    key: `${payload.reminderId} ${fireAt}`,
-    time: formatInstantTime(fireAt, timeContext),
-    title,
-    icon: "notifications-outline",
-    kindLabel: t`Reminder`,
-    href: getReminderPath(payload),
-  }));
+  const reminderItems = reminderQuery.data.firings.map(
+    ({ fireAt, title, payload }): AgendaItem => ({
+      key: `${payload.reminderId} ${fireAt}`,
+      startAt: fireAt,
+      title,
+      icon: "notifications-outline",
+      kindLabel: t`Reminder`,
+      href: getReminderPath(payload),
+    }),
+  );
+  const items = [
+    ...eventQuery.data.map((event) => toEventAgendaItem(event, today, timeContext)),
+    ...reminderItems,
+  ];
   return (
     <>
       <SectionHeading title={t`Events and reminders`} />
-      {items.map((item) => (
-        <AgendaRow item={item} key={item.key} />
-      ))}
+      <Agenda items={items} />
       {items.length === 0 && (
         <ThemedText
           tone="quietText"

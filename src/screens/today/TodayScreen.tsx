@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
-import { StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/components/layout/EmptyState";
+import { Gutter } from "@/components/layout/Gutter";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { TaskBoard } from "@/components/tasks/TaskBoard";
@@ -11,7 +11,6 @@ import { formatDayHeading } from "@/lib/date/format";
 import { getDueGroup } from "@/lib/tasks/due";
 import { getTodaySortKey } from "@/lib/tasks/order";
 import { useListTodayTasksInfiniteQuery } from "@/store/tasks-api";
-import { space } from "@/theme/tokens";
 
 import { ProgressSummary } from "./ProgressSummary";
 import { TodayAgenda } from "./TodayAgenda";
@@ -31,18 +30,17 @@ export function TodayScreen() {
           <EmptyState icon="sunny-outline" message={t`Nothing is due today. Add a task below.`} />
         }
         footer={
-          <View style={styles.sections}>
+          <Gutter>
             <TodayHabits />
             <TodayAgenda />
-          </View>
+          </Gutter>
         }
         getSortKey={getTodaySortKey}
         header={<ProgressSummary />}
+        offersCatchUp
         query={query}
       />
       <AdSlot />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ sections: { paddingHorizontal: space.lg } });

@@ -1,26 +1,31 @@
+import { t } from "@lingui/core/macro";
+import { sortBy } from "es-toolkit";
 import { type Href, router } from "expo-router";
 
 import { defineStyles } from "@/hooks/use-styles";
 import { useTimeContext } from "@/hooks/use-time-context";
+import { formatInstantTime } from "@/lib/date/format";
+import type { Instant } from "@/lib/date/time-zone";
 import { space } from "@/theme/tokens";
 
 import { Icon, type IconName } from "../basics/Icon";
 import { ThemedText } from "../basics/ThemedText";
 import { Touchable } from "../basics/Touchable";
 
+/** A null `startAt` is all day. */
 export type AgendaItem = {
   key: string;
-  time: string;
+  startAt: Instant | null;
   title: string;
   icon: IconName;
   kindLabel: string;
   href: Href;
 };
 
-/** One line of a day's timeline. */
-export function AgendaRow({ item: { time, title, icon, kindLabel, href } }: { item: AgendaItem }) {
+function AgendaRow({ startAt, title, icon, kindLabel, href }: Omit<AgendaItem, "key">) {
   const styles = useStyles();
-  const { uses24HourClock } = useTimeContext();
+  const region = useTimeContext();
+  const time = startAt === null ? t`All day` : formatInstantTime(startAt, region);
   return (
     <Touchable
       aria-label={`${title}, ${kindLabel}, ${time}`}
@@ -28,7 +33,7 @@ export function AgendaRow({ item: { time, title, icon, kindLabel, href } }: { it
       style={styles.row}
     >
       <ThemedText
-        style={uses24HourClock ? styles.time : styles.wideTime}
+        style={region.uses24HourClock ? styles.time : styles.wideTime}
         tone="quietText"
         variant="label"
       >
@@ -40,6 +45,13 @@ export function AgendaRow({ item: { time, title, icon, kindLabel, href } }: { it
       <Icon name={icon} size={18} />
     </Touchable>
   );
+}
+
+/** One day's items in time order. */
+export function Agenda({ items }: { items: AgendaItem[] }) {
+  return sortBy(items, [(item) => item.startAt ?? -Infinity]).map(({ key, ...item }) => (
+    <AgendaRow key={key} {...item} />
+  ));
 }
 
 const useStyles = defineStyles((palette) => ({

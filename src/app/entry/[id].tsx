@@ -1,0 +1,6 @@
+import { useIdParam } from "@/hooks/use-route-params";
+import { EntryScreen } from "@/screens/entry/EntryScreen";
+
+export default function EntryRoute() {
+  return <EntryScreen id={useIdParam()} />;
+}

@@ -1,0 +1,6 @@
+import { useIdParam } from "@/hooks/use-route-params";
+import { GoalScreen } from "@/screens/goals/GoalForm";
+
+export default function GoalRoute() {
+  return <GoalScreen id={useIdParam()} />;
+}

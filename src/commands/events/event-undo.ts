@@ -1,0 +1,36 @@
+import { eq, or } from "drizzle-orm";
+
+import { insertRows, isInList } from "@/db/bulk";
+import { events } from "@/db/schema/events";
+import { reminders } from "@/db/schema/reminders";
+import type { Reader } from "@/db/transaction";
+import { writeEvent } from "@/db/writes/events";
+
+import type { CommandContext } from "../context";
+
+export type EventUndo = Awaited<ReturnType<typeof captureEventUndo>>;
+
+/** Records the rows that a change to event `id` can touch. `splitId` is the event it may create. */
+export async function captureEventUndo(reader: Reader, id: string, splitId: string) {
+  return {
+    id,
+    splitId,
+    eventRows: await reader
+      .select()
+      .from(events)
+      .where(or(eq(events.id, id), eq(events.seriesId, id))),
+    reminderRows: await reader.select().from(reminders).where(eq(reminders.targetId, id)),
+  };
+}
+
+export async function undoEventChange(
+  { database }: CommandContext,
+  { id, splitId, eventRows, reminderRows }: EventUndo,
+) {
+  await database.write(async (transaction) => {
+    for (const row of eventRows) await writeEvent(transaction, row);
+    await transaction.delete(events).where(eq(events.id, splitId));
+    await transaction.delete(reminders).where(isInList(reminders.targetId, [id, splitId]));
+    await insertRows(transaction, reminders, reminderRows);
+  });
+}

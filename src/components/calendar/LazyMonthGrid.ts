@@ -1,0 +1,3 @@
+import { createLazyComponent } from "../lazy-component";
+
+export const LazyMonthGrid = createLazyComponent(() => import("./MonthGrid"));

@@ -1,0 +1,64 @@
+import { t } from "@lingui/core/macro";
+import { useEffect, useEffectEvent, useState } from "react";
+import { View } from "react-native";
+
+import { defineStyles } from "@/hooks/use-styles";
+import { corner, space } from "@/theme/tokens";
+
+import { Icon } from "../basics/Icon";
+import { IconButton } from "../basics/IconButton";
+import { TextField } from "./TextField";
+
+const DEBOUNCE_MS = 200;
+
+type SearchFieldProps = {
+  label: string;
+  autoFocus?: boolean;
+  /** Called with the trimmed text once typing has stopped. */
+  onSearch(query: string): void;
+};
+
+export function SearchField({ label, autoFocus, onSearch }: SearchFieldProps) {
+  const styles = useStyles();
+  const [text, setText] = useState("");
+
+  const handleTimeout = useEffectEvent(onSearch);
+  useEffect(() => {
+    const timer = setTimeout(() => handleTimeout(text.trim()), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  return (
+    <View style={styles.box}>
+      <Icon name="search-outline" size={19} />
+      <TextField
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus={autoFocus}
+        enterKeyHint="search"
+        label={label}
+        onChangeText={setText}
+        style={styles.input}
+        value={text}
+      />
+      {text !== "" && (
+        <IconButton icon="close" label={t`Clear search`} onPress={() => setText("")} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  box: {
+    alignItems: "center",
+    backgroundColor: palette.well,
+    borderColor: palette.hairline,
+    borderRadius: corner.md,
+    borderWidth: 1,
+    flexDirection: "row",
+    gap: space.sm,
+    marginBottom: space.xs,
+    paddingStart: space.md,
+  },
+  input: { flex: 1 },
+}));

@@ -1,0 +1,72 @@
+import { and, eq, gte, isNull, lte } from "drizzle-orm";
+
+import type { CalendarItem } from "@/lib/calendar/calendar-item";
+import type { CalendarDate, DateRange } from "@/lib/date/calendar-date";
+import type { TimeContext } from "@/lib/date/time-context";
+import type { EventDraft } from "@/lib/events/event";
+import { alignRuleToSpan, listEventOccurrences } from "@/lib/events/occurrences";
+import { findNearestOccurrence } from "@/lib/events/series";
+import { moveSpanToDate } from "@/lib/events/span";
+
+import { pickColumns } from "../columns";
+import { events } from "../schema/events";
+import type { Reader } from "../transaction";
+import { selectReminderDrafts } from "./reminder-drafts";
+
+export function selectLiveEvent(reader: Reader, id: string) {
+  return reader
+    .select()
+    .from(events)
+    .where(and(eq(events.id, id), isNull(events.deletedAt)))
+    .get();
+}
+
+/** The form values of the occurrence nearest to `date`, or to today without one. */
+export async function selectEventOccurrence(
+  reader: Reader,
+  { id, date }: { id: string; date: CalendarDate | null },
+  { today, timeZone }: TimeContext,
+): Promise<{ draft: EventDraft; date: CalendarDate } | null> {
+  const event = await selectLiveEvent(reader, id);
+  if (!event) return null;
+
+  const { title, notes, colour, rule } = event;
+  const occurrenceDate = findNearestOccurrence(event, date ?? today);
+  const ownSpan = moveSpanToDate(event.span, occurrenceDate);
+  // A one-off event is a pair of instants, so it is edited in the device's zone.
+  const span = ownSpan.allDay || rule ? ownSpan : { ...ownSpan, timeZone };
+  const reminders = await selectReminderDrafts(reader, id);
+  return {
+    date: occurrenceDate,
+    draft: { id, title, notes, colour, span, rule: rule && alignRuleToSpan(rule, span), reminders },
+  };
+}
+
+export async function selectEventItems(
+  reader: Reader,
+  range: DateRange,
+  { timeZone }: TimeContext,
+): Promise<CalendarItem[]> {
+  const rows = await reader
+    .select(pickColumns(events, ["id", "title", "colour", "span", "rule", "excludedDates"]))
+    .from(events)
+    .where(
+      and(
+        isNull(events.deletedAt),
+        gte(events.lastDate, range.firstDate),
+        lte(events.firstDate, range.lastDate),
+      ),
+    );
+
+  return rows.flatMap(({ id, title, colour, ...schedule }) =>
+    listEventOccurrences(schedule, range, timeZone).map((occurrence) => ({
+      ...occurrence,
+      type: "event" as const,
+      key: `${id} ${occurrence.date}`,
+      id,
+      title,
+      colour,
+      isRepeating: schedule.rule !== null,
+    })),
+  );
+}

@@ -1,0 +1,51 @@
+import { HOUR_MS } from "../date/calendar-date";
+import { type Instant, toInstant, toWallClock, type WallClock } from "../date/time-zone";
+import { shiftRule } from "../repeat/build-rule";
+import type { EventDraft, EventSpan } from "./event";
+import { alignRuleToSpan } from "./occurrences";
+import { getSpanDates, getSpanStart, moveSpanToDate } from "./span";
+
+export const DEFAULT_EVENT_DURATION_MS = HOUR_MS;
+
+export function createTimedSpan(startAt: Instant, timeZone: string): EventSpan {
+  return { allDay: false, startAt, endAt: startAt + DEFAULT_EVENT_DURATION_MS, timeZone };
+}
+
+export function getSpanEnd(span: EventSpan): WallClock {
+  return span.allDay
+    ? { date: span.endDate, time: "00:00" }
+    : toWallClock(span.endAt, span.timeZone);
+}
+
+/** The end follows the start, so that the event keeps its length. */
+export function changeSpanStart(span: EventSpan, start: WallClock): EventSpan {
+  const movedSpan = moveSpanToDate(span, start.date);
+  if (movedSpan.allDay) return movedSpan;
+  const startAt = toInstant(start, movedSpan.timeZone);
+  return { ...movedSpan, startAt, endAt: movedSpan.endAt + startAt - movedSpan.startAt };
+}
+
+export function changeSpanEnd(span: EventSpan, end: WallClock): EventSpan {
+  return span.allDay
+    ? { ...span, endDate: end.date }
+    : { ...span, endAt: toInstant(end, span.timeZone) };
+}
+
+export function toggleAllDay(span: EventSpan, timeZone: string): EventSpan {
+  if (span.allDay) {
+    const startAt = toInstant({ date: span.startDate, time: "09:00" }, timeZone);
+    return changeSpanEnd(createTimedSpan(startAt, timeZone), { date: span.endDate, time: "10:00" });
+  }
+  const { firstDate, lastDate } = getSpanDates(span, span.timeZone);
+  return { allDay: true, startDate: firstDate, endDate: lastDate };
+}
+
+/** The rule follows the span: moving a Monday class to Tuesday makes it repeat on Tuesdays. */
+export function rescheduleDraft(
+  { span: previousSpan, rule }: EventDraft,
+  span: EventSpan,
+): Pick<EventDraft, "span" | "rule"> {
+  const shiftedRule =
+    rule && shiftRule(rule, getSpanStart(previousSpan).date, getSpanStart(span).date);
+  return { span, rule: shiftedRule && alignRuleToSpan(shiftedRule, span) };
+}

@@ -1,0 +1,98 @@
+import { partition } from "es-toolkit";
+
+import { addCalendarDays, type CalendarDate, countDaysBetween } from "../date/calendar-date";
+import {
+  countOccurrencesBefore,
+  findLastOccurrence,
+  iterateOccurrences,
+} from "../repeat/occurrences";
+import type { CalendarEvent, EventDraft } from "./event";
+import { getSpanStart, moveSpanToDate } from "./span";
+
+export type SeriesScope = "this" | "following" | "all";
+
+/** The first remaining occurrence on or after `date`. Without one, the rule's last occurrence. */
+export function findNearestOccurrence(
+  { span, rule, excludedDates }: CalendarEvent,
+  date: CalendarDate,
+): CalendarDate {
+  if (!rule) return getSpanStart(span).date;
+  for (const occurrenceDate of iterateOccurrences(rule, date)) {
+    if (!excludedDates.includes(occurrenceDate)) return occurrenceDate;
+  }
+  return findLastOccurrence(rule) ?? rule.startDate;
+}
+
+/**
+ * Divides `event` into the `selected` occurrences, as an event with the id `newId`, and the
+ * `remainder`. If the scope covers the whole event, it is selected as it is.
+ */
+export function splitSeries(
+  event: CalendarEvent,
+  date: CalendarDate,
+  scope: SeriesScope,
+  newId: string,
+): { selected: CalendarEvent; remainder?: CalendarEvent } {
+  const { rule, excludedDates } = event;
+  if (!rule || scope === "all") return { selected: event };
+
+  const copy = { ...event, id: newId, span: moveSpanToDate(event.span, date) };
+  if (scope === "this") {
+    return {
+      selected: { ...copy, rule: null, excludedDates: [], seriesId: event.id },
+      remainder: { ...event, excludedDates: [...excludedDates, date] },
+    };
+  }
+
+  const earlierCount = countOccurrencesBefore(rule, date);
+  if (earlierCount === 0) return { selected: event };
+  const [earlierDates, laterDates] = partition(
+    excludedDates,
+    (excludedDate) => excludedDate < date,
+  );
+  return {
+    selected: {
+      ...copy,
+      rule: { ...rule, count: rule.count && rule.count - earlierCount },
+      excludedDates: laterDates,
+    },
+    remainder: {
+      ...event,
+      rule: { ...rule, count: null, untilDate: addCalendarDays(date, -1) },
+      excludedDates: earlierDates,
+    },
+  };
+}
+
+type OccurrenceEdit = {
+  /** The edited values of the occurrence on `date`. */
+  fields: Omit<EventDraft, "id" | "reminders">;
+  date: CalendarDate;
+  /** The rule before the series was split. */
+  originalRule: CalendarEvent["rule"];
+};
+
+/** Applies an edit of one occurrence to every occurrence of `event`. */
+export function applyOccurrenceEdit(
+  event: CalendarEvent,
+  { fields, date, originalRule }: OccurrenceEdit,
+): CalendarEvent {
+  if (!event.rule || !fields.rule) return { ...event, ...fields, excludedDates: [] };
+
+  const dayShift = countDaysBetween(date, getSpanStart(fields.span).date);
+  const shiftDate = (original: CalendarDate) => addCalendarDays(original, dayShift);
+  const { count, untilDate } = fields.rule;
+  return {
+    ...event,
+    ...fields,
+    span: moveSpanToDate(fields.span, shiftDate(getSpanStart(event.span).date)),
+    excludedDates: event.excludedDates.map(shiftDate),
+    // An end that was not edited still gives the same number of occurrences.
+    rule: {
+      ...fields.rule,
+      count: count === originalRule?.count ? event.rule.count : count,
+      untilDate:
+        untilDate && untilDate === originalRule?.untilDate ? shiftDate(untilDate) : untilDate,
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { Icon, type IconName } from "@/components/basics/Icon";
+import { ThemedText } from "@/components/basics/ThemedText";
+import { defineStyles, joinStyles } from "@/hooks/use-styles";
+import type { CalendarItem } from "@/lib/calendar/calendar-item";
+import { font } from "@/theme/tokens";
+
+const TASK_ICONS = {
+  open: "ellipse-outline",
+  completed: "checkmark-circle",
+  projected: "repeat",
+} as const;
+/** Two hex digits of opacity. */
+const EVENT_FILL_ALPHA = "2E";
+
+export function getItemIcon(item: CalendarItem): IconName {
+  if (item.type === "task") return TASK_ICONS[item.status];
+  return item.type === "goal" ? "trophy" : "calendar-outline";
+}
+
+/** An event is filled and has a bar, a task is outlined, and a coming repeat is dashed. */
+export function useItemFrameStyle(item: CalendarItem) {
+  const styles = useStyles();
+  if (item.type === "event") {
+    return [
+      styles.frame,
+      styles.event,
+      { backgroundColor: item.colour + EVENT_FILL_ALPHA, borderColor: item.colour },
+    ];
+  }
+  return joinStyles(styles, "frame", {
+    goal: item.type === "goal",
+    task: item.type === "task",
+    projected: item.type === "task" && item.status === "projected",
+  });
+}
+
+type ItemTitleProps = { item: CalendarItem; lineCount: number; isCompact: boolean };
+
+/** A compact title is small and starts with its kind's icon. */
+export function ItemTitle({ item, lineCount, isCompact }: ItemTitleProps) {
+  const styles = useStyles();
+  const status = item.type === "task" ? item.status : "open";
+  const hasIcon = isCompact
+    ? item.type !== "event"
+    : item.type === "goal" || status === "projected";
+  return (
+    <ThemedText
+      ellipsizeMode={isCompact ? "clip" : "tail"}
+      maxFontSizeMultiplier={1.3}
+      numberOfLines={lineCount}
+      style={joinStyles(styles, "title", {
+        compactTitle: isCompact,
+        completedTitle: status === "completed",
+      })}
+      tone={status === "open" ? "text" : "quietText"}
+      variant="label"
+    >
+      {hasIcon && <Icon name={getItemIcon(item)} size={isCompact ? 9 : 13} tone="accent" />}
+      {hasIcon ? ` ${item.title}` : item.title}
+    </ThemedText>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  frame: { borderRadius: 5, overflow: "hidden" },
+  event: { borderStartWidth: 3 },
+  goal: { backgroundColor: palette.tint },
+  task: { backgroundColor: palette.card, borderColor: palette.accent, borderWidth: 1 },
+  projected: { backgroundColor: palette.page, borderColor: palette.outline, borderStyle: "dashed" },
+  title: { paddingHorizontal: 6 },
+  compactTitle: {
+    fontFamily: font.medium,
+    fontSize: 11,
+    letterSpacing: -0.2,
+    lineHeight: 14,
+    paddingHorizontal: 2,
+  },
+  completedTitle: { textDecorationLine: "line-through" },
+}));

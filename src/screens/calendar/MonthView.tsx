@@ -1,0 +1,100 @@
+import { plural } from "@lingui/core/macro";
+import { compact, countBy } from "es-toolkit";
+import { ScrollView, View } from "react-native";
+
+import { ThemedText } from "@/components/basics/ThemedText";
+import { Touchable } from "@/components/basics/Touchable";
+import { DayNumber } from "@/components/calendar/DayNumber";
+import { LazyMonthGrid } from "@/components/calendar/LazyMonthGrid";
+import { FLOATING_LIST_STYLE } from "@/components/layout/FloatingButtonArea";
+import { defineStyles } from "@/hooks/use-styles";
+import { useTimeContext } from "@/hooks/use-time-context";
+import { type CalendarItem, groupItemsByDate } from "@/lib/calendar/calendar-item";
+import type { CalendarDate, DateRange } from "@/lib/date/calendar-date";
+import { formatDayHeading } from "@/lib/date/format";
+
+import { ItemTitle, useItemFrameStyle } from "./ItemFace";
+
+const MAX_LINE_COUNT = 3;
+
+function ItemLine({ item }: { item: CalendarItem }) {
+  return (
+    <View style={useItemFrameStyle(item)}>
+      <ItemTitle isCompact item={item} lineCount={1} />
+    </View>
+  );
+}
+
+function describeCounts(items: CalendarItem[]): string[] {
+  const {
+    event: eventCount,
+    task: taskCount,
+    goal: goalCount,
+  } = countBy(items, (item) => item.type);
+  return compact([
+    eventCount && plural(eventCount, { one: "# event", other: "# events" }),
+    taskCount && plural(taskCount, { one: "# task", other: "# tasks" }),
+    goalCount && plural(goalCount, { one: "# goal", other: "# goals" }),
+  ]);
+}
+
+type MonthViewProps = {
+  range: DateRange;
+  items: CalendarItem[];
+  onSelect(date: CalendarDate): void;
+};
+
+export function MonthView({ range, items, onSelect }: MonthViewProps) {
+  const styles = useStyles();
+  const timeContext = useTimeContext();
+  const itemsByDate = groupItemsByDate(items, range, timeContext.timeZone);
+
+  function renderDay(date: CalendarDate) {
+    const dayItems = itemsByDate.get(date) ?? [];
+    const shownItems =
+      dayItems.length > MAX_LINE_COUNT ? dayItems.slice(0, MAX_LINE_COUNT - 1) : dayItems;
+    const hiddenCount = dayItems.length - shownItems.length;
+    const isToday = date === timeContext.today;
+    return (
+      <Touchable
+        aria-label={[formatDayHeading(date, timeContext), ...describeCounts(dayItems)].join(", ")}
+        onPress={() => onSelect(date)}
+        style={styles.day}
+      >
+        <DayNumber date={date} isSelected={isToday} isToday={isToday} />
+        {shownItems.map((item) => (
+          <ItemLine item={item} key={item.key} />
+        ))}
+        {hiddenCount > 0 && (
+          <ThemedText
+            maxFontSizeMultiplier={1.3}
+            style={styles.more}
+            tone="quietText"
+            variant="caption"
+          >{`+${hiddenCount}`}</ThemedText>
+        )}
+      </Touchable>
+    );
+  }
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <LazyMonthGrid date={range.firstDate} renderDay={renderDay} />
+    </ScrollView>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  content: { paddingBottom: FLOATING_LIST_STYLE.paddingBottom },
+  day: {
+    borderColor: palette.hairline,
+    borderTopWidth: 1,
+    gap: 2,
+    justifyContent: "flex-start",
+    minHeight: 96,
+    minWidth: 0,
+    paddingHorizontal: 1,
+    paddingVertical: 2,
+  },
+  more: { textAlign: "center" },
+}));

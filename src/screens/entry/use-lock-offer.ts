@@ -1,0 +1,24 @@
+import { t } from "@lingui/core/macro";
+
+import { useDialog } from "@/components/overlays/use-dialog";
+import { useCommand } from "@/hooks/use-command";
+import { writingCommands } from "@/store/writing-api";
+
+/** Returns a function that offers the diary lock, unless it has been offered before. */
+export function useLockOffer() {
+  const claimLockOffer = useCommand(writingCommands.claimLockOffer);
+  const setDiaryLock = useCommand(writingCommands.setDiaryLock);
+  const showDialog = useDialog();
+
+  return async () => {
+    const claim = await claimLockOffer();
+    if (!claim.ok || !claim.value) return;
+    const choice = await showDialog({
+      title: t`Lock your diary?`,
+      message: t`It will open only with your fingerprint, face or device passcode. You can change this in Settings.`,
+      choices: [{ value: "lock", label: t`Turn on the lock`, variant: "filled" }],
+      cancelLabel: t`Not now`,
+    });
+    if (choice) await setDiaryLock(true);
+  };
+}

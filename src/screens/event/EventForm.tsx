@@ -1,0 +1,98 @@
+import { t } from "@lingui/core/macro";
+import { isEqual } from "es-toolkit";
+
+import { useSeriesScope } from "@/components/events/use-series-scope";
+import { DeleteButton } from "@/components/forms/DeleteButton";
+import { FieldError } from "@/components/forms/FieldError";
+import { NotesField } from "@/components/forms/NotesField";
+import { ColourPicker } from "@/components/forms/SwatchPicker";
+import { TitleField } from "@/components/forms/TitleField";
+import { useDiscardGuard } from "@/components/forms/use-discard-guard";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { SectionHeading } from "@/components/layout/SectionHeading";
+import { TopBar } from "@/components/layout/TopBar";
+import { SheetRow } from "@/components/overlays/SheetRow";
+import { ReminderRows } from "@/components/reminders/ReminderRows";
+import { useCommand } from "@/hooks/use-command";
+import { useDeletionToast } from "@/hooks/use-delete-item";
+import { useDraft } from "@/hooks/use-draft";
+import { useTimeContext } from "@/hooks/use-time-context";
+import type { CalendarDate } from "@/lib/date/calendar-date";
+import { rescheduleDraft } from "@/lib/events/edit-event";
+import type { EventDraft } from "@/lib/events/event";
+import { describeRule } from "@/lib/repeat/describe-rule";
+import { calendarCommands } from "@/store/calendar-api";
+
+import { EventTimeFields } from "./EventTimeFields";
+import { RepeatSheet } from "./RepeatSheet";
+
+type EventFormProps = { saved: EventDraft; date: CalendarDate; isNew?: boolean };
+
+export function EventForm({ saved, date, isNew }: EventFormProps) {
+  const region = useTimeContext();
+  const { draft, updateDraft, errors, setErrors, isDirty } = useDraft(saved);
+  const leaveScreen = useDiscardGuard(isDirty);
+  const askForScope = useSeriesScope();
+  const showDeletionToast = useDeletionToast();
+  const saveEvent = useCommand(calendarCommands.saveEvent, setErrors);
+  const deleteEvent = useCommand(calendarCommands.deleteEvent);
+  const undoEventChange = useCommand(calendarCommands.undoEventChange);
+
+  async function handleSave() {
+    if (!isNew && !isDirty) return leaveScreen();
+    const allowsSingle = isEqual(draft.rule, rescheduleDraft(saved, draft.span).rule);
+    const scope = saved.rule ? await askForScope(t`Change which events?`, { allowsSingle }) : "all";
+    if (scope && (await saveEvent({ draft, date, scope })).ok) leaveScreen();
+  }
+
+  async function handleDelete() {
+    const scope = saved.rule ? await askForScope(t`Delete which events?`) : "all";
+    const result = scope && (await deleteEvent({ id: saved.id, date, scope }));
+    if (!result?.ok) return;
+    showDeletionToast(saved, () => undoEventChange(result.value));
+    leaveScreen();
+  }
+
+  return (
+    <Screen>
+      <TopBar onSave={handleSave} title={isNew ? t`New event` : t`Event`} />
+      <ScrollBody>
+        <TitleField
+          autoFocus={isNew}
+          error={errors.title}
+          label={t`Title`}
+          onChange={(title) => updateDraft({ title })}
+          value={draft.title}
+        />
+        <NotesField
+          error={errors.notes}
+          onChange={(notes) => updateDraft({ notes })}
+          value={draft.notes}
+        />
+        <EventTimeFields
+          error={errors.span}
+          onChange={(span) => updateDraft(rescheduleDraft(draft, span))}
+          span={draft.span}
+        />
+        <SheetRow
+          icon="repeat"
+          label={t`Repeat`}
+          value={draft.rule && describeRule(draft.rule, region)}
+        >
+          <RepeatSheet event={draft} onChange={(rule) => updateDraft({ rule })} />
+        </SheetRow>
+        <FieldError message={errors.rule} />
+        <ReminderRows
+          onChange={(reminders) => updateDraft({ reminders })}
+          reminders={draft.reminders}
+          subject={{ type: "event", anchor: { ...draft, excludedDates: [] } }}
+        />
+        <FieldError message={errors.reminders} />
+        <SectionHeading title={t`Colour`} />
+        <ColourPicker onChange={(colour) => updateDraft({ colour })} value={draft.colour} />
+        {!isNew && <DeleteButton label={t`Delete event`} onPress={handleDelete} />}
+      </ScrollBody>
+    </Screen>
+  );
+}

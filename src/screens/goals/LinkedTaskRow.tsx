@@ -1,0 +1,63 @@
+import { t } from "@lingui/core/macro";
+import { router } from "expo-router";
+import { View } from "react-native";
+
+import { Icon } from "@/components/basics/Icon";
+import { IconButton } from "@/components/basics/IconButton";
+import { ThemedText } from "@/components/basics/ThemedText";
+import { Touchable } from "@/components/basics/Touchable";
+import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
+import { defineStyles } from "@/hooks/use-styles";
+import type { LinkedTask } from "@/lib/goals/goal";
+import { size, space } from "@/theme/tokens";
+
+/** A task can be ticked and opened once its link is saved. */
+export function LinkedTaskRow({
+  task,
+  isSaved,
+  onUnlink,
+}: {
+  task: LinkedTask;
+  isSaved: boolean;
+  onUnlink(): void;
+}) {
+  const styles = useStyles();
+  const { id, title, completedAt, openSubtaskCount = 0 } = task;
+  return (
+    <View style={styles.row}>
+      {isSaved ? (
+        <>
+          <TaskCheckbox
+            id={id}
+            isCompleted={completedAt !== null}
+            openSubtaskCount={openSubtaskCount}
+            title={title}
+          />
+          <Touchable onPress={() => router.navigate(`/task/${id}`)} style={styles.title}>
+            <ThemedText>{title}</ThemedText>
+          </Touchable>
+        </>
+      ) : (
+        <>
+          <View style={styles.icon}>
+            <Icon name="link-outline" size={24} />
+          </View>
+          <ThemedText style={styles.title}>{title}</ThemedText>
+        </>
+      )}
+      <IconButton icon="close" label={t`Unlink ${title}`} onPress={onUnlink} />
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  row: {
+    alignItems: "center",
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+    flexDirection: "row",
+    minHeight: size.row,
+  },
+  icon: { width: size.touchTarget },
+  title: { flex: 1, paddingVertical: space.sm },
+}));

@@ -1,0 +1,55 @@
+import { useNavigationContainerRef } from "expo-router";
+import type { NavigationState } from "expo-router/react-navigation";
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+
+import { useDiaryLockState } from "@/components/diary-lock/use-diary-lock";
+import { useServices } from "@/hooks/use-services";
+import { defineStyles } from "@/hooks/use-styles";
+import { isWithinUnlockScope, type StackScreen } from "@/lib/diary/unlock-scope";
+
+type NestedState = NonNullable<NavigationState["routes"][number]["state"]>;
+
+function listOpenScreens({ type, routes, index = 0 }: NestedState): StackScreen[] {
+  const openRoutes = type === "tab" ? routes.slice(index, index + 1) : routes;
+  return openRoutes.flatMap(({ key = "", name, state }) =>
+    state ? listOpenScreens(state) : { key, name },
+  );
+}
+
+function UnlockedDiaryWatcher() {
+  const styles = useStyles();
+  const { diaryGate, ports } = useServices();
+  const navigation = useNavigationContainerRef();
+  const [isInBackground, setIsInBackground] = useState(false);
+
+  useEffect(() => {
+    const stackAtUnlock = listOpenScreens(navigation.getRootState());
+    return navigation.addListener("state", () => {
+      if (!isWithinUnlockScope(stackAtUnlock, listOpenScreens(navigation.getRootState())))
+        diaryGate.lockDiary();
+    });
+  }, [navigation, diaryGate]);
+
+  useEffect(
+    () =>
+      ports.lifecycle.subscribe((state) =>
+        setIsInBackground(
+          (wasInBackground) => state === "background" || (state === "inactive" && wasInBackground),
+        ),
+      ),
+    [ports],
+  );
+
+  // On resume, the last frame is visible until JavaScript has checked the timeout.
+  return isInBackground ? <View style={styles.cover} /> : null;
+}
+
+/** Locks the diary when the user leaves the screen that unlocked it. */
+export function DiaryLockWatcher() {
+  return useDiaryLockState() === "unlocked" ? <UnlockedDiaryWatcher /> : null;
+}
+
+const useStyles = defineStyles((palette) => ({
+  cover: { backgroundColor: palette.page, inset: 0, position: "absolute" },
+}));

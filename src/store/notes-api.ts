@@ -1,0 +1,27 @@
+import type { Page } from "@/db/page";
+import { countNotes, selectNoteDraft, selectNoteImages, selectNotePage } from "@/db/queries/notes";
+import type { NoteFilters, NotePreview } from "@/lib/notes/note";
+
+import { api, definePaging, defineQuery, type FreshReadInput } from "./api";
+
+export const {
+  useListNotesInfiniteQuery,
+  useCountNotesQuery,
+  useReadNoteDraftQuery,
+  useListNoteImagesQuery,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    listNotes: build.infiniteQuery<Page<NotePreview>, NoteFilters, number>({
+      infiniteQueryOptions: definePaging(0),
+      ...defineQuery(["note", "category"], (reader, { queryArg, pageParam }) =>
+        selectNotePage(reader, queryArg, pageParam),
+      ),
+    }),
+    countNotes: build.query<number, void>(defineQuery(["note"], countNotes)),
+    readNoteDraft: build.query({
+      ...defineQuery([], (reader, { id }: FreshReadInput) => selectNoteDraft(reader, id)),
+      keepUnusedDataFor: 0,
+    }),
+    listNoteImages: build.query(defineQuery(["image"], selectNoteImages)),
+  }),
+});
