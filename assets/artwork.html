@@ -107,7 +107,7 @@
 <svg data-output="assets/images/splash-dark.png" width="1024" height="1024" viewBox="15 15 78 78">
   <use href="#mark" fill="#8fc3aa" color="#edba55" />
 </svg>
-<svg data-output="dev/favicon.png" width="96" height="96" viewBox="20 21 68 68">
+<svg data-output="dev/public/favicon.ico" width="96" height="96" viewBox="20 21 68 68">
   <rect x="20" y="21" width="68" height="68" rx="14" fill="#2c5745" />
   <use href="#mark" fill="#fffefa" color="#edba55" />
 </svg>

@@ -13,7 +13,7 @@ async function renderArtwork() {
   await page.goto(pathToFileURL(path.join(PROJECT_ROOT, "assets/artwork.html")).href);
   for (const image of await page.locator("[data-output]").all()) {
     const outputPath = path.join(PROJECT_ROOT, await image.getAttribute("data-output"));
-    await image.screenshot({ path: outputPath, omitBackground: true });
+    await image.screenshot({ path: outputPath, type: "png", omitBackground: true });
   }
   await browser.close();
 }
