@@ -9,7 +9,12 @@ import type { StoredImage } from "@/lib/images/image";
 import type { SourceFile } from "@/lib/import/files/source-file";
 import type { ImportPlan } from "@/lib/import/plan";
 import type { ImportWarning } from "@/lib/import/warnings";
-import { createPhaseControl, type JobControl, yieldProgress } from "@/lib/jobs/job";
+import {
+  createPhaseControl,
+  createProgressCounter,
+  type JobControl,
+  yieldProgress,
+} from "@/lib/jobs/job";
 import type { Ports } from "@/ports";
 
 import type { CommandContext } from "../context";
@@ -80,13 +85,11 @@ function writeImport(
 ) {
   return database.write(async (transaction) => {
     const dataset = completeDataset(request, images, await selectLastSortOrder(transaction));
-    const recordCount = countRecords(dataset);
-    let insertedCount = 0;
-    await insertDataset(transaction, dataset, (batchSize) => {
-      insertedCount += batchSize;
-      control.reportProgress(insertedCount / recordCount);
-      control.throwIfCancelled();
-    });
+    await insertDataset(
+      transaction,
+      dataset,
+      createProgressCounter(control, countRecords(dataset)),
+    );
 
     const { tasks, events, habits, notes, diaryEntries, labels, members, categories } = dataset;
     const items = await selectItemRevisions(

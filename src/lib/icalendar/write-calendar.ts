@@ -134,9 +134,10 @@ function createItemComponent(
     ...(isTask ? listTaskProperties(item, schedule) : listEventProperties(item, schedule)),
   ];
   if (item.notes) properties.push(["description", {}, "text", item.notes.replace(/\r\n?/g, "\n")]);
-  // The "unknown" type writes the text as it is.
-  if (schedule.rule)
-    properties.push(["rrule", {}, "unknown", formatRrule(schedule.rule, getSeriesZone(schedule))]);
+  if (schedule.rule) {
+    const recurrence = ICAL.Recur.fromString(formatRrule(schedule.rule, getSeriesZone(schedule)));
+    properties.push(["rrule", {}, "recur", recurrence.toJSON()]);
+  }
 
   const triggers = reminders.map(
     (reminder) => reminder.enabled && createTrigger(reminder, schedule.span, isTask),

@@ -11,6 +11,9 @@ const NON_ENTITY_AMPERSAND = /&(?!#?\w+;)/g;
 
 // Without "reference", a line such as "[1]: see below" stays text.
 const markdownParser = new MarkdownIt({ breaks: true, html: false }).disable("reference");
+// Markdown renumbers a list from its first item, which would rewrite a list of years.
+markdownParser.renderer.rules.list_item_open = (tokens, index) =>
+  `<li value="${tokens[index]?.info}">`;
 
 /** Like `parseHtml`, but link addresses, image captions and list numbers are kept as text. */
 export function parseForeignHtml(html: string): Block[] {
@@ -30,14 +33,15 @@ export function parseForeignHtml(html: string): Block[] {
   }
 
   new Parser({
-    onopentag(tagName, { style = "", href = "", src = "", alt = "", start = "1" }) {
+    onopentag(tagName, { style = "", href = "", src = "", alt = "", start = "1", value }) {
       parts.push(`<${tagName} style="${escape(style)}">`);
       if (tagName === "a") link = { address: href, text: "" };
       if (tagName === "img") appendText(/^https?:/.test(src) ? `${alt} (${src})`.trim() : alt);
       if (tagName === "ul") listNumbers.push(null);
       if (tagName === "ol") listNumbers.push(Number(start));
-      const itemNumber = listNumbers.at(-1);
-      if (tagName === "li" && typeof itemNumber === "number") {
+      const nextNumber = listNumbers.at(-1);
+      if (tagName === "li" && typeof nextNumber === "number") {
+        const itemNumber = Number(value || nextNumber);
         itemPrefix = `${itemNumber}. `;
         listNumbers[listNumbers.length - 1] = itemNumber + 1;
       }

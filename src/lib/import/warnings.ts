@@ -18,6 +18,7 @@ function getOmissionMessages() {
 function getChangeMessages() {
   return {
     unreadableDate: t`Dates that couldn't be read are kept as text`,
+    unreadableValue: t`Priorities and statuses that couldn't be read are kept as text`,
     guessedDate: t`Dates without a year are taken as the nearest to today`,
     unknownTimeZone: t`The time zone is unknown, so check these times`,
     unsupportedRule: t`Repeats that can't be set here are kept as text`,

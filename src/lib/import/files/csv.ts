@@ -3,6 +3,7 @@ import { isEqual, memoize } from "es-toolkit";
 import Papa from "papaparse";
 
 import { createFileError, getFileName } from "./source-file";
+import { formatDetail } from "../details";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 /** The header has to end within this many characters. */
@@ -22,20 +23,23 @@ function toColumnKey(name: string): string {
   return name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
 }
 
+/** The header is the first row that lacks at most one of `requiredColumns`. */
 function findHeader(text: string, requiredColumns: string[]) {
   for (const delimiter of DELIMITERS) {
     const { data } = Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), { delimiter });
-    const headerIndex = data.findIndex((cells) => {
+    for (const [headerIndex, cells] of data.entries()) {
       const keys = cells.map(toColumnKey);
-      return requiredColumns.every((column) => keys.includes(toColumnKey(column)));
-    });
-    if (headerIndex >= 0) return { delimiter, headerIndex };
+      const missingColumns = requiredColumns.filter(
+        (column) => !keys.includes(toColumnKey(column)),
+      );
+      if (missingColumns.length <= 1)
+        return { delimiter, headerIndex, missingColumn: missingColumns[0] };
+    }
   }
   return null;
 }
 
-/** Papa Parse detects the delimiter if none is given. */
-export function parseCsvCells(text: string, path: string, delimiter?: string): string[][] {
+export function parseCsvCells(text: string, path: string, delimiter: string): string[][] {
   const fileName = getFileName(path);
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview: MAX_ROW_COUNT + 1 });
   if (data.length > MAX_ROW_COUNT) {
@@ -51,7 +55,7 @@ export function parseCsvCells(text: string, path: string, delimiter?: string): s
   return data;
 }
 
-/** Returns the non-empty rows below the header, or null if no row has every required column. */
+/** Returns the non-empty rows below the header, or null if the file has no such header. */
 export function parseCsvTable(
   text: string,
   path: string,
@@ -59,6 +63,13 @@ export function parseCsvTable(
 ): CsvRow[] | null {
   const layout = findHeader(text, requiredColumns);
   if (!layout) return null;
+  const { missingColumn } = layout;
+  if (missingColumn) {
+    const fileName = getFileName(path);
+    throw createFileError(
+      t`“${fileName}” has no “${missingColumn}” column. Use the original export.`,
+    );
+  }
 
   const records = parseCsvCells(text, path, layout.delimiter);
   const header = records[layout.headerIndex] ?? [];
@@ -75,6 +86,17 @@ export function parseCsvTable(
       extraText: cells.slice(columnCount).filter(Boolean).join(", ").trim(),
     };
   });
+}
+
+/** Looks up a numeric code. For an unknown code, `detail` is the cell as a line of text. */
+export function readCodeCell<Value>(
+  row: CsvRow,
+  column: string,
+  valueByCode: Record<number, Value>,
+) {
+  const text = row.getCell(column);
+  const value = valueByCode[Number(text)];
+  return { value, detail: formatDetail(column, value === undefined ? text : "") };
 }
 
 /** Names a row that has no title of its own. */

@@ -1,8 +1,8 @@
 import { t } from "@lingui/core/macro";
 
 import { createFileError } from "./source-file";
-import { type CalendarDate, MINUTE_MS } from "../../date/calendar-date";
-import { type Instant, type TimeOfDay, toInstant } from "../../date/time-zone";
+import { type CalendarDate, DAY_MS, MINUTE_MS } from "../../date/calendar-date";
+import { type Instant, type TimeOfDay, toInstant, toWallClock } from "../../date/time-zone";
 import { calendarDateSchema } from "../../validation/fields";
 
 // Exports use ISO dates, but a spreadsheet saves them again in its own region's spelling.
@@ -12,7 +12,10 @@ const DATE_PATTERN =
   /^([a-z]{3,9}|\d{1,4})[-/., ]{1,2}([a-z]{3,9}|\d\d?)[-/., ]{1,2}(\d{1,4})(?:[t, ]+(.*))?$/;
 const TIME_PATTERN = /^(\d\d?)[:.]([0-5]\d)(?::[0-5]\d(?:\.\d+)?)?\s?(?:([ap])\.?\s?m\.?)?$/;
 const OFFSET_PATTERN = /\s?(?:z|utc|([+-])(\d\d):?(\d\d))$/;
-/** Spreadsheets read a two-digit year from this one on as 19xx. */
+/** A cell that lost its date format holds a count of days. */
+const SERIAL_PATTERN = /^[3-5]\d{4}(\.\d+)?$/;
+const UNIX_EPOCH_SERIAL = 25_569;
+/** A two-digit year from this one on is in the 1900s. */
 const CENTURY_PIVOT = 69;
 
 type FieldOrder = "dayFirst" | "monthFirst";
@@ -40,7 +43,14 @@ function toCalendarDate(year: string, month: string, day: string): CalendarDate 
   return calendarDateSchema.safeParse(date).data ?? null;
 }
 
+function parseSerialDate(text: string): DateCell {
+  const minutes = Math.round((Number(text) - UNIX_EPOCH_SERIAL) * (DAY_MS / MINUTE_MS));
+  const { date, time } = toWallClock(minutes * MINUTE_MS, "UTC");
+  return { date, time: text.includes(".") ? time : null, offsetMinutes: null };
+}
+
 function parseDateCell(text: string, order: FieldOrder): DateCell | null {
+  if (SERIAL_PATTERN.test(text)) return parseSerialDate(text);
   const [, first, second, third, timeText] = DATE_PATTERN.exec(text.toLowerCase()) ?? [];
   if (!first || !second || !third) return null;
 

@@ -15,8 +15,10 @@ const PHOTO_MARKER = /dayone-moment:\/\/(\w+)/g;
 
 const textSchema = z.string().nullish();
 const mediaSchema = z.array(z.unknown()).nullish();
-const timestampSchema = z.iso
-  .datetime({ offset: true })
+const timestampSchema = z
+  .string()
+  .overwrite((text) => text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+  .pipe(z.iso.datetime({ offset: true }))
   .transform((text) => Date.parse(text))
   .pipe(instantSchema)
   .nullable()
@@ -36,14 +38,16 @@ const entrySchema = z.object({
   timeZone: textSchema,
   text: textSchema,
   richText: textSchema,
-  starred: z.boolean().nullish(),
+  starred: z.boolean().catch(false),
   tags: z.array(z.string()).nullish(),
   location: z
     .object({ placeName: textSchema, localityName: textSchema, country: textSchema })
-    .nullish(),
+    .nullable()
+    .catch(null),
   weather: z
     .object({ conditionsDescription: textSchema, temperatureCelsius: z.coerce.number().nullish() })
-    .nullish(),
+    .nullable()
+    .catch(null),
   photos: z.array(photoSchema).nullish(),
   videos: mediaSchema,
   audios: mediaSchema,

@@ -5,6 +5,7 @@ import * as z from "zod";
 import { NOTE_COLOURS, type NoteColour } from "@/theme/palette";
 
 import { getBlockText, parsePlainText } from "../../rich-text/document";
+import { instantSchema } from "../../validation/fields";
 import { appendDetails, formatDetail, joinLines } from "../details";
 import { getDirectoryPath, getFileName, isUsableImage } from "../files/source-file";
 import {
@@ -31,8 +32,11 @@ const textSchema = z
 const flagSchema = z.boolean().nullish().transform(Boolean);
 const microsecondsSchema = z.coerce
   .number()
-  .nullish()
-  .transform((microseconds) => (microseconds ? Math.floor(microseconds / 1000) : null));
+  .positive()
+  .transform((microseconds) => Math.floor(microseconds / 1000))
+  .pipe(instantSchema)
+  .nullable()
+  .catch(null);
 
 const noteSchema = z.object({
   title: textSchema,

@@ -31,10 +31,11 @@ const AMOUNT_SCALE = 1000;
 type Checkmark = { date: CalendarDate | null; value: number; comment: string; rowText: string };
 
 async function readCheckmarks(file: SourceFile): Promise<Checkmark[]> {
-  // Older exports have no header row.
-  const rows = parseCsvCells((await readSourceText(file)).trim(), file.path)
+  const text = await readSourceText(file);
+  // Older exports have no header row, so the delimiter is the one that follows the first date.
+  const rows = parseCsvCells(text, file.path, /\d"? ?([,;\t|])/.exec(text)?.[1] ?? ",")
     .map((cells) => cells.map((cell) => cell.trim()))
-    .filter((cells) => cells.some(Boolean) && cells[0]?.toLowerCase() !== "date");
+    .filter((cells) => cells.some(Boolean) && !/^(date\b|sep=)/i.test(cells.join()));
   const parseDate = createDateCellParser(rows.map(([dateText = ""]) => dateText));
   return rows.map((cells) => {
     const [dateText = "", valueText = "", ...comments] = cells;

@@ -14,7 +14,7 @@ import {
   joinParagraphs,
   splitList,
 } from "../details";
-import type { CsvRow } from "../files/csv";
+import { type CsvRow, describeRow, readCodeCell } from "../files/csv";
 import {
   createDateCellParser,
   type DateCell,
@@ -24,6 +24,7 @@ import {
 import {
   createImportedNote,
   createImportedTask,
+  createSkippedItem,
   type ImportedNote,
   type ImportedTask,
   type ReaderContext,
@@ -37,9 +38,8 @@ import { listWarnings } from "../warnings";
 export const TICKTICK_COLUMNS = ["List Name", "Title", "Content", "Due Date", "Status"];
 
 const DATE_COLUMNS = ["Start Date", "Due Date", "Created Time", "Completed Time"];
-const PRIORITY_BY_LEVEL: Record<number, Priority> = { 1: "low", 3: "medium", 5: "high" };
-const ABANDONED_STATUS = -1;
-const CLOSED_STATUSES = [ABANDONED_STATUS, 1, 2];
+const PRIORITY_BY_LEVEL: Record<number, Priority> = { 0: "none", 1: "low", 3: "medium", 5: "high" };
+const STATUS_BY_CODE = { [-1]: "abandoned", 0: "open", 1: "done", 2: "done" } as const;
 const CHECKLIST_MARK = /^[▫▪]\ufe0f?/;
 const TICKED_MARK = "▪";
 
@@ -121,7 +121,12 @@ function createRowId(row: CsvRow, parseDate: DateCellParser, context: ReaderCont
 
 function readTask(row: CsvRow, parseDate: DateCellParser, context: ReaderContext): ImportedTask {
   const schedule = readSchedule(row, parseDate, context);
-  const status = Number(row.getCell("Status"));
+  const { value: status = "open", detail: statusDetail } = readCodeCell(
+    row,
+    "Status",
+    STATUS_BY_CODE,
+  );
+  const priority = readCodeCell(row, "Priority", PRIORITY_BY_LEVEL);
   const createdAt = readInstant(row, "Created Time", parseDate);
   const closedAt =
     readInstant(row, "Completed Time", parseDate) ?? createdAt ?? context.timeContext.now;
@@ -134,9 +139,14 @@ function readTask(row: CsvRow, parseDate: DateCellParser, context: ReaderContext
     notes: joinParagraphs([
       textLines.join("\n"),
       row.extraText,
-      joinLines([...schedule.details, formatDetail(t`Section`, row.getCell("Column Name"))]),
+      joinLines([
+        ...schedule.details,
+        statusDetail,
+        priority.detail,
+        formatDetail(t`Section`, row.getCell("Column Name")),
+      ]),
     ]),
-    priority: PRIORITY_BY_LEVEL[Number(row.getCell("Priority"))] ?? "none",
+    priority: priority.value ?? "none",
     labelNames: listGroupNames(row),
     isChecklist: itemLines.length > 0,
     checklistItems: itemLines.map((line) => ({
@@ -145,10 +155,14 @@ function readTask(row: CsvRow, parseDate: DateCellParser, context: ReaderContext
     })),
     createdAt,
     // An open repeating task has the completion time of its previous occurrence.
-    completedAt: CLOSED_STATUSES.includes(status) ? closedAt : null,
+    completedAt: status === "open" ? null : closedAt,
     warnings: [
       ...schedule.warnings,
-      ...listWarnings({ abandoned: status === ABANDONED_STATUS, extraCells: row.extraText !== "" }),
+      ...listWarnings({
+        abandoned: status === "abandoned",
+        unreadableValue: Boolean(statusDetail || priority.detail),
+        extraCells: row.extraText !== "",
+      }),
     ],
   });
 }
@@ -171,8 +185,11 @@ function readNote(row: CsvRow, parseDate: DateCellParser, context: ReaderContext
 
 export async function readTickTick(rows: CsvRow[], context: ReaderContext): Promise<ReadItem[]> {
   const parseDate = createDateCellParser(rows.flatMap((row) => DATE_COLUMNS.map(row.getCell)));
+  const [itemRows, strayRows] = partition(rows, (row) =>
+    ["Title", "Content", "Created Time"].some(row.getCell),
+  );
   const [noteRows, taskRows] = partition(
-    rows,
+    itemRows,
     (row) => row.getCell("Kind").toUpperCase() === "NOTE",
   );
   const nodes = await context.mapRecords(taskRows, (row) => ({
@@ -180,5 +197,9 @@ export async function readTickTick(rows: CsvRow[], context: ReaderContext): Prom
     sourceId: row.getCell("taskId"),
     parentId: row.getCell("parentId"),
   }));
-  return [...linkTasks(nodes), ...noteRows.map((row) => readNote(row, parseDate, context))];
+  return [
+    ...linkTasks(nodes),
+    ...noteRows.map((row) => readNote(row, parseDate, context)),
+    ...strayRows.map((row) => createSkippedItem(describeRow(row, context.path), "unreadableItem")),
+  ];
 }

@@ -5,7 +5,7 @@ import * as z from "zod";
 import { createTodoistDateReader, type TodoistDateReader } from "./todoist-date";
 import type { Priority } from "../../tasks/priority";
 import { formatDetail, joinLines, joinParagraphs } from "../details";
-import { type CsvRow, describeRow } from "../files/csv";
+import { type CsvRow, describeRow, readCodeCell } from "../files/csv";
 import { getFileName } from "../files/source-file";
 import {
   createImportedNote,
@@ -21,7 +21,7 @@ import { listWarnings } from "../warnings";
 
 export const TODOIST_COLUMNS = ["TYPE", "CONTENT", "PRIORITY", "INDENT"];
 
-const PRIORITY_BY_LEVEL: Record<number, Priority> = { 1: "high", 2: "medium", 3: "low" };
+const PRIORITY_BY_LEVEL: Record<number, Priority> = { 1: "high", 2: "medium", 3: "low", 4: "none" };
 const INLINE_LABEL = /(?:^|\s)@([\p{L}\p{N}_]\S*)/gu;
 const ATTACHMENT_START = "[[file ";
 /** A backup adds " [id]" to the project's name, and a second download " (1)" or " - Copy". */
@@ -71,6 +71,7 @@ function readTask(row: CsvRow, { name, sectionName, readDate }: Project, context
   );
   const date = readDate(row, dateText ? "DATE" : "DEADLINE");
   const labelNames = [...content.matchAll(INLINE_LABEL)].map(([, labelName]) => labelName);
+  const priority = readCodeCell(row, "Priority", PRIORITY_BY_LEVEL);
   // The file has no task ids.
   return createImportedTask(context.createItemId("todoist", name, content, description, dateText), {
     ...date?.due,
@@ -81,6 +82,7 @@ function readTask(row: CsvRow, { name, sectionName, readDate }: Project, context
       row.extraText,
       joinLines([
         formatDetail(t`Section`, sectionName),
+        priority.detail,
         formatDetail(t`Due`, date && !date.isYearGuessed ? "" : dateText),
         formatDetail(t`Deadline`, row.getCell("DEADLINE")),
         formatDetail(
@@ -89,11 +91,12 @@ function readTask(row: CsvRow, { name, sectionName, readDate }: Project, context
         ),
       ]),
     ]),
-    priority: PRIORITY_BY_LEVEL[Number(row.getCell("PRIORITY"))] ?? "none",
+    priority: priority.value ?? "none",
     labelNames: compact([name.toLowerCase() === "inbox" ? "" : name, ...labelNames]),
     assigneeName: row.getCell("RESPONSIBLE").replace(/ \(\w+\)$/, ""),
     warnings: listWarnings({
       unreadableDate: dateText !== "" && !date,
+      unreadableValue: priority.detail !== "",
       guessedDate: date?.isYearGuessed,
       extraCells: row.extraText !== "",
     }),
@@ -137,7 +140,7 @@ export async function readTodoist(rows: CsvRow[], context: ReaderContext): Promi
       lineage = [];
     } else if (rowType === "meta") {
       projectTexts.push(row.getCell("DESCRIPTION"));
-    } else {
+    } else if (rowType || row.getCell("CONTENT")) {
       items.push(createSkippedItem(describeRow(row, context.path), "unreadableItem"));
     }
   });

@@ -17,8 +17,11 @@ export function splitComponents(calendarText: string): ComponentText[] {
 
 /** Returns null if the component is malformed. */
 export function parseComponent({ name, text }: ComponentText): ICAL.Component | null {
+  // ical.js expands a zone's rules from as early as 1601, which only a yearly rule finishes quickly.
+  if (name === "vtimezone" && /FREQ=(?!YEARLY)/i.test(text)) return null;
   // ical.js throws on an invalid rule. Renamed, an item's rule stays text for `parseRrule`.
-  const source = name === "vtimezone" ? text : text.replace(/^(RRULE|EXRULE)[:;]/gim, "X-$&");
+  const source =
+    name === "vtimezone" ? text : text.replace(/^(RRULE|EXRULE)(;[^:\n]*)?:/gim, "X-$1:");
   const [, component] = attempt(() =>
     ICAL.Component.fromString(source.replace(/^(BEGIN:\w+)[ \t]+$/gim, "$1")),
   );
