@@ -57,7 +57,7 @@ export const previewDatabaseFile: DatabaseFile = {
 /** Runs `script` on the app's database, then restarts the app. */
 export function alterDatabaseAndRestart(script: string) {
   return transactionLock.runBetweenTransactions(async () => {
-    await database.execAsync(script);
+    await (await openDatabaseAsync(DATABASE_NAME)).execAsync(script);
     location.reload();
   });
 }

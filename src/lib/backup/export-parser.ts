@@ -1,89 +1,104 @@
 import { t } from "@lingui/core/macro";
-import { JSONParser, TokenType } from "@streamparser/json";
+import { sumBy } from "es-toolkit";
 
 import {
   createFileError,
+  getForeignFileMessage,
   MAX_NESTING_DEPTH,
   MAX_RECORD_MEGABYTES,
   MAX_RECORD_VALUE_COUNT,
   MAX_TEXT_MEGABYTES,
   MEGABYTE,
 } from "./format";
-import { COLLECTION_NAMES, type CollectionName } from "../dataset/dataset";
-import { InputError } from "../validation/input-error";
+import { type CollectionName, RECORD_SCHEMAS } from "../dataset/dataset";
+import {
+  createObjectSplitter,
+  type JsonFragment,
+  type JsonProblem,
+  JsonSplitError,
+} from "../json/object-splitter";
 
 const HEADER_KEYS = ["app", "version", "timeZone", "settings"];
-const EMITTED_PATHS = [
-  ...HEADER_KEYS.map((key) => `$.${key}`),
-  ...COLLECTION_NAMES.map((name) => `$.${name}.*`),
-];
 
 export type ParsedRecord = { name: CollectionName; value: unknown };
 
-function runParserStep(step: () => void, syntaxMessage: string) {
+function isCollectionName(key: string): key is CollectionName {
+  return Object.hasOwn(RECORD_SCHEMAS, key);
+}
+
+/** The count can stop early once it is over the limit. */
+function countValues(value: unknown): number {
+  if (typeof value !== "object" || value === null) return 1;
+  const children = Array.isArray(value) ? value : Object.values(value);
+  return children.length > MAX_RECORD_VALUE_COUNT
+    ? children.length
+    : 1 + sumBy(children, countValues);
+}
+
+function describeJsonProblem(problem: JsonProblem): string {
+  return {
+    syntax: t`This file isn't valid JSON. Choose a file made with “Export data”.`,
+    truncated: t`This file isn't valid JSON: it ends too early. It may not have been copied completely.`,
+    notObject: getForeignFileMessage(),
+    tooDeep: t`This file is nested more than ${MAX_NESTING_DEPTH} levels deep, so it isn't a Do List Diary export.`,
+  }[problem];
+}
+
+function runSplitter(step: () => void) {
   try {
     step();
   } catch (error) {
-    // The parser's own message quotes the file, and is not translated.
-    throw error instanceof InputError ? error : createFileError(syntaxMessage);
+    throw error instanceof JsonSplitError
+      ? createFileError(describeJsonProblem(error.problem))
+      : error;
   }
 }
 
 /** Splits an export's bytes into unvalidated records, and enforces the limits on its structure. */
 export function createExportParser() {
-  const parser = new JSONParser({ paths: EMITTED_PATHS, keepStack: false });
+  const decoder = new TextDecoder("utf-8", { fatal: true });
   const header: Record<string, unknown> = {};
-  /** The top-level keys whose values are arrays. */
-  const arrayKeys: unknown[] = [];
+  /** In file order, with repeats. */
+  const collectionNames: CollectionName[] = [];
   const records: ParsedRecord[] = [];
-  let depth = 0;
-  let topLevelKey: unknown;
-  let recordValueCount = 0;
-  let recordByteCount = 0;
-  let textByteCount = 0;
+  /** The bytes read since the last chunk that completed a fragment. */
+  let pendingByteCount = 0;
+  let nonImageLength = 0;
 
-  parser.onToken = ({ token, value }) => {
-    switch (token) {
-      case TokenType.STRING:
-        if (depth === 1) topLevelKey = value;
-        break;
-      case TokenType.COMMA:
-        recordValueCount += 1;
-        break;
-      case TokenType.LEFT_BRACKET:
-      case TokenType.LEFT_BRACE:
-        if (depth === 1 && token === TokenType.LEFT_BRACKET) arrayKeys.push(topLevelKey);
-        depth += 1;
-        if (depth > MAX_NESTING_DEPTH) {
-          throw createFileError(
-            t`This file is nested more than ${MAX_NESTING_DEPTH} levels deep, so it isn't a Do List Diary export.`,
-          );
-        }
-        break;
-      case TokenType.RIGHT_BRACKET:
-      case TokenType.RIGHT_BRACE:
-        depth -= 1;
+  function handleFragment(fragment: JsonFragment) {
+    const { key } = fragment;
+    pendingByteCount = 0;
+    if (fragment.type === "arrayStart") {
+      if (isCollectionName(key)) collectionNames.push(key);
+      return;
     }
-  };
 
-  parser.onValue = ({ key, value, stack }) => {
-    const name = stack[1]?.key as CollectionName | undefined;
-    if (name) records.push({ name, value });
-    else header[String(key)] = value;
-    recordValueCount = 0;
-    recordByteCount = 0;
-  };
-
-  function assertWithinLimits() {
-    if (recordValueCount > MAX_RECORD_VALUE_COUNT) {
+    const { type, value, textLength } = fragment;
+    if (key !== "images") nonImageLength += textLength;
+    if (textLength > MAX_RECORD_VALUE_COUNT && countValues(value) > MAX_RECORD_VALUE_COUNT) {
       throw createFileError(
         t`An item in this file has more than ${MAX_RECORD_VALUE_COUNT} values.`,
       );
     }
-    if (recordByteCount > MAX_RECORD_MEGABYTES * MEGABYTE) {
+    if (type === "element" && isCollectionName(key)) records.push({ name: key, value });
+    if (type === "member" && HEADER_KEYS.includes(key)) header[key] = value;
+  }
+
+  const splitter = createObjectSplitter(MAX_NESTING_DEPTH, handleFragment);
+
+  function decodeChunk(chunk: Uint8Array): string {
+    try {
+      return decoder.decode(chunk, { stream: true });
+    } catch {
+      throw createFileError(t`This file isn't UTF-8 text. Choose a file made with “Export data”.`);
+    }
+  }
+
+  function assertWithinLimits() {
+    if (pendingByteCount > MAX_RECORD_MEGABYTES * MEGABYTE) {
       throw createFileError(t`An item in this file is larger than ${MAX_RECORD_MEGABYTES} MB.`);
     }
-    if (textByteCount > MAX_TEXT_MEGABYTES * MEGABYTE) {
+    if (nonImageLength > MAX_TEXT_MEGABYTES * MEGABYTE) {
       throw createFileError(
         t`This file holds more than ${MAX_TEXT_MEGABYTES} MB apart from its photos.`,
       );
@@ -92,26 +107,20 @@ export function createExportParser() {
 
   return {
     header,
-    arrayKeys,
+    collectionNames,
 
-    /** Returns the records that `chunk` completes. Limits are accurate to one chunk. */
+    /** Returns the records that `chunk` completes. */
     parseChunk(chunk: Uint8Array): ParsedRecord[] {
-      recordByteCount += chunk.length;
-      if (topLevelKey !== "images") textByteCount += chunk.length;
-      runParserStep(
-        () => parser.write(chunk),
-        t`This file isn't valid JSON in UTF-8. Choose a file made with “Export data”.`,
-      );
+      pendingByteCount += chunk.length;
+      runSplitter(() => splitter.writeText(decodeChunk(chunk)));
       assertWithinLimits();
       return records.splice(0);
     },
 
-    assertComplete() {
-      if (parser.isEnded) return;
-      runParserStep(
-        () => parser.end(),
-        t`This file isn't valid JSON: it ends too early. It may not have been copied completely.`,
-      );
+    /** Returns the remaining records, or throws if the file is incomplete. */
+    parseEnd(): ParsedRecord[] {
+      runSplitter(splitter.endText);
+      return records.splice(0);
     },
   };
 }

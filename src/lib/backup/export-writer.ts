@@ -11,11 +11,7 @@ export type ExportWriter = ReturnType<typeof createExportWriter>;
 /** Writes one JSON object piece by piece, with a record on each line. */
 export function createExportWriter(write: FileWriter["write"]) {
   const encoder = new TextEncoder();
-
-  function writeText(text: string) {
-    // The streaming parser takes an unescaped U+FEFF in a string for a byte order mark and drops it.
-    return write(encoder.encode(text.replaceAll("\ufeff", "\\ufeff")));
-  }
+  const writeText = (text: string) => write(encoder.encode(text));
 
   return {
     writeHeader(now: Instant, timeZone: string | null, settings: Settings) {

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { InputError } from "../validation/input-error";
 
 export const EXPORT_APP_ID = "do-list-diary";
@@ -17,4 +19,8 @@ export const MAX_NESTING_DEPTH = 8;
 
 export function createFileError(message: string): InputError {
   return new InputError({ file: message });
+}
+
+export function getForeignFileMessage(): string {
+  return t`This file isn't a Do List Diary export. Choose a JSON file made with “Export data”.`;
 }

@@ -39,9 +39,9 @@ async function addRecords(dataset: Dataset, records: ParsedRecord[], saveImage: 
 }
 
 /** An import replaces everything, so a missing list must not be taken for an empty one. */
-function assertAllCollections(arrayKeys: unknown[]) {
+function assertAllCollections(foundNames: string[]) {
   for (const name of COLLECTION_NAMES) {
-    if (arrayKeys.filter((key) => key === name).length !== 1) {
+    if (foundNames.filter((foundName) => foundName === name).length !== 1) {
       throw createFileError(t`This file must have exactly one “${name}” list.`);
     }
   }
@@ -81,9 +81,11 @@ export async function readExport(
     }
   }
 
-  parser.assertComplete();
+  const lastRecords = parser.parseEnd();
   const header = validateHeader(parser.header);
-  assertAllCollections(parser.arrayKeys);
+  if (recordError) throw recordError;
+  await addRecords(dataset, lastRecords, saveImage);
+  assertAllCollections(parser.collectionNames);
   validateRelations(dataset);
   return { ...header, dataset };
 }

@@ -3,7 +3,7 @@ import { attempt, isPlainObject } from "es-toolkit";
 import * as z from "zod";
 
 import { decodeBase64 } from "./base64";
-import { createFileError, EXPORT_APP_ID, EXPORT_VERSION } from "./format";
+import { createFileError, EXPORT_APP_ID, EXPORT_VERSION, getForeignFileMessage } from "./format";
 import {
   decodeRecord,
   EXPORTED_RECORD_SCHEMAS,
@@ -55,9 +55,7 @@ export function createRecordError(
 /** Throws unless the file is an export that this version can read. */
 export function assertKnownFormat({ app, version }: Fields): void {
   if (app !== EXPORT_APP_ID) {
-    throw createFileError(
-      t`This file isn't a Do List Diary export. Choose a file made with “Export data”.`,
-    );
+    throw createFileError(getForeignFileMessage());
   }
   if (typeof version === "number" && version > EXPORT_VERSION) {
     throw createFileError(

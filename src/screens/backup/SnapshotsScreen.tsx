@@ -12,13 +12,19 @@ import { useTimeContext } from "@/hooks/use-time-context";
 import type { Snapshot } from "@/lib/backup/snapshot";
 import { formatInstant } from "@/lib/date/format";
 import { backupCommands, useListSnapshotsQuery } from "@/store/backup-api";
+import { useStartAppQuery } from "@/store/startup-api";
 
 import { RestorableRow } from "./RestorableRow";
 import { useDataReplacement } from "./use-data-replacement";
 
 export function SnapshotsScreen() {
   const timeContext = useTimeContext();
-  const query = useListSnapshotsQuery(undefined, { refetchOnMountOrArgChange: true });
+  // Start-up queues the day's snapshot, and the list is read after it.
+  const { isLoading: isStarting } = useStartAppQuery();
+  const query = useListSnapshotsQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+    skip: isStarting,
+  });
   const { startRestore } = useDataReplacement();
   const deleteSnapshot = useCommand(backupCommands.deleteSnapshot);
   const unlockDiary = useUnlockDiary();
