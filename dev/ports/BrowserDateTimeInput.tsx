@@ -28,9 +28,9 @@ export function BrowserDateTimeInput({ mode, label, value, onChange }: DateTimeI
         borderRadius: corner.sm,
         color: palette.text,
         colorScheme: palette.scheme,
-        font: `15px ${font.regular}`,
+        font: `14px ${font.regular}`,
         height: 40,
-        padding: "0 8px",
+        padding: "0 4px 0 6px",
       }}
       type={mode}
       value={invalidText ?? value}

@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 /** Operates the preview's device panel. */
 export function createDeviceDriver(page) {
   const panel = page.getByRole("complementary");
@@ -10,6 +12,20 @@ export function createDeviceDriver(page) {
     /** A delivered notification, or one of its buttons. */
     getNotification: (name) =>
       page.getByRole("region", { name: "Notifications" }).getByRole("button", { name }),
+    async loadSampleData() {
+      const button = panel.getByRole("button", { name: "Load sample data" });
+      await button.click();
+      await expect(button).toBeEnabled();
+    },
+    /** The pending notifications' times, as UTC to the minute. */
+    async listPendingTimes() {
+      const { pendingNotifications } = await page.evaluate(() =>
+        JSON.parse(localStorage["simulated-device"]),
+      );
+      return pendingNotifications
+        .map(({ fireAt }) => `${new Date(fireAt).toISOString().slice(0, 16)}Z`)
+        .sort();
+    },
     enableOption: (label) => panel.getByLabel(label).click(),
     /** `wallClock` is `YYYY-MM-DDTHH:mm` in the device's zone. */
     setClock: (wallClock) => panel.getByLabel("Set clock").fill(wallClock),

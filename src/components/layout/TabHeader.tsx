@@ -40,7 +40,14 @@ export function TabHeader({ title, subtitle, hidesCommonButtons, children }: Tab
       <TitleHeader subtitle={subtitle} title={title}>
         {children}
         {!hidesCommonButtons && (
-          <IconButton icon="grid-outline" label={t`More`} onPress={openMenu} />
+          <>
+            <IconButton
+              icon="search-outline"
+              label={t`Search`}
+              onPress={() => router.navigate("/search")}
+            />
+            <IconButton icon="grid-outline" label={t`More`} onPress={openMenu} />
+          </>
         )}
       </TitleHeader>
       <NotificationBanner />

@@ -15,14 +15,24 @@ export function listHabitsDueOn(habits: HabitSummary[], date: CalendarDate): Hab
   );
 }
 
+type HabitOrigin = { createdAt: number; firstCheckDate: CalendarDate | null };
+
+/** A habit can be checked on days before it was created. */
+export function getHabitStartDate(
+  { createdAt, firstCheckDate }: HabitOrigin,
+  timeZone: string,
+): CalendarDate {
+  const creationDate = toWallClock(createdAt, timeZone).date;
+  return getEarlierDate(creationDate, firstCheckDate ?? creationDate);
+}
+
 /** Counts scheduled days since the habit began. Skipped days and an open today are left out. */
 export function countHabitCompletion(
-  habit: HabitSummary & { firstCheckDate: CalendarDate | null },
+  habit: HabitSummary & HabitOrigin,
   range: DateRange,
   { today, timeZone }: TimeContext,
 ) {
-  const creationDate = toWallClock(habit.createdAt, timeZone).date;
-  const startDate = getEarlierDate(creationDate, habit.firstCheckDate ?? creationDate);
+  const startDate = getHabitStartDate(habit, timeZone);
   const dueDates = listDates(range).filter((date) => {
     const mark = habit.marks[date];
     const isDecided = date < today || mark === "checked";

@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 
 import { IconButton } from "@/components/basics/IconButton";
+import { DayPageButton } from "@/components/calendar/DayPageButton";
 import { FloatingButtonArea } from "@/components/layout/FloatingButtonArea";
 import { LoadFailure } from "@/components/layout/LoadFailure";
 import { Screen } from "@/components/layout/Screen";
@@ -77,7 +78,9 @@ export function CalendarScreen() {
                 date={date}
                 onSelect={openDay}
                 selectedDate={mode === "day" ? date : timeContext.today}
-              />
+              >
+                {mode === "day" && <DayPageButton date={date} />}
+              </WeekdayStrip>
               <TimeGrid items={items} range={range} />
             </>
           )}

@@ -1,6 +1,6 @@
 import { Icon, type IconName } from "@/components/basics/Icon";
 import { ThemedText } from "@/components/basics/ThemedText";
-import { defineStyles, joinStyles } from "@/hooks/use-styles";
+import { defineStyles, joinStyles, usePalette } from "@/hooks/use-styles";
 import type { CalendarItem } from "@/lib/calendar/calendar-item";
 import { font } from "@/theme/tokens";
 
@@ -10,7 +10,7 @@ const TASK_ICONS = {
   projected: "repeat",
 } as const;
 /** Two hex digits of opacity. */
-const EVENT_FILL_ALPHA = "2E";
+const EVENT_FILL_ALPHA = { light: "2E", dark: "66" };
 
 export function getItemIcon(item: CalendarItem): IconName {
   if (item.type === "task") return TASK_ICONS[item.status];
@@ -20,11 +20,12 @@ export function getItemIcon(item: CalendarItem): IconName {
 /** An event is filled and has a bar, a task is outlined, and a coming repeat is dashed. */
 export function useItemFrameStyle(item: CalendarItem) {
   const styles = useStyles();
+  const { scheme } = usePalette();
   if (item.type === "event") {
     return [
       styles.frame,
       styles.event,
-      { backgroundColor: item.colour + EVENT_FILL_ALPHA, borderColor: item.colour },
+      { backgroundColor: item.colour + EVENT_FILL_ALPHA[scheme], borderColor: item.colour },
     ];
   }
   return joinStyles(styles, "frame", {

@@ -1,4 +1,5 @@
 import { plural, t } from "@lingui/core/macro";
+import { router } from "expo-router";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/basics/Button";
@@ -65,7 +66,13 @@ export function DiaryCalendar({ selectedDate, onSelect }: DiaryCalendarProps) {
         />
       </PeriodStepper>
       <LazyMonthGrid date={selectedDate} renderDay={renderDay} />
-      <SectionHeading title={formatDayHeading(selectedDate, timeContext)} />
+      <SectionHeading
+        action={{
+          label: t`See the whole day`,
+          onPress: () => router.navigate(`/day/${selectedDate}`),
+        }}
+        title={formatDayHeading(selectedDate, timeContext)}
+      />
       <LoadFailure query={entryQuery} />
       {entryQuery.currentData?.map((entry) => (
         <EntryRow entry={entry} key={entry.id} />

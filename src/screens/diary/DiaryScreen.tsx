@@ -17,12 +17,13 @@ import { useCountEntriesQuery } from "@/store/diary-api";
 
 import { DiaryCalendar } from "./DiaryCalendar";
 import { EntryList } from "./EntryList";
+import { Insights } from "./Insights";
 
 function OpenDiary({ onLock }: { onLock(): void }) {
   const { today } = useTimeContext();
   const { data: entryCount } = useCountEntriesQuery();
   const isUnlocked = useDiaryLockState() === "unlocked";
-  const [view, setView] = useState<"entries" | "calendar">("entries");
+  const [view, setView] = useState<"entries" | "calendar" | "insights">("entries");
   const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
   const calendarDate = selectedDate ?? today;
 
@@ -44,6 +45,7 @@ function OpenDiary({ onLock }: { onLock(): void }) {
         options={[
           { value: "entries", label: t`Entries` },
           { value: "calendar", label: t`Calendar` },
+          { value: "insights", label: t`Insights` },
         ]}
         value={view}
       />
@@ -58,6 +60,7 @@ function OpenDiary({ onLock }: { onLock(): void }) {
         {view === "calendar" && (
           <DiaryCalendar onSelect={setSelectedDate} selectedDate={calendarDate} />
         )}
+        {view === "insights" && <Insights />}
       </FloatingButtonArea>
     </Screen>
   );

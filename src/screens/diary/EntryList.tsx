@@ -12,6 +12,7 @@ import { useListEntriesInfiniteQuery } from "@/store/diary-api";
 
 import { EntryRow } from "./EntryRow";
 import { MoodChart } from "./MoodChart";
+import { OnThisDay } from "./OnThisDay";
 
 export function EntryList() {
   const region = useTimeContext();
@@ -36,7 +37,12 @@ export function EntryList() {
       contentContainerStyle={FLOATING_LIST_STYLE}
       data={rows}
       keyExtractor={({ entry }) => entry.id}
-      ListHeaderComponent={<MoodChart />}
+      ListHeaderComponent={
+        <>
+          <MoodChart />
+          <OnThisDay />
+        </>
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: { entry, startsMonth } }) => (
         <>

@@ -15,6 +15,7 @@ import type { DiaryEntryDraft } from "@/lib/diary/entry";
 import { useListEntryImagesQuery } from "@/store/diary-api";
 import { writingCommands } from "@/store/writing-api";
 
+import { DayPrompt } from "./DayPrompt";
 import { MoodPicker } from "./MoodPicker";
 import { useLockOffer } from "./use-lock-offer";
 
@@ -58,6 +59,7 @@ export function EntryEditor({
             value={draft.date}
           />
           <MoodPicker onChange={(mood) => updateDraft({ mood })} value={draft.mood} />
+          <DayPrompt date={draft.date} />
         </Gutter>
       )}
       <LazyRichTextEditor

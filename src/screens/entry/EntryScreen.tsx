@@ -2,21 +2,19 @@ import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 
 import { IconButton } from "@/components/basics/IconButton";
+import { DateHeader } from "@/components/calendar/DateHeader";
+import { DayPageButton } from "@/components/calendar/DayPageButton";
 import { EntryContent } from "@/components/diary/EntryContent";
 import { DiaryGuard } from "@/components/diary-lock/DiaryGuard";
 import { ItemFallback } from "@/components/layout/ItemFallback";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
-import { TitleHeader } from "@/components/layout/TitleHeader";
 import { TopBar } from "@/components/layout/TopBar";
 import { useDeleteItem } from "@/hooks/use-delete-item";
 import { navigateBack } from "@/hooks/use-screen-exit";
-import { useTimeContext } from "@/hooks/use-time-context";
-import { formatDate } from "@/lib/date/format";
 import { useGetEntryQuery } from "@/store/diary-api";
 
 function EntryReader({ id }: { id: string }) {
-  const region = useTimeContext();
   const deleteItem = useDeleteItem();
   const query = useGetEntryQuery(id);
   const entry = query.currentData;
@@ -30,6 +28,7 @@ function EntryReader({ id }: { id: string }) {
   return (
     <Screen>
       <TopBar>
+        <DayPageButton date={entry.date} />
         <IconButton icon="trash-outline" label={t`Delete entry`} onPress={deleteEntry} />
         <IconButton
           icon="create-outline"
@@ -38,10 +37,7 @@ function EntryReader({ id }: { id: string }) {
           variant="filled"
         />
       </TopBar>
-      <TitleHeader
-        subtitle={formatDate(entry.date, "weekdayLong", region)}
-        title={formatDate(entry.date, "dayMonthYear", region)}
-      />
+      <DateHeader date={entry.date} />
       <ScrollBody>
         <EntryContent entry={entry} />
       </ScrollBody>

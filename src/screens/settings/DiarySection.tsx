@@ -6,6 +6,8 @@ import { useCommand } from "@/hooks/use-command";
 import { useAppSelector } from "@/hooks/use-store";
 import { useCanAuthenticateQuery, writingCommands } from "@/store/writing-api";
 
+import { EveningReminderRows } from "./EveningReminderRows";
+
 export function DiarySection() {
   const isLockOn = useAppSelector((state) => state.settings.diaryLock);
   const { data: canAuthenticate = true } = useCanAuthenticateQuery(undefined, {
@@ -27,6 +29,7 @@ export function DiarySection() {
         onChange={setDiaryLock}
         value={isLockOn}
       />
+      <EveningReminderRows />
     </>
   );
 }

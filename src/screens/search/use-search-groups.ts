@@ -1,0 +1,53 @@
+import { t } from "@lingui/core/macro";
+import { useState } from "react";
+
+import { useIsDiaryOpen } from "@/components/diary-lock/use-diary-lock";
+import type { SearchKind } from "@/lib/search/search-hit";
+import { useSearchDiaryQuery, useSearchQuery } from "@/store/search-api";
+
+const INITIAL_HIT_COUNT = 4;
+const HIT_COUNT_STEP = 20;
+
+type GroupKind = SearchKind | "diary";
+
+/** Searches each kind separately, so that the first results do not wait for the last. */
+export function useSearchGroups(query: string) {
+  const isDiaryOpen = useIsDiaryOpen();
+  const [shownCounts, setShownCounts] = useState<Record<string, number>>({});
+  const getShownCount = (kind: GroupKind) => shownCounts[`${kind} ${query}`] ?? INITIAL_HIT_COUNT;
+  // One extra hit shows whether there are more.
+  const getRequest = <Kind extends GroupKind>(kind: Kind) => ({
+    kind,
+    query,
+    limit: getShownCount(kind) + 1,
+  });
+
+  const groups = [
+    { kind: "task", title: t`Tasks`, result: useSearchQuery(getRequest("task")) },
+    { kind: "subtask", title: t`Subtasks`, result: useSearchQuery(getRequest("subtask")) },
+    { kind: "event", title: t`Events`, result: useSearchQuery(getRequest("event")) },
+    { kind: "goal", title: t`Goals`, result: useSearchQuery(getRequest("goal")) },
+    { kind: "habit", title: t`Habits`, result: useSearchQuery(getRequest("habit")) },
+    { kind: "note", title: t`Notes`, result: useSearchQuery(getRequest("note")) },
+    {
+      kind: "diary",
+      title: t`Diary`,
+      result: useSearchDiaryQuery(getRequest("diary"), { skip: !isDiaryOpen }),
+    },
+  ] as const;
+
+  return groups
+    .filter(({ kind }) => kind !== "diary" || isDiaryOpen)
+    .map(({ kind, title, result }) => {
+      const shownCount = getShownCount(kind);
+      const hits = result.data ?? [];
+      const showMore = () =>
+        setShownCounts({ ...shownCounts, [`${kind} ${query}`]: shownCount + HIT_COUNT_STEP });
+      return {
+        title,
+        result,
+        hits: hits.slice(0, shownCount),
+        showMore: hits.length > shownCount ? showMore : undefined,
+      };
+    });
+}

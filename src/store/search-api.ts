@@ -1,0 +1,20 @@
+import { selectDiaryHits } from "@/db/diary/search";
+import { selectSearchHits } from "@/db/queries/search";
+
+import { api, defineQuery } from "./api";
+import { defineDiaryQuery, diaryApi } from "./diary-base-api";
+
+export const { useSearchQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    search: build.query({
+      ...defineQuery([], selectSearchHits),
+      providesTags: (_hits, _error, { kind }) => [kind === "subtask" ? "task" : kind],
+    }),
+  }),
+});
+
+export const { useSearchDiaryQuery } = diaryApi.injectEndpoints({
+  endpoints: (build) => ({
+    searchDiary: build.query(defineDiaryQuery(["diary"], selectDiaryHits)),
+  }),
+});
