@@ -3,9 +3,15 @@ import { sortBy } from "es-toolkit";
 
 import { formatWallClock } from "./format-due";
 
-/** Resolves once the queue reflects every change so far. */
-export function settleReminders(services) {
-  return services.reminderReconciler.reconcileQueue();
+/** Waits for work that is already under way, without asking the reconciler to run. */
+export function flushPromises() {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+/** Runs the reconciler, and waits for any run that its own write starts. */
+export async function settleReminders(services) {
+  await services.reminderReconciler.reconcileQueue();
+  await flushPromises();
 }
 
 export async function listPending(services) {
@@ -23,4 +29,15 @@ export async function listPendingTimes(services) {
 export async function pressNotificationButton(services, action) {
   const notification = (await services.ports.notifications.listDelivered()).at(-1);
   return respondToNotification(services, { action, notification });
+}
+
+export async function listDelivered(services) {
+  await settleReminders(services);
+  return services.ports.notifications.listDelivered();
+}
+
+/** Lets the queue settle, then moves the clock while the app is closed. */
+export async function advanceTo(services, wallClock) {
+  await settleReminders(services);
+  services.ports.clock.setWallClock(wallClock);
 }

@@ -5,7 +5,7 @@ import { selectDeviceState, updateDeviceState } from "@/db/queries/settings";
 import { reminders } from "@/db/schema/reminders";
 import { tasks } from "@/db/schema/tasks";
 import type { Transaction } from "@/db/transaction";
-import { MINUTE_MS } from "@/lib/date/calendar-date";
+import { type CalendarDate, MINUTE_MS } from "@/lib/date/calendar-date";
 import { readTimeContext, type TimeContext } from "@/lib/date/time-context";
 import { toInstant, toWallClock } from "@/lib/date/time-zone";
 import { findRegularFiring, type Firing } from "@/lib/reminders/firings";
@@ -44,34 +44,62 @@ function getTravelCorrection(
   after: Firing | null,
   { now, timeZone }: TimeContext,
 ) {
-  const hasFiredAlready = after && (!before || after.date < before.date);
-  if (hasFiredAlready) return { silentThrough: toWallClock(after.fireAt, timeZone).date };
+  // A one-off task keeps its instant, although that can fall on another date in the new zone.
+  if (before?.fireAt === after?.fireAt) return null;
+
+  // Zones are up to 26 hours apart, so two occurrences that have fired can be ahead again.
+  let silentThrough: CalendarDate | null = null;
+  let firing = after;
+  while (firing && (!before || firing.date < before.date)) {
+    silentThrough = toWallClock(firing.fireAt, timeZone).date;
+    firing = findRegularFiring(firing.reminder, firing.fireAt, timeZone);
+  }
+  if (silentThrough) return { silentThrough };
 
   const wasSkipped = before && (!after || before.date < after.date);
   return wasSkipped ? { snoozedUntil: now + MINUTE_MS, snoozedDate: before.date } : null;
 }
 
 /** Keeps repeating tasks and reminders on the wall clock after the device's zone has changed. */
-export async function applyTimeZoneChange({ database, ports }: CommandContext): Promise<void> {
-  const timeContext = readTimeContext(ports.clock);
+async function followTimeZone(transaction: Transaction, timeContext: TimeContext): Promise<void> {
   const { timeZone } = timeContext;
-  if ((await database.read(selectDeviceState)).timeZone === timeZone) return;
+  const previousZone = (await selectDeviceState(transaction)).timeZone;
+  if (previousZone === null || previousZone === timeZone) return;
 
-  await database.write(async (transaction) => {
-    const previousZone = (await selectDeviceState(transaction)).timeZone;
-    await updateDeviceState(transaction, { timeZone });
-    if (previousZone === null) return;
+  const firingsBefore = await selectNextFirings(transaction, {
+    ...timeContext,
+    timeZone: previousZone,
+  });
+  await moveRepeatingTasks(transaction, previousZone, timeZone);
+  const firingsAfter = await selectNextFirings(transaction, timeContext);
+  for (const [id, before] of firingsBefore) {
+    const correction = getTravelCorrection(before, firingsAfter.get(id) ?? null, timeContext);
+    if (correction) await transaction.update(reminders).set(correction).where(eq(reminders.id, id));
+  }
+  await updateDeviceState(transaction, { timeZone });
+}
 
-    const firingsBefore = await selectNextFirings(transaction, {
-      ...timeContext,
-      timeZone: previousZone,
-    });
-    await moveRepeatingTasks(transaction, previousZone, timeZone);
-    const firingsAfter = await selectNextFirings(transaction, timeContext);
-    for (const [id, before] of firingsBefore) {
-      const correction = getTravelCorrection(before, firingsAfter.get(id) ?? null, timeContext);
-      if (correction)
-        await transaction.update(reminders).set(correction).where(eq(reminders.id, id));
-    }
+/**
+ * A write that reads or sets the due time of a repeating task. It can run before the reconciler has
+ * seen a new zone, as Done on a notification does, so it applies the change first.
+ */
+export function writeInCurrentZone<Result>(
+  { database, ports }: CommandContext,
+  job: (transaction: Transaction, timeContext: TimeContext) => Promise<Result>,
+): Promise<Result> {
+  return database.write(async (transaction) => {
+    const timeContext = readTimeContext(ports.clock);
+    await followTimeZone(transaction, timeContext);
+    return job(transaction, timeContext);
+  });
+}
+
+/** Applies a zone change, or records the zone on the first launch. */
+export async function applyTimeZoneChange(context: CommandContext): Promise<void> {
+  const stored = await context.database.read(selectDeviceState);
+  if (stored.timeZone === context.ports.clock.getRegion().timeZone) return;
+
+  await writeInCurrentZone(context, async (transaction, { timeZone }) => {
+    if (stored.timeZone === null) await updateDeviceState(transaction, { timeZone });
   });
 }

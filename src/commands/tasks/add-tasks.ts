@@ -8,6 +8,7 @@ import { parseInput } from "@/lib/validation/input-error";
 import { getSwatchAt } from "@/theme/palette";
 
 import type { CommandContext } from "../context";
+import { writeInCurrentZone } from "../reminders/time-zone-change";
 import { validateAndWriteTasks } from "./edit-task";
 
 /** Looks `name` up first, because an earlier task can have created it since it was typed. */
@@ -48,11 +49,11 @@ async function resolveTagNames(
 }
 
 /** Adds tasks and the labels and members that they name, all or nothing. */
-export async function addTasks({ database, ports }: CommandContext, newTasks: NewTask[]) {
-  await database.write(async (transaction) => {
+export async function addTasks(context: CommandContext, newTasks: NewTask[]) {
+  await writeInCurrentZone(context, async (transaction, timeContext) => {
     const drafts: TaskDraft[] = [];
     for (const newTask of newTasks)
-      drafts.push(await resolveTagNames(transaction, newTask, ports.createId));
-    await validateAndWriteTasks(transaction, drafts, ports.clock.now());
+      drafts.push(await resolveTagNames(transaction, newTask, context.ports.createId));
+    await validateAndWriteTasks(transaction, drafts, timeContext);
   });
 }

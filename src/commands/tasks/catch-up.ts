@@ -10,11 +10,11 @@ import type { Reader } from "@/db/transaction";
 import { resetRelativeReminders } from "@/db/writes/reminders";
 import { updateTasks } from "@/db/writes/tasks";
 import { addCalendarDays } from "@/lib/date/calendar-date";
-import { readTimeContext } from "@/lib/date/time-context";
 import { moveDue } from "@/lib/tasks/catch-up";
 import type { Task } from "@/lib/tasks/task";
 
 import type { CommandContext } from "../context";
+import { writeInCurrentZone } from "../reminders/time-zone-change";
 
 // The columns that a catch-up changes.
 const TASK_KEYS = ["dueAt", "dueDate", "updatedAt"] as const;
@@ -44,11 +44,10 @@ function selectTaskReminders(reader: Reader, taskIds: string[]) {
 
 /** Moves every overdue task to `target`. The result is the argument of `undoCatchUp`. */
 export function catchUpTasks(
-  { database, ports }: CommandContext,
+  context: CommandContext,
   target: CatchUpTarget,
 ): Promise<CatchUpResult> {
-  return database.write(async (transaction) => {
-    const timeContext = readTimeContext(ports.clock);
+  return writeInCurrentZone(context, async (transaction, timeContext) => {
     const { now, today } = timeContext;
     const date = target === "today" ? today : addCalendarDays(today, 1);
 

@@ -3,9 +3,9 @@ import { and, eq } from "drizzle-orm";
 import { isInList } from "@/db/bulk";
 import { selectLiveTask } from "@/db/queries/task-detail";
 import { subtasks, tasks } from "@/db/schema/tasks";
-import { updateTasks } from "@/db/writes/tasks";
 
 import type { CommandContext } from "../context";
+import { writeInCurrentZone } from "../reminders/time-zone-change";
 import { createNextOccurrence, removeNextOccurrence } from "./task-series";
 
 type CompletionRequest = {
@@ -21,10 +21,10 @@ type CompletionResult = {
 };
 
 export function completeTask(
-  { database, ports }: CommandContext,
+  context: CommandContext,
   { id, openSubtasks }: CompletionRequest,
 ): Promise<CompletionResult> {
-  return database.write(async (transaction) => {
+  return writeInCurrentZone(context, async (transaction, { now }) => {
     const task = await selectLiveTask(transaction, id);
     if (!task) return { status: "notFound", tickedSubtaskIds: [] };
     if (task.completedAt !== null) return { status: "unchanged", tickedSubtaskIds: [] };
@@ -47,23 +47,23 @@ export function completeTask(
             .returning({ id: subtasks.id })
         : [];
 
-    const now = ports.clock.now();
-    await updateTasks(transaction, eq(tasks.id, id), { completedAt: now }, now);
-    await createNextOccurrence(transaction, task, ports);
+    // `updatedAt` stays, so that a copy which is completed and reopened still counts as untouched.
+    await transaction.update(tasks).set({ completedAt: now }).where(eq(tasks.id, id));
+    await createNextOccurrence(transaction, task, context.ports);
     return { status: "completed", tickedSubtaskIds: tickedRows.map((row) => row.id) };
   });
 }
 
 export async function reopenTask(
-  { database, ports }: CommandContext,
+  context: CommandContext,
   { id, tickedSubtaskIds = [] }: { id: string; tickedSubtaskIds?: string[] },
 ) {
-  await database.write(async (transaction) => {
-    await updateTasks(transaction, eq(tasks.id, id), { completedAt: null }, ports.clock.now());
+  await writeInCurrentZone(context, async (transaction, { timeZone }) => {
+    await transaction.update(tasks).set({ completedAt: null }).where(eq(tasks.id, id));
     await transaction
       .update(subtasks)
       .set({ done: false })
       .where(isInList(subtasks.id, tickedSubtaskIds));
-    await removeNextOccurrence(transaction, id);
+    await removeNextOccurrence(transaction, id, timeZone);
   });
 }

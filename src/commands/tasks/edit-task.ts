@@ -4,25 +4,30 @@ import { isInList } from "@/db/bulk";
 import { subtasks, tasks } from "@/db/schema/tasks";
 import type { Transaction } from "@/db/transaction";
 import { updateTasks, writeTask } from "@/db/writes/tasks";
-import type { Instant } from "@/lib/date/time-zone";
+import type { TimeContext } from "@/lib/date/time-context";
 import { type TaskDraft, taskDraftSchema } from "@/lib/tasks/task";
 import { parseInput } from "@/lib/validation/input-error";
 
 import type { CommandContext } from "../context";
+import { endSilenceBeforeDue } from "./task-series";
+import { writeInCurrentZone } from "../reminders/time-zone-change";
 
 export async function validateAndWriteTasks(
   transaction: Transaction,
   inputs: TaskDraft[],
-  now: Instant,
+  timeContext: TimeContext,
 ) {
   const drafts = inputs.map((input) => parseInput(taskDraftSchema, input));
   // Lists show the newest task first, so reversing keeps `inputs` in reading order.
-  for (const draft of drafts.toReversed()) await writeTask(transaction, draft, now);
+  for (const draft of drafts.toReversed()) {
+    await endSilenceBeforeDue(transaction, draft, timeContext.timeZone);
+    await writeTask(transaction, draft, timeContext.now);
+  }
 }
 
-export async function saveTasks({ database, ports }: CommandContext, inputs: TaskDraft[]) {
-  await database.write((transaction) =>
-    validateAndWriteTasks(transaction, inputs, ports.clock.now()),
+export async function saveTasks(context: CommandContext, inputs: TaskDraft[]) {
+  await writeInCurrentZone(context, (transaction, timeContext) =>
+    validateAndWriteTasks(transaction, inputs, timeContext),
   );
 }
 

@@ -1,17 +1,37 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, gte, isNull } from "drizzle-orm";
 
-import { selectTaskDetail } from "@/db/queries/task-detail";
+import { IS_OPEN_TASK } from "@/db/queries/task-conditions";
+import { selectLiveTask, selectTaskDetail } from "@/db/queries/task-detail";
 import { reminders } from "@/db/schema/reminders";
 import { tasks } from "@/db/schema/tasks";
 import type { Transaction } from "@/db/transaction";
 import { NO_SNOOZE } from "@/db/writes/reminders";
 import { writeTask } from "@/db/writes/tasks";
+import { addCalendarDays } from "@/lib/date/calendar-date";
 import { readTimeContext } from "@/lib/date/time-context";
+import { toInstant, toWallClock } from "@/lib/date/time-zone";
+import type { ReminderUndoState } from "@/lib/reminders/reminder";
 import { copyTaskDraft } from "@/lib/tasks/copy";
+import { getDueDate } from "@/lib/tasks/due";
 import { findNextOccurrence } from "@/lib/tasks/next-occurrence";
+import type { TaskDraft } from "@/lib/tasks/task";
 import type { Ports } from "@/ports";
 
 type TaskRecord = typeof tasks.$inferSelect;
+
+/** How many completions of one series can be undone in turn with their reminders' state. */
+const MAX_UNDO_DEPTH = 10;
+
+function listUndoStates(undoState: ReminderUndoState | null): ReminderUndoState[] {
+  if (!undoState) return [];
+  const { earlierStates = [], ...latestState } = undoState;
+  return [latestState, ...earlierStates];
+}
+
+function joinUndoStates(states: ReminderUndoState[]): ReminderUndoState | null {
+  const [latestState, ...earlierStates] = states.slice(0, MAX_UNDO_DEPTH);
+  return latestState ? { ...latestState, earlierStates } : null;
+}
 
 /** Repeating and relative reminders belong to the series. Fixed-time ones stay with their task. */
 function isSeriesReminderOf(taskId: string) {
@@ -46,7 +66,9 @@ export async function createNextOccurrence(
   const copy = { ...copyTaskDraft(detail.draft, ports.createId), ...next.due };
   await writeTask(transaction, copy, timeContext.now);
   await transaction.update(tasks).set({ previousTaskId: task.id }).where(eq(tasks.id, copy.id));
+  const due = task.dueAt === null ? undefined : toWallClock(task.dueAt, timeContext.timeZone);
   for (const reminder of seriesReminders) {
+    const state = { rule: reminder.rule, silentThrough: reminder.silentThrough, due };
     await transaction
       .update(reminders)
       .set({
@@ -54,25 +76,22 @@ export async function createNextOccurrence(
         targetId: copy.id,
         rule: reminder.rule && next.rule,
         silentThrough: next.silentThrough,
-        undoState: { rule: reminder.rule, silentThrough: reminder.silentThrough },
+        undoState: joinUndoStates([state, ...listUndoStates(reminder.undoState)]),
       })
       .where(eq(reminders.id, reminder.id));
   }
 }
 
-/** Reverses `createNextOccurrence`. An edited or deleted copy stays, and keeps the series. */
+/** Reverses `createNextOccurrence`, unless the copy has been edited, completed or deleted. */
 export async function removeNextOccurrence(
   transaction: Transaction,
   taskId: string,
+  timeZone: string,
 ): Promise<void> {
   const copy = await transaction
     .delete(tasks)
     .where(
-      and(
-        eq(tasks.previousTaskId, taskId),
-        eq(tasks.updatedAt, tasks.createdAt),
-        isNull(tasks.deletedAt),
-      ),
+      and(eq(tasks.previousTaskId, taskId), eq(tasks.updatedAt, tasks.createdAt), IS_OPEN_TASK),
     )
     .returning({ id: tasks.id })
     .get();
@@ -83,9 +102,35 @@ export async function removeNextOccurrence(
     .from(reminders)
     .where(eq(reminders.targetId, copy.id));
   for (const { id, undoState } of copyReminders) {
+    const [state, ...earlierStates] = listUndoStates(undoState);
+    const { rule, silentThrough = null, due } = state ?? {};
     await transaction
       .update(reminders)
-      .set({ ...undoState, targetId: taskId, undoState: null })
+      .set({ rule, silentThrough, targetId: taskId, undoState: joinUndoStates(earlierStates) })
       .where(eq(reminders.id, id));
+    // A completed task does not follow a time zone change, but a repeating one does.
+    if (rule && due)
+      await transaction
+        .update(tasks)
+        .set({ dueAt: toInstant(due, timeZone) })
+        .where(eq(tasks.id, taskId));
   }
+}
+
+/** Call it before writing `draft`: a copy moved back into its silent days must ring when due. */
+export async function endSilenceBeforeDue(
+  transaction: Transaction,
+  draft: TaskDraft,
+  timeZone: string,
+): Promise<void> {
+  const dueDate = getDueDate(draft, timeZone);
+  if (!dueDate || !draft.reminders.some(({ rule }) => rule)) return;
+
+  const storedTask = await selectLiveTask(transaction, draft.id);
+  const storedDueDate = storedTask && getDueDate(storedTask, timeZone);
+  if (!storedDueDate || storedDueDate <= dueDate) return;
+  await transaction
+    .update(reminders)
+    .set({ silentThrough: addCalendarDays(dueDate, -1) })
+    .where(and(isSeriesReminderOf(draft.id), gte(reminders.silentThrough, dueDate)));
 }

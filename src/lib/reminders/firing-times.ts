@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY, type ReminderTiming } from "./reminder";
-import { addCalendarDays, type CalendarDate, MINUTE_MS } from "../date/calendar-date";
+import { addCalendarDays, type CalendarDate, HOUR_MS, MINUTE_MS } from "../date/calendar-date";
 import { type Instant, toInstant, toWallClock } from "../date/time-zone";
 import type { EventSpan } from "../events/event";
 import type { EventSchedule } from "../events/occurrences";
@@ -85,12 +85,9 @@ export function* iterateFiringTimes(
   after: Instant,
   timeZone: string,
 ): Generator<FiringTime, undefined> {
-  for (const candidate of iterateCandidates(
-    timing,
-    anchor,
-    toWallClock(after, timeZone).date,
-    timeZone,
-  )) {
+  // A skipped time late on the previous date fires after midnight.
+  const firstDate = toWallClock(after - HOUR_MS, timeZone).date;
+  for (const candidate of iterateCandidates(timing, anchor, firstDate, timeZone)) {
     if (candidate.fireAt > after) yield candidate;
   }
 }

@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit";
+import { isEqual, partition } from "es-toolkit";
 
 import type { ScheduledReminder } from "@/ports/reminder-scheduler";
 
@@ -61,16 +61,23 @@ export function planQueueChanges(
     [...late, ...tests, ...notifications].map((notification) => notification.osNotificationId),
   );
 
+  const toCancel = pending.filter((notification) => !keptIds.has(notification.osNotificationId));
+
+  /** A notification that could not be cancelled still occupies a slot. */
+  function listToSchedule(failedCancellationCount: number): ScheduledReminder[] {
+    const pendingCount = pending.length - toCancel.length + failedCancellationCount;
+    const [replacements, additions] = partition(
+      [...tests, ...notifications].filter(needsScheduling),
+      ({ osNotificationId }) => pendingById.has(osNotificationId),
+    );
+    return [...replacements, ...additions.slice(0, Math.max(0, MAX_PENDING_COUNT - pendingCount))];
+  }
+
   return {
     notifications,
     hasMore,
-    toCancel: pending.filter((notification) => !keptIds.has(notification.osNotificationId)),
-    /** A notification that could not be cancelled still occupies a slot. */
-    listToSchedule: (failedCancellationCount: number) =>
-      [
-        ...tests,
-        ...notifications.slice(0, Math.max(0, freeSlotCount - failedCancellationCount)),
-      ].filter(needsScheduling),
+    toCancel,
+    listToSchedule,
     toDismiss: delivered.filter((notification) => !isRelevant(notification)),
   };
 }

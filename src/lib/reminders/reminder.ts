@@ -3,6 +3,7 @@ import * as z from "zod";
 
 import { REMINDER_TARGET_TYPES } from "@/ports/reminder-scheduler";
 
+import type { WallClock } from "../date/time-zone";
 import { repeatRuleSchema } from "../repeat/rule";
 import { calendarDateSchema, idSchema, instantSchema } from "../validation/fields";
 
@@ -50,6 +51,11 @@ export type ReminderDraft = z.output<typeof reminderDraftSchema>;
 export type Reminder = z.output<typeof reminderSchema>;
 export type ReminderTarget = Pick<Reminder, "targetType" | "targetId">;
 export type ReminderTiming = Pick<ReminderDraft, "fireAt" | "offsetMinutes" | "rule">;
+
+/** `due` is the completed task's due time, or absent if it has none. */
+type CompletionState = Pick<Reminder, "rule" | "silentThrough"> & { due?: WallClock };
+/** The state before the series' latest completion, and before earlier ones, newest first. */
+export type ReminderUndoState = CompletionState & { earlierStates?: CompletionState[] };
 
 export function createReminderDraft(id: string, timing: Partial<ReminderTiming>): ReminderDraft {
   return { id, fireAt: null, offsetMinutes: null, rule: null, enabled: true, ...timing };
