@@ -16,6 +16,7 @@ const addEntry = (services) =>
 
 test("the lock is offered once, after the first entry", async () => {
   const services = createTestServices();
+  await services.diaryGate.loadSetting();
   const offers = [await claimLockOffer(services)];
   await addEntry(services);
   offers.push(await claimLockOffer(services), await claimLockOffer(services));

@@ -25,7 +25,7 @@ import type { Ports } from "@/ports";
 import type { CommandContext } from "../context";
 import { captureEventUndo, type EventUndo } from "./event-undo";
 
-/** Which occurrences a change applies to. A one-off event ignores it. */
+/** Which occurrences a change applies to. A one-off event takes the scope `all`. */
 type Selection = { date: CalendarDate; scope: SeriesScope };
 
 /** A split-off event takes the relative reminders and any that were just edited or added. */
@@ -84,7 +84,11 @@ async function writeSelection(
     deletedAt: null,
   };
   const { selected, remainder } = splitSeries(stored, date, scope, splitId);
-  const edited = applyOccurrenceEdit(selected, { fields, date, originalRule: stored.rule });
+  const edited = applyOccurrenceEdit(selected, {
+    fields: scope === "this" ? { ...fields, rule: null } : fields,
+    date,
+    originalRule: stored.rule,
+  });
 
   await writeEvent(transaction, edited);
   if (remainder) await writeEvent(transaction, remainder);
