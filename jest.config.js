@@ -40,6 +40,8 @@ module.exports = {
   projects: [
     {
       displayName: "logic",
+      // Global lookups in Jest's sandbox are slow enough to dominate the simulation.
+      sandboxInjectedGlobals: ["Array", "Date", "JSON", "Math", "Number", "Object", "Symbol"],
       testMatch: ["<rootDir>/{src,test}/**/*.test.ts"],
       testPathIgnorePatterns: ["<rootDir>/test/phone/"],
       setupFiles: ["<rootDir>/test/support/seed-property-tests.ts"],

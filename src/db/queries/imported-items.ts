@@ -15,7 +15,7 @@ import type { Reader } from "../transaction";
 
 // Events and habits have no `updatedAt`, so their revision is a hash of their content.
 const REVISION_SOURCES: { type: ItemType; state: SQL; isHashed?: boolean }[] = [
-  { type: "task", state: sql`${tasks.updatedAt}` },
+  { type: "task", state: sql`json_array(${tasks.updatedAt}, ${tasks.completedAt})` },
   { type: "note", state: sql`${notes.updatedAt}` },
   { type: "diary", state: sql`${diaryEntries.updatedAt}` },
   {

@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import { check, index, integer, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
 
-import type { Reminder } from "@/lib/reminders/reminder";
+import type { ReminderUndoState } from "@/lib/reminders/reminder";
 import type { RepeatRule } from "@/lib/repeat/rule";
 import { REMINDER_TARGET_TYPES } from "@/ports/reminder-scheduler";
 
@@ -19,7 +19,7 @@ export const reminders = sqliteTable(
     enabled: integer({ mode: "boolean" }).notNull(),
     silentThrough: text(),
     /** The values from before the reminder moved to its task's next occurrence. */
-    undoState: text({ mode: "json" }).$type<Pick<Reminder, "rule" | "silentThrough">>(),
+    undoState: text({ mode: "json" }).$type<ReminderUndoState>(),
     snoozedUntil: integer(),
     /** The occurrence that the snoozed firing belongs to. */
     snoozedDate: text(),
