@@ -59,3 +59,10 @@ test.describe("widgets", () => {
     await expect(getWidget(page, "Today").getByRole("listitem")).toHaveText(["Bins 07:30"]);
   });
 });
+
+test("a launcher shortcut opens its route", async ({ app, device, page }) => {
+  await page.getByText("Launcher shortcuts").click();
+  await device.pressButton("New task");
+
+  await expect(app.getField("Title")).toBeVisible();
+});

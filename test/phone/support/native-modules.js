@@ -21,7 +21,11 @@ expoModules.ExpoNotificationChannelManager = {
   setNotificationChannelAsync: async () => null,
 };
 
-// The preset's functions resolve to undefined, where callers expect a list or a permission.
+// Each of the preset's functions returns a promise of undefined, which these callers cannot use.
+expoModules.ExpoNotificationsEmitter = {
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse: () => {},
+};
 expoModules.ExpoNotificationScheduler = {
   ...NativeModules.ExpoNotificationScheduler,
   getAllScheduledNotificationsAsync: async () => [],
@@ -35,5 +39,6 @@ expoModules.ExpoNotificationPermissionsModule = {
   getPermissionsAsync: async () => ({ status: "granted", canAskAgain: true }),
 };
 
+NativeModules.RNCWebViewModule = {};
 expoModules.ExtensionStorage = { setString: jest.fn(), reloadWidget: jest.fn() };
 NativeModules.AndroidWidget = { getWidgetInfo: jest.fn(async () => []), drawWidgetById: jest.fn() };
