@@ -1,5 +1,5 @@
 import { type PropsWithChildren, useEffect, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
 import { CrashScreen } from "./CrashScreen";
 
@@ -11,6 +11,8 @@ export function UncaughtErrorGate({ children }: PropsWithChildren) {
   const [crash, setCrash] = useState<{ error: unknown } | null>(null);
 
   useEffect(() => {
+    // A browser's errors bypass ErrorUtils, and its `import()` needs the default handler to throw.
+    if (Platform.OS === "web") return;
     const defaultHandler = ErrorUtils.getGlobalHandler();
     ErrorUtils.setGlobalHandler((error, isFatal) => {
       Keyboard.dismiss();
