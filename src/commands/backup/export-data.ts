@@ -87,7 +87,7 @@ export function exportData(
         createPhaseControl(control, RECORDS_FRACTION, 1),
       );
       await writer.writeEnd();
-      control.throwIfCancelled();
+      await yieldProgress(control, 1);
     });
     return file;
   });

@@ -1,20 +1,20 @@
-import { HOUR_MS } from "../date/calendar-date";
+import { countDaysBetween } from "../date/calendar-date";
 import type { TimeContext } from "../date/time-context";
-import { toInstant, toWallClock } from "../date/time-zone";
+import { toWallClock } from "../date/time-zone";
 
-const EXPORT_FILE_NAME = /^do-list-diary-(\d{4}-\d\d-\d\d)-(\d\d)(\d\d)\.(?:json|ics|zip)$/;
+/** Also matches the names of the calendar and Markdown exports. */
+const EXPORT_FILE_NAME = /^do-list-diary-(?:[a-z]+-)?(\d{4}-\d\d-\d\d)[-\d]*\.[a-z]+$/;
 
-/** On Android, the receiving app can still be reading the file after the share sheet has closed. */
-const EXPORT_LIFETIME_MS = 6 * HOUR_MS;
-
-export function createExportFileName({ now, timeZone }: TimeContext, extension = "json"): string {
+export function createExportFileName({ now, timeZone }: TimeContext): string {
   const { date, time } = toWallClock(now, timeZone);
-  return `do-list-diary-${date}-${time.replace(":", "")}.${extension}`;
+  return `do-list-diary-${date}-${time.replace(":", "")}.json`;
 }
 
-export function isRecentExport(fileName: string, { now, timeZone }: TimeContext): boolean {
-  const [, date, hour, minute] = EXPORT_FILE_NAME.exec(fileName) ?? [];
-  if (!date) return false;
-  const createdAt = toInstant({ date, time: `${hour}:${minute}` }, timeZone);
-  return Math.abs(now - createdAt) < EXPORT_LIFETIME_MS;
+/**
+ * Whether `fileName` is an export from today or yesterday. On Android, the receiving app can still
+ * be reading one after the share sheet has closed.
+ */
+export function isRecentExport(fileName: string, { today }: TimeContext): boolean {
+  const date = EXPORT_FILE_NAME.exec(fileName)?.[1];
+  return date !== undefined && Math.abs(countDaysBetween(date, today)) <= 1;
 }

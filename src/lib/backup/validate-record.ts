@@ -33,8 +33,16 @@ const PARSE_OPTIONS: z.core.ParseContext<z.core.$ZodIssue> = {
     input === undefined ? t`The value is missing.` : t`The value isn't allowed.`,
 };
 
+const DATE_FIELD_NAME = /(At|Until|[dD]ate)$/;
+
 function getFirstIssue({ issues: [issue] }: z.ZodError) {
-  return { path: issue?.path.join(".") ?? "", problem: issue?.message ?? "" };
+  const path = issue?.path.join(".") ?? "";
+  const message = issue?.message ?? "";
+  const isMalformedDate = DATE_FIELD_NAME.test(path) && issue?.code.startsWith("invalid_");
+  const problem = isMalformedDate
+    ? t`${message} Days are written as 2027-06-02, and times as 2027-06-02T09:00:00Z.`
+    : message;
+  return { path, problem };
 }
 
 /** `field` is empty if the problem concerns the whole record. */

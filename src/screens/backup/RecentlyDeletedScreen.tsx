@@ -2,6 +2,8 @@ import { t } from "@lingui/core/macro";
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 
+import { UnlockDiaryRow } from "@/components/diary-lock/UnlockDiaryRow";
+import { useIsDiaryOpen } from "@/components/diary-lock/use-diary-lock";
 import { EmptyState } from "@/components/layout/EmptyState";
 import { LoadFailure } from "@/components/layout/LoadFailure";
 import { getPagingProps, listLoadedItems } from "@/components/layout/paged-query";
@@ -9,13 +11,21 @@ import { Screen } from "@/components/layout/Screen";
 import { TitleHeader } from "@/components/layout/TitleHeader";
 import { TopBar } from "@/components/layout/TopBar";
 import { DELETED_ITEM_RETENTION_DAYS } from "@/lib/items/item";
-import { useListDeletedItemsInfiniteQuery } from "@/store/trash-api";
+import {
+  useListDeletedItemsInfiniteQuery,
+  useListDeletedItemsWithDiaryInfiniteQuery,
+} from "@/store/trash-api";
 import { space } from "@/theme/tokens";
 
 import { DeletedItemRow } from "./DeletedItemRow";
 
 export function RecentlyDeletedScreen() {
-  const query = useListDeletedItemsInfiniteQuery();
+  const isDiaryOpen = useIsDiaryOpen();
+  const queryWithDiary = useListDeletedItemsWithDiaryInfiniteQuery(undefined, {
+    skip: !isDiaryOpen,
+  });
+  const queryWithoutDiary = useListDeletedItemsInfiniteQuery(undefined, { skip: isDiaryOpen });
+  const query = isDiaryOpen ? queryWithDiary : queryWithoutDiary;
   return (
     <Screen>
       <TopBar />
@@ -25,9 +35,10 @@ export function RecentlyDeletedScreen() {
       />
       <LoadFailure query={query} />
       <FlashList
-        {...getPagingProps(query)}
         contentContainerStyle={styles.list}
         data={listLoadedItems(query.data)}
+        // Locking unmounts the rows, which closes a confirmation that quotes an entry.
+        key={String(isDiaryOpen)}
         keyExtractor={(item) => item.id}
         ListEmptyComponent={
           query.data && (
@@ -37,8 +48,10 @@ export function RecentlyDeletedScreen() {
             />
           )
         }
+        ListHeaderComponent={isDiaryOpen ? null : <UnlockDiaryRow />}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <DeletedItemRow item={item} />}
+        {...getPagingProps(query)}
       />
     </Screen>
   );

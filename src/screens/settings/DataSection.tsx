@@ -1,6 +1,5 @@
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
-import type { PropsWithChildren } from "react";
 
 import { ButtonRow } from "@/components/forms/ButtonRow";
 import { SectionHeading } from "@/components/layout/SectionHeading";
@@ -12,8 +11,7 @@ import { useGetLastExportTimeQuery } from "@/store/backup-api";
 import { useDataReplacement } from "../backup/use-data-replacement";
 import { useExport } from "../backup/use-export";
 
-/** `children` are further rows, shown after "Import data". */
-export function DataSection({ children }: PropsWithChildren) {
+export function DataSection() {
   const timeContext = useTimeContext();
   const { data: lastExportAt } = useGetLastExportTimeQuery();
   const startExport = useExport();
@@ -41,7 +39,6 @@ export function DataSection({ children }: PropsWithChildren) {
         label={t`Import data`}
         onPress={startImport}
       />
-      {children}
       <ButtonRow
         description={t`Go back to an earlier day`}
         icon="time-outline"

@@ -1,8 +1,16 @@
 import type { ErrorBoundaryProps } from "expo-router";
+import { useEffect } from "react";
+
+import { useServices } from "@/hooks/use-services";
 
 import { CrashScreen } from "./CrashScreen";
 
 /** `retry` mounts the root navigator afresh, on Today, so a broken screen cannot trap the user. */
 export function RouteErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  const { diaryGate } = useServices();
+
+  // The screen that unlocked the diary has gone with the navigator.
+  useEffect(() => diaryGate.lockDiary(), [diaryGate]);
+
   return <CrashScreen error={error} onReturn={retry} />;
 }
