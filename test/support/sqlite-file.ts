@@ -1,3 +1,4 @@
+import { attempt } from "es-toolkit";
 import initSqlJs from "sql.js";
 
 import { readBytesFile, writeBytesFile } from "@/db/files";
@@ -20,6 +21,7 @@ function runQuery(sqlite, sql, parameters = []) {
 export function createSqliteFile(files = createMemoryFiles().files) {
   const transactionLock = createTransactionLock();
   let sqlite;
+  let initialBytes;
 
   function createConnection(database) {
     return {
@@ -45,12 +47,7 @@ export function createSqliteFile(files = createMemoryFiles().files) {
       return { ...connection, execute: transactionLock.wrapExecute(connection.execute) };
     },
 
-    async copyTo(file) {
-      const bytes = await transactionLock.runBetweenTransactions(async () =>
-        databaseFile.readBytes(),
-      );
-      await writeBytesFile(files, file, bytes);
-    },
+    copyTo: async (file) => writeBytesFile(files, file, await databaseFile.readCommittedBytes()),
 
     async openCopy(file) {
       const copy = await openSqlite(await readBytesFile(files, file));
@@ -62,7 +59,14 @@ export function createSqliteFile(files = createMemoryFiles().files) {
       await databaseFile.writeBytes(undefined);
     },
 
+    readCommittedBytes: () =>
+      transactionLock.runBetweenTransactions(async () => databaseFile.readBytes()),
+
     readBytes() {
+      // sql.js cannot export a database whose schema it cannot read, nor can it have changed it.
+      const [schemaError] = attempt(() => runQuery(sqlite, "select 1 from sqlite_schema"));
+      if (schemaError) return initialBytes;
+
       // Exporting reopens the database, which resets its pragmas.
       const [[foreignKeys]] = runQuery(sqlite, "PRAGMA foreign_keys");
       const bytes = sqlite.export();
@@ -73,6 +77,7 @@ export function createSqliteFile(files = createMemoryFiles().files) {
     /** Replaces the file's content. Connections to the previous content stop working. */
     async writeBytes(bytes) {
       sqlite?.close();
+      initialBytes = bytes;
       sqlite = await openSqlite(bytes);
     },
 
