@@ -1,0 +1,106 @@
+// How each user action changes the oracle's world. It must import nothing from src/.
+import { partition, pick } from "es-toolkit";
+
+import {
+  findFiringInstant,
+  getToday,
+  isItemActive,
+  listActiveReminders,
+  listDatesAroundToday,
+  MINUTE_MS,
+} from "./oracle-firings";
+import { addDays, findInstant, listMatchingDates } from "../support/naive-calendar";
+
+/** A task can be a year overdue, and its rule can occur once in three years. */
+const MAX_GAP_DAYS = 5 * 365;
+
+export const CLEARED_STATE = { snooze: null, silentThrough: null, firedDates: [] };
+
+function findNextDueDate(world, { date: dueDate, time }, rule) {
+  if (rule.afterCompletion) return addDays(getToday(world), rule.intervalDays);
+
+  const isAhead = (date) =>
+    time === null
+      ? date >= getToday(world)
+      : findInstant({ date, time }, world.timeZone) > world.now;
+  return listMatchingDates(rule, addDays(dueDate, MAX_GAP_DAYS)).find(
+    (date) => date > dueDate && isAhead(date),
+  );
+}
+
+/** Returns the next occurrence, which has no id yet, or null if there is none. */
+export function applyCompletion(world, task) {
+  task.isCompleted = true;
+  const [fixedReminders, seriesReminders] = partition(
+    task.reminders,
+    ({ fireAt }) => fireAt !== null,
+  );
+  const rule = seriesReminders.find((reminder) => reminder.rule)?.rule;
+  const date = rule && findNextDueDate(world, task.start, rule);
+  if (!date) return null;
+
+  const nextRule = rule.afterCompletion ? { ...rule, startDate: date } : rule;
+  const reminders = seriesReminders.map((reminder) => ({
+    ...reminder,
+    ...CLEARED_STATE,
+    rule: reminder.rule && nextRule,
+    silentThrough: rule.afterCompletion ? getToday(world) : task.start.date,
+    beforeCompletion: reminder,
+  }));
+  const start = { ...task.start, date };
+  const copy = {
+    ...task,
+    start,
+    reminders,
+    isCompleted: false,
+    isEdited: false,
+    previousTask: task,
+  };
+  task.reminders = fixedReminders;
+  world.items.push(copy);
+  return copy;
+}
+
+export function applyUndo(world, task) {
+  task.isCompleted = false;
+  const copy = world.items.find(({ previousTask }) => previousTask === task);
+  if (!copy || copy.isEdited || !isItemActive(copy)) return;
+
+  world.items = world.items.filter((item) => item !== copy);
+  const returnedReminders = copy.reminders.map((reminder) => ({
+    ...reminder.beforeCompletion,
+    ...pick(reminder, ["snooze"]),
+  }));
+  task.reminders = [...task.reminders, ...returnedReminders];
+}
+
+/** An occurrence that has fired does not fire again, and one that is jumped over fires at once. */
+export function applyTimeZone(world, timeZone) {
+  const dates = listDatesAroundToday(world);
+  for (const activeReminder of listActiveReminders(world)) {
+    const { reminder } = activeReminder;
+    for (const date of dates) {
+      const oldInstant = findFiringInstant(activeReminder, date, world.timeZone);
+      const newInstant = findFiringInstant(activeReminder, date, timeZone);
+      if (oldInstant === null || newInstant === null) continue;
+
+      if (oldInstant <= world.now && newInstant > world.now)
+        reminder.firedDates = [...reminder.firedDates, date];
+      if (oldInstant > world.now && newInstant <= world.now)
+        reminder.snooze = { fireAt: world.now + MINUTE_MS, date };
+    }
+  }
+  world.timeZone = timeZone;
+}
+
+export function dropSilentSnoozes({ items }) {
+  for (const item of items) {
+    for (const reminder of item.reminders) {
+      const isSilent =
+        !isItemActive(item) ||
+        !reminder.enabled ||
+        item.checkedDates.includes(reminder.snooze?.date);
+      if (isSilent) reminder.snooze = null;
+    }
+  }
+}
