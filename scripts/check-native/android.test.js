@@ -26,6 +26,13 @@ async function listLibraryPermissions() {
   return documents.flatMap(({ manifest }) => manifest["uses-permission"] ?? []);
 }
 
+// Jest does not run React Compiler, so only a phone would show a missing directive.
+test("every widget component opts out of React Compiler", () => {
+  const directory = path.join(PROJECT_ROOT, "src/widgets");
+  for (const name of fs.readdirSync(directory).filter((file) => file.endsWith(".tsx")))
+    assert.match(fs.readFileSync(path.join(directory, name), "utf8"), /^"use no memo";$/m, name);
+});
+
 describe("the Android project", () => {
   let sourceDirectory;
   let manifest;

@@ -1,11 +1,12 @@
 /* global jest */
 // Adjusts the preset's mocks of native modules. The libraries' JavaScript runs unchanged.
+const { NativeModulesProxy: presetModules } = require("expo-modules-core");
 const { NativeModules } = require("react-native");
 
 const expoModules = globalThis.expo.modules;
 
 // The preset simulates Expo Go, where notifications and background tasks are restricted.
-delete require("expo-modules-core").NativeModulesProxy.ExpoGo;
+delete presetModules.ExpoGo;
 
 // The preset lacks the modules that only Android has.
 for (const name of [
@@ -22,22 +23,13 @@ expoModules.ExpoNotificationChannelManager = {
 };
 
 // Each of the preset's functions returns a promise of undefined, which these callers cannot use.
-expoModules.ExpoNotificationsEmitter = {
-  getLastNotificationResponse: () => null,
-  clearLastNotificationResponse: () => {},
-};
-expoModules.ExpoNotificationScheduler = {
-  ...NativeModules.ExpoNotificationScheduler,
-  getAllScheduledNotificationsAsync: async () => [],
-};
-expoModules.ExpoNotificationPresenter = {
-  ...NativeModules.ExpoNotificationPresenter,
-  getPresentedNotificationsAsync: async () => [],
-};
-expoModules.ExpoNotificationPermissionsModule = {
-  ...NativeModules.ExpoNotificationPermissionsModule,
-  getPermissionsAsync: async () => ({ status: "granted", canAskAgain: true }),
-};
+presetModules.ExpoNotificationsEmitter.getLastNotificationResponse = () => null;
+presetModules.ExpoNotificationScheduler.getAllScheduledNotificationsAsync = async () => [];
+presetModules.ExpoNotificationPresenter.getPresentedNotificationsAsync = async () => [];
+presetModules.ExpoNotificationPermissionsModule.getPermissionsAsync = async () => ({
+  status: "granted",
+  canAskAgain: true,
+});
 
 NativeModules.RNCWebViewModule = {};
 expoModules.ExtensionStorage = { setString: jest.fn(), reloadWidget: jest.fn() };
