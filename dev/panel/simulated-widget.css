@@ -1,5 +1,6 @@
 .widget {
   border-radius: 20px;
+  box-shadow: 0 1px 6px #0003;
   margin: 8px 0;
   padding: 12px 16px;
 }
