@@ -29,6 +29,7 @@ test.each([
   ["an empty file", "a.csv", "", "“a.csv” is empty"],
   ["another kind of table", "a.csv", "name,price\nTea,3", "isn't an export from"],
   ["another kind of JSON", "a.json", "{}", "isn't an export from"],
+  ["the app's own export", "a.json", '{"app":"do-list-diary"}', "Use “Import data”"],
   ["a zip of other files", "a.zip", createZip({ "letter.txt": "Hello" }), "isn't an export from"],
   ["a workbook", "a.xlsx", createZip({ "xl/workbook.xml": "<workbook/>" }), "Save it as CSV"],
   ["a .tgz archive", "takeout.tgz", [0x1f, 0x8b, 8], "choose .zip"],

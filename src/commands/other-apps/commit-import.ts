@@ -21,7 +21,7 @@ import type { CommandContext } from "../context";
 import { writeImportReceipt } from "./receipt-file";
 import { storeImage } from "../images/store-image";
 
-export type ImportRequest = { plan: ImportPlan; moodByName: Map<string, Mood> };
+export type ImportRequest = { plan: ImportPlan; moodByName: Map<string, Mood | null> };
 
 /** `warnings` are for the images that could not be decoded. */
 export type ImportOutcome = { imageCount: number; warnings: ImportWarning[] };

@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 
 import { writeTextFile } from "@/db/files";
 import { selectCalendarContent } from "@/db/queries/calendar-export";
+import { createExportFileName } from "@/lib/backup/export-file-name";
 import { readTimeContext } from "@/lib/date/time-context";
 import { writeCalendar } from "@/lib/icalendar/write-calendar";
 import type { JobControl } from "@/lib/jobs/job";
@@ -23,7 +24,7 @@ export async function exportCalendar(
   const text = await writeCalendar(content, timeContext, control);
   const file = {
     directory: "temporary",
-    name: `do-list-diary-calendar-${timeContext.today}.ics`,
+    name: createExportFileName(timeContext, "ics"),
   } as const;
   await runFileJob(() => writeTextFile(ports.files, file, text));
   control.throwIfCancelled();

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { attempt } from "es-toolkit";
+import { attempt, isPlainObject } from "es-toolkit";
 
 import { parseCsvTable } from "./files/csv";
 import { createDamagedFileError } from "./files/source-file";
@@ -11,6 +11,7 @@ import { readCalendar } from "./readers/icalendar/read-calendar";
 import { LOOP_COLUMNS, readLoop } from "./readers/loop";
 import { readTickTick, TICKTICK_COLUMNS } from "./readers/ticktick";
 import { readTodoist, TODOIST_COLUMNS } from "./readers/todoist";
+import { createFileError, EXPORT_APP_ID } from "../backup/format";
 
 const CSV_FORMATS = [
   { sourceName: "Todoist", columns: TODOIST_COLUMNS, readRows: readTodoist },
@@ -25,6 +26,9 @@ export type ReadResult = { sourceName: string; items: ReadItem[] };
 async function readJson(text: string, context: ReaderContext): Promise<ReadResult | null> {
   const [syntaxError, json] = attempt((): unknown => JSON.parse(text));
   if (syntaxError) throw createDamagedFileError(context.path);
+  if (isPlainObject(json) && json.app === EXPORT_APP_ID) {
+    throw createFileError(t`This file is from Do List Diary. Use “Import data” in Settings.`);
+  }
 
   const notes = readKeepNote(json, context);
   if (notes) return { sourceName: "Google Keep", items: notes };

@@ -3,7 +3,8 @@ import { sumBy } from "es-toolkit";
 
 import type { ReadableFile } from "@/ports/files";
 
-import { createFileError, MEGABYTE, readSourceText, type SourceFile } from "./files/source-file";
+import { readSourceText, type SourceFile } from "./files/source-file";
+import { createFileError, GIGABYTE, MEGABYTE } from "../backup/format";
 import { isZipFile, listZipFiles } from "./files/zip";
 import { readKnownFormat, type ReadResult } from "./formats";
 import { createSkippedItem, type ReaderContext } from "./imported-item";
@@ -41,7 +42,7 @@ function assertWithinLimits(files: SourceFile[], textFiles: SourceFile[]) {
       t`This file is too large. The limit is ${MAX_TEXT_MEGABYTES} MB, not counting photos.`,
     );
   }
-  if (sumBy(files, ({ size }) => size) > MAX_UNPACKED_GIGABYTES * 1024 * MEGABYTE) {
+  if (sumBy(files, ({ size }) => size) > MAX_UNPACKED_GIGABYTES * GIGABYTE) {
     throw createFileError(
       t`This zip unpacks to more than ${MAX_UNPACKED_GIGABYTES} GB. Export less at a time.`,
     );

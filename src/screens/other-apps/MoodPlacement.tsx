@@ -1,20 +1,19 @@
 import { plural, t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
-import { SegmentedControl } from "@/components/basics/SegmentedControl";
 import { ThemedText } from "@/components/basics/ThemedText";
 import { SectionHeading } from "@/components/layout/SectionHeading";
-import { type Mood, MOODS } from "@/lib/diary/entry";
+import type { Mood } from "@/lib/diary/entry";
 import { space } from "@/theme/tokens";
+
+import { MoodPicker } from "../entry/MoodPicker";
 
 type MoodPlacementProps = {
   /** One for each entry that has a custom mood. */
   moodNames: string[];
-  moodByName: Map<string, Mood>;
-  onChange(moodByName: Map<string, Mood>): void;
+  moodByName: Map<string, Mood | null>;
+  onChange(moodByName: Map<string, Mood | null>): void;
 };
-
-const OPTIONS = MOODS.map((mood) => ({ value: String(mood), label: String(mood) }));
 
 function countByFrequency(names: string[]) {
   const countByName = new Map<string, number>();
@@ -28,22 +27,19 @@ export function MoodPlacement({ moodNames, moodByName, onChange }: MoodPlacement
     <>
       <SectionHeading title={t`Your own moods`} />
       <ThemedText tone="quietText" variant="detail">
-        {t`Place each from 1 (worst) to 5 (best). Any you skip are kept as text only.`}
+        {t`Pick the closest face for each. Any you skip are kept as text only.`}
       </ThemedText>
       {countByFrequency(moodNames).map(([name, entryCount]) => (
-        <View key={name} style={styles.mood}>
+        <View aria-label={name} key={name} role="group" style={styles.mood}>
           <View style={styles.header}>
             <ThemedText style={styles.name}>{name}</ThemedText>
             <ThemedText tone="quietText" variant="detail">
               {plural(entryCount, { one: "# entry", other: "# entries" })}
             </ThemedText>
           </View>
-          <SegmentedControl
-            label={name}
-            onChange={(value) => onChange(new Map(moodByName).set(name, Number(value) as Mood))}
-            options={OPTIONS}
-            role="radio"
-            value={String(moodByName.get(name) ?? "")}
+          <MoodPicker
+            onChange={(mood) => onChange(new Map(moodByName).set(name, mood))}
+            value={moodByName.get(name) ?? null}
           />
         </View>
       ))}
@@ -52,7 +48,7 @@ export function MoodPlacement({ moodNames, moodByName, onChange }: MoodPlacement
 }
 
 const styles = StyleSheet.create({
-  mood: { gap: space.xs, paddingTop: space.md },
+  mood: { paddingTop: space.md },
   header: { alignItems: "baseline", flexDirection: "row", gap: space.md },
   name: { flex: 1 },
 });

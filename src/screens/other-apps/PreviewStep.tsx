@@ -25,7 +25,7 @@ type PreviewStepProps = {
 export function PreviewStep({ plan, fileName, onConfirm, onChooseFile }: PreviewStepProps) {
   const isDiaryOpen = useIsDiaryOpen();
   const unlockDiary = useUnlockDiary();
-  const [moodByName, setMoodByName] = useState(new Map<string, Mood>());
+  const [moodByName, setMoodByName] = useState(new Map<string, Mood | null>());
 
   if (!isDiaryOpen) {
     return (

@@ -1,11 +1,10 @@
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 
 import { ThemedText } from "@/components/basics/ThemedText";
 import { Touchable } from "@/components/basics/Touchable";
 import { defineStyles } from "@/hooks/use-styles";
-import { useTimeContext } from "@/hooks/use-time-context";
 import type { WarningGroup } from "@/lib/import/warnings";
 import { space } from "@/theme/tokens";
 
@@ -14,14 +13,15 @@ const TITLE_PAGE_SIZE = 100;
 
 export function WarningItem({ message, titles }: WarningGroup) {
   const styles = useStyles();
-  const { locale } = useTimeContext();
   const [visibleCount, setVisibleCount] = useState(INITIAL_TITLE_COUNT);
   const nextCount = Math.min(TITLE_PAGE_SIZE, titles.length - visibleCount);
   return (
     <View style={styles.item}>
       <View accessible style={styles.header}>
         <ThemedText style={styles.message}>{message}</ThemedText>
-        <ThemedText variant="item">{titles.length.toLocaleString(locale)}</ThemedText>
+        <ThemedText tone="quietText" variant="detail">
+          {plural(titles.length, { one: "# item", other: "# items" })}
+        </ThemedText>
       </View>
       <ThemedText tone="quietText" variant="detail">
         {titles.slice(0, visibleCount).join("\n")}
@@ -37,6 +37,6 @@ export function WarningItem({ message, titles }: WarningGroup) {
 
 const useStyles = defineStyles((palette) => ({
   item: { borderBottomWidth: 1, borderColor: palette.hairline, paddingVertical: space.sm },
-  header: { flexDirection: "row", gap: space.md },
+  header: { alignItems: "baseline", flexDirection: "row", gap: space.md },
   message: { flex: 1 },
 }));

@@ -2,7 +2,8 @@ import { t } from "@lingui/core/macro";
 import { isEqual, memoize } from "es-toolkit";
 import Papa from "papaparse";
 
-import { createFileError, getFileName } from "./source-file";
+import { getFileName } from "./source-file";
+import { createFileError } from "../../backup/format";
 import { formatDetail } from "../details";
 
 const DELIMITERS = [",", ";", "\t", "|"];

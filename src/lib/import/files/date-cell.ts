@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 
-import { createFileError } from "./source-file";
+import { createFileError } from "../../backup/format";
 import { type CalendarDate, DAY_MS, MINUTE_MS } from "../../date/calendar-date";
 import { type Instant, type TimeOfDay, toInstant, toWallClock } from "../../date/time-zone";
 import { calendarDateSchema } from "../../validation/fields";

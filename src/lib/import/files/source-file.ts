@@ -1,16 +1,12 @@
 import { t } from "@lingui/core/macro";
 
-import { InputError } from "../../validation/input-error";
+import { createFileError, MEGABYTE } from "../../backup/format";
+import type { InputError } from "../../validation/input-error";
 
-export const MEGABYTE = 1024 * 1024;
 const MAX_IMAGE_BYTES = 64 * MEGABYTE;
 
 /** The picked file, or one entry of a zip. `size` is in bytes, after unpacking. */
 export type SourceFile = { path: string; size: number; readBytes(): Promise<Uint8Array> };
-
-export function createFileError(message: string): InputError {
-  return new InputError({ file: message });
-}
 
 export function getFileName(path: string): string {
   return path.slice(path.lastIndexOf("/") + 1);

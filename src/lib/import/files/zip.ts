@@ -4,7 +4,8 @@ import { Inflate, strFromU8, ZipPassThrough } from "fflate";
 
 import type { ReadableFile } from "@/ports/files";
 
-import { createFileError, MEGABYTE, type SourceFile } from "./source-file";
+import { type SourceFile } from "./source-file";
+import { createFileError, MEGABYTE } from "../../backup/format";
 
 // fflate unzips either a whole archive in memory or a stream from its start. Reading the central
 // directory here gives every size before anything is unpacked, and one entry at a time after that.

@@ -1,16 +1,12 @@
 import { t } from "@lingui/core/macro";
 import { compact, uniqBy } from "es-toolkit";
 
+import { createFileError } from "../../backup/format";
 import type { CalendarDate } from "../../date/calendar-date";
 import { formatDetail, joinLines } from "../details";
 import { type CsvRow, parseCsvCells } from "../files/csv";
 import { createDateCellParser } from "../files/date-cell";
-import {
-  createFileError,
-  getDirectoryPath,
-  readSourceText,
-  type SourceFile,
-} from "../files/source-file";
+import { getDirectoryPath, readSourceText, type SourceFile } from "../files/source-file";
 import { type ImportedHabit, type ReaderContext, type ReadItem } from "../imported-item";
 import { listWarnings } from "../warnings";
 
