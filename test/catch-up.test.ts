@@ -10,7 +10,7 @@ import {
   settleReminders,
 } from "./support/notifications";
 import { createReminder, createRepeatReminder } from "./support/reminders";
-import { addTask, listTasks, readTask } from "./support/tasks";
+import { addTask, listTasks } from "./support/tasks";
 import { createTestServices } from "./support/test-services";
 
 let services;

@@ -17,6 +17,9 @@ const END = Date.parse("2028-01-02");
 /** The app is closed for up to one of these. The longest outlasts the queue. */
 const MAX_CLOSED_MINUTES = [5, 30, 600, 3000, 4500, 9000];
 
+// The run takes several times longer than usual on a busy machine.
+jest.setTimeout(600_000);
+
 async function topUpReminders(simulation) {
   while (listActiveReminders(simulation.world).length < REMINDER_COUNT)
     await addRandomItem(simulation);

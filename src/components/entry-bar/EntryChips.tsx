@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView } from "react-native";
 
+import { defineStyles } from "@/hooks/use-styles";
 import type { EntryChip } from "@/lib/quick-add/entry";
 import { size, space } from "@/theme/tokens";
 
@@ -22,6 +23,7 @@ const ICONS: Record<EntryChip["kind"], IconName> = {
 type EntryChipsProps = { chips: EntryChip[]; onDismiss(key: string): void };
 
 export function EntryChips({ chips, onDismiss }: EntryChipsProps) {
+  const styles = useStyles();
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.scroller}>
       <ChipGroup>
@@ -41,6 +43,12 @@ export function EntryChips({ chips, onDismiss }: EntryChipsProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, maxHeight: 3 * size.touchTarget, paddingHorizontal: space.xs },
-});
+const useStyles = defineStyles((palette) => ({
+  scroller: {
+    borderColor: palette.hairline,
+    borderTopWidth: 1,
+    flexGrow: 0,
+    // Part of a fourth row shows that the chips scroll.
+    maxHeight: 3.4 * size.touchTarget,
+  },
+}));
