@@ -2,7 +2,6 @@ import { t } from "@lingui/core/macro";
 
 import { writeTextFile } from "@/db/files";
 import { selectCalendarContent } from "@/db/queries/calendar-export";
-import { createExportFileName } from "@/lib/backup/export-file-name";
 import { readTimeContext } from "@/lib/date/time-context";
 import { writeCalendar } from "@/lib/icalendar/write-calendar";
 import type { JobControl } from "@/lib/jobs/job";
@@ -24,7 +23,7 @@ export async function exportCalendar(
   const text = await writeCalendar(content, timeContext, control);
   const file = {
     directory: "temporary",
-    name: createExportFileName(timeContext, "ics"),
+    name: `do-list-diary-calendar-${timeContext.today}.ics`,
   } as const;
   await runFileJob(() => writeTextFile(ports.files, file, text));
   control.throwIfCancelled();

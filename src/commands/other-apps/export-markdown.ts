@@ -3,7 +3,6 @@ import { chunk } from "es-toolkit";
 
 import { selectBodies, selectExportedDocuments } from "@/db/diary/markdown-export";
 import { readBytesFile, streamToFile } from "@/db/files";
-import { createExportFileName } from "@/lib/backup/export-file-name";
 import { readTimeContext } from "@/lib/date/time-context";
 import { type JobControl, yieldProgress } from "@/lib/jobs/job";
 import {
@@ -55,8 +54,8 @@ export function exportMarkdown(context: CommandContext, control: JobControl): Pr
     if (documents.length === 0)
       throw new InputError({ file: t`There are no diary entries or notes yet.` });
 
-    const name = createExportFileName(readTimeContext(ports.clock), "zip");
-    const file = { directory: "temporary", name } as const;
+    const { today } = readTimeContext(ports.clock);
+    const file = { directory: "temporary", name: `do-list-diary-markdown-${today}.zip` } as const;
     await streamToFile(ports.files, file, (write) =>
       writeArchive(context, documents, write, control),
     );
