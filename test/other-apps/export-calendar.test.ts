@@ -1,5 +1,6 @@
 import ICAL from "ical.js";
 
+import { runMaintenance } from "@/commands/maintenance";
 import { exportCalendar } from "@/commands/other-apps";
 import { deleteItem } from "@/commands/trash";
 import { readTextFile } from "@/db/files";
@@ -114,6 +115,13 @@ test("a repeating task restarts at its due date with the remaining count", async
     tasks: [{ title: "Pills", priority: "high", dueAt }],
     reminders: [{ enabled: true, rule: { ...rule, startDate: "2027-01-08", count: 7 } }],
   });
+});
+
+test("the .ics file outlasts the cleanup that follows the share sheet", async () => {
+  await addEvent(HOLIDAY);
+  await exportCalendar(services, SILENT_CONTROL);
+  await runMaintenance(services);
+  expect(await services.ports.files.list("temporary")).toEqual([expect.stringMatching(/\.ics$/)]);
 });
 
 test("importing the app's own export adds nothing", async () => {

@@ -1,5 +1,6 @@
 import { strFromU8, unzipSync } from "fflate";
 
+import { runMaintenance } from "@/commands/maintenance";
 import { exportMarkdown } from "@/commands/other-apps";
 import { deleteItem } from "@/commands/trash";
 import { readBytesFile } from "@/db/files";
@@ -65,6 +66,13 @@ test("file names are safe and distinct", async () => {
       (stem) => `Notes/${stem}.md`,
     ),
   );
+});
+
+test("the .zip file outlasts the cleanup that follows the share sheet", async () => {
+  await addEntries({});
+  await exportMarkdown(services, SILENT_CONTROL);
+  await runMaintenance(services);
+  expect(await services.ports.files.list("temporary")).toEqual([expect.stringMatching(/\.zip$/)]);
 });
 
 test("a deleted entry is left out", async () => {

@@ -22,6 +22,7 @@ test.each([
     ],
   ],
   ["numbers", ["2027-01-05,2", "2027-01-04,1", "2027-01-03,0", "2027-01-02,3", "2027-01-01,-1"]],
+  ["reordered columns below a title", ["My habit", "Notes,Value,Date", ",YES_MANUAL,2027-01-05"]],
   ["semicolons and empty rows", ["2027-01-05;2", "", "", "2027-01-04;1"]],
 ])("only a manual yes is a check-in, in a file of %s", async (_format, lines) => {
   expect(listCheckedDates(await previewHabit({}, lines))).toEqual(["2027-01-05"]);
@@ -70,6 +71,11 @@ test("the description, amounts and comments go to a note", async () => {
   expect(dataset.notes).toMatchObject([
     { title: "Stretch", bodyHtml: "<p>Hamstrings</p><p>2027-01-05: 2.5 min, Sore</p>" },
   ]);
+});
+
+test.each(["12.000", "12,000", "12 000"])("the value %s is an amount of 12", async (value) => {
+  const { dataset } = await previewHabit({}, [`2027-01-05;${value}`]);
+  expect(dataset.notes[0].bodyHtml).toBe("<p>2027-01-05: 12</p>");
 });
 
 test("an unreadable row is kept as text", async () => {

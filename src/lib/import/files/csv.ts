@@ -40,7 +40,7 @@ function findHeader(text: string, requiredColumns: string[]) {
   return null;
 }
 
-export function parseCsvCells(text: string, path: string, delimiter: string): string[][] {
+function parseCsvCells(text: string, path: string, delimiter: string): string[][] {
   const fileName = getFileName(path);
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview: MAX_ROW_COUNT + 1 });
   if (data.length > MAX_ROW_COUNT) {

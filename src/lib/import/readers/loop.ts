@@ -4,10 +4,15 @@ import { compact, uniqBy } from "es-toolkit";
 import { createFileError } from "../../backup/format";
 import type { CalendarDate } from "../../date/calendar-date";
 import { formatDetail, joinLines } from "../details";
-import { type CsvRow, parseCsvCells } from "../files/csv";
+import { type CsvRow, describeRow, parseCsvTable } from "../files/csv";
 import { createDateCellParser } from "../files/date-cell";
 import { getDirectoryPath, readSourceText, type SourceFile } from "../files/source-file";
-import { type ImportedHabit, type ReaderContext, type ReadItem } from "../imported-item";
+import {
+  createSkippedItem,
+  type ImportedHabit,
+  type ReaderContext,
+  type ReadItem,
+} from "../imported-item";
 import { listWarnings } from "../warnings";
 
 export const LOOP_COLUMNS = ["Position", "Name", "Description", "Color"];
@@ -15,6 +20,7 @@ export const LOOP_COLUMNS = ["Position", "Name", "Description", "Color"];
 export const LOOP_HISTORY_FILE = /(^|\/)(Checkmarks|Scores)\.csv$/i;
 
 const HABIT_CHECKMARKS_PATH = /^(\d+)[^/]*\/Checkmarks\.csv$/i;
+const CHECKMARK_COLUMNS = ["Date", "Value", "Notes"];
 const UNKNOWN = -1;
 const YES_AUTO = 1;
 const YES_MANUAL = 2;
@@ -26,22 +32,29 @@ const AMOUNT_SCALE = 1000;
 /** `date` is null, or `value` is NaN, if the cell is unreadable. */
 type Checkmark = { date: CalendarDate | null; value: number; comment: string; rowText: string };
 
+function parseValue(text: string): number {
+  // Values are integers, so a separator before three digits groups thousands.
+  const digits = text.replace(/[.,'\s](?=\d{3}(?!\d))/g, "");
+  return VALUE_BY_NAME.get(text.toUpperCase()) ?? Number(digits || NaN);
+}
+
+/** Older exports have no header row. Their delimiter is the one that follows the first date. */
+function addHeader(text: string): string {
+  const delimiter = /\d"? ?([,;\t|])/.exec(text)?.[1] ?? ",";
+  return `${CHECKMARK_COLUMNS.join(delimiter)}\n${text}`;
+}
+
 async function readCheckmarks(file: SourceFile): Promise<Checkmark[]> {
   const text = await readSourceText(file);
-  // Older exports have no header row, so the delimiter is the one that follows the first date.
-  const rows = parseCsvCells(text, file.path, /\d"? ?([,;\t|])/.exec(text)?.[1] ?? ",")
-    .map((cells) => cells.map((cell) => cell.trim()))
-    .filter((cells) => cells.some(Boolean) && !/^(date\b|sep=)/i.test(cells.join()));
-  const parseDate = createDateCellParser(rows.map(([dateText = ""]) => dateText));
-  return rows.map((cells) => {
-    const [dateText = "", valueText = "", ...comments] = cells;
-    return {
-      date: parseDate(dateText)?.date ?? null,
-      value: VALUE_BY_NAME.get(valueText.toUpperCase()) ?? Number(valueText || NaN),
-      comment: compact(comments).join(", "),
-      rowText: compact(cells).join(", "),
-    };
-  });
+  const parseTable = (csv: string) => parseCsvTable(csv, file.path, CHECKMARK_COLUMNS);
+  const rows = parseTable(text) ?? parseTable(addHeader(text)) ?? [];
+  const parseDate = createDateCellParser(rows.map((row) => row.getCell("Date")));
+  return rows.map(({ getCell, extraText }) => ({
+    date: parseDate(getCell("Date"))?.date ?? null,
+    value: parseValue(getCell("Value")),
+    comment: compact([getCell("Notes"), extraText]).join(", "),
+    rowText: compact([...CHECKMARK_COLUMNS.map(getCell), extraText]).join(", "),
+  }));
 }
 
 /** The root Checkmarks.csv is not used: a comma in a habit's name shifts its columns. */
@@ -135,7 +148,9 @@ export async function readLoop(rows: CsvRow[], context: ReaderContext): Promise<
     throw createFileError(t`This file has no check-ins. Choose the whole zip that Loop exported.`);
   }
   return context.mapRecords(rows, async (row) => {
-    const file = fileByPosition.get(Number(row.getCell("Position")));
+    const position = Number(row.getCell("Position"));
+    if (!position) return createSkippedItem(describeRow(row, context.path), "unreadableItem");
+    const file = fileByPosition.get(position);
     return readHabit(row, file ? await readCheckmarks(file) : null, context);
   });
 }
