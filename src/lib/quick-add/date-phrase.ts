@@ -10,6 +10,7 @@ import {
   type CalendarDate,
   getLaterDate,
   getMonthRange,
+  getWeekday,
   getWeekStart,
   MAX_DATE,
   MINUTE_MS,
@@ -23,6 +24,7 @@ const SATURDAY = 6;
 /** The longest gap between two leap days. */
 const MAX_MONTHS_AHEAD = 8 * 12;
 const PREPOSITION = /^(?:(?:due|starting)\s+)?(?:(?:on|by)\s+)?/i;
+const WEEKDAY_PREFIX = new RegExp(`^${WEEKDAY},?\\s+(?=(?:[a-z]{3,}\\s+)?\\d)`, "i");
 
 /** `instant` is set by a phrase such as "in 2 hours". */
 export type DateValue = DayPartValue & { date: CalendarDate; instant?: Instant };
@@ -132,8 +134,17 @@ const matchDay = createMatcher<DateValue>([
   ],
 ]);
 
+/** Reads "Friday 19 March" as one date, if that date is a Friday. */
+const matchDayWithWeekday: Matcher<DateValue> = (text, timeContext) => {
+  const prefix = WEEKDAY_PREFIX.exec(text)?.[0].toLowerCase();
+  const match = prefix && matchDay(text.slice(prefix.length), timeContext);
+  return match && getWeekday(match.value.date) === parseWeekday(prefix)
+    ? { ...match, length: prefix.length + match.length }
+    : matchDay(text, timeContext);
+};
+
 /** Matches a date without a preposition. */
-export const matchBareDate = appendSuffixes(matchDay, [matchDayPartSuffix]);
+export const matchBareDate = appendSuffixes(matchDayWithWeekday, [matchDayPartSuffix]);
 
 export const matchDate: Matcher<DateValue> = (text, timeContext) => {
   const prefixLength = PREPOSITION.exec(text)?.[0].length ?? 0;

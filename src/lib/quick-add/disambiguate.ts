@@ -1,4 +1,5 @@
 import { isSchedulePhrase, type Phrase } from "./phrases";
+import { WEEKDAY } from "./vocabulary";
 
 // A missed date costs a tap, while a wrong one takes words out of the title. A schedule phrase
 // therefore counts only where the words on both sides show that it says when the task is due.
@@ -9,7 +10,7 @@ const SUBJECT_MARKERS = new Set(
     "a an the this that my our your his her their some any all each every last next not",
     "about after and at before between for from in of on or past re since than through till to",
     "under until via vs &",
-    "ash black casual cyber easter freaky giving good high holy maundy palm shrove taco usa",
+    "ash black casual cyber easter freaky giving good happy high holy maundy palm shrove taco usa",
     "came come finish finished place placed rank ranked",
   ].flatMap((words) => words.split(" ")),
 );
@@ -22,6 +23,7 @@ const ADVERBIAL = /^(?:today|tomorrow|tmrw?|tonight|this|next)\b/i;
 /** What may follow a date. Any other word makes it an adjective, as in "Sunday lunch". */
 const CLAUSE_BOUNDARY =
   /^(?:\s*$|[.,;:!?]|\s+[-–—(]|\s+(?:about|after|and|at|because|before|but|for|from|if|in|on|or|please|re|regarding|so|then|to|via|when|with)\b)/i;
+const WEEKDAY_WORD = new RegExp(`^${WEEKDAY}$`);
 const RANGE_SEPARATOR = /^\s*(?:[,–-]|to|and|or)\s*$/i;
 
 /** Phrases that need another schedule phrase beside them, because alone they are something else. */
@@ -69,7 +71,8 @@ function isSubject(runText: string, textBefore: string): boolean {
 
   const isAnniversary = /['’]s$/.test(previousWord) && /^\d+(?:st|nd|rd|th)$/i.test(runText);
   const isRangeEnd = /\d\s+[-–]\s+$/.test(textBefore) && /^\d/.test(runText);
-  return isAnniversary || isRangeEnd || SUBJECT_MARKERS.has(previousWord);
+  const isListEnd = WEEKDAY_WORD.test(previousWord) && !ADVERBIAL.test(runText);
+  return isAnniversary || isRangeEnd || isListEnd || SUBJECT_MARKERS.has(previousWord);
 }
 
 /** "Tomorrow call Mum" and "Friday 3pm dentist", but not "Tomorrow Never Dies". */
