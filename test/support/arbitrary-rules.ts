@@ -33,6 +33,9 @@ export const anyTime = fc.constantFrom(
 
 export const anyWeekdays = fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 });
 
+/** Favours the 31st, which shorter months clamp. */
+const anyMonthDay = fc.oneof(generateInteger(1, 31), fc.constant(31));
+
 function generatePattern(freq, fields = {}) {
   return fc.record({ freq: fc.constant(freq), ...fields });
 }
@@ -46,7 +49,7 @@ const anyPattern = fc.oneof(
     weekStart: generateInteger(0, 6),
   }),
   generatePattern("monthly", {
-    monthDay: generateInteger(1, 31),
+    monthDay: anyMonthDay,
     intervalMonths: generateInteger(1, 5),
   }),
   generatePattern("monthlyWeekday", {
@@ -56,7 +59,7 @@ const anyPattern = fc.oneof(
   }),
   generatePattern("yearly", {
     month: generateInteger(1, 12),
-    monthDay: generateInteger(1, 31),
+    monthDay: anyMonthDay,
     intervalYears: generateInteger(1, 3),
   }),
 );
