@@ -1,23 +1,24 @@
-// It has to load before the libraries that look its modules up.
-import "./support/notification-modules";
-
-import { deviceNotifications as notifications } from "@/device/notifications/notifications";
-import { registerReminderTasks } from "@/device/notifications/register-tasks";
-import { deviceReminderScheduler as scheduler } from "@/device/notifications/reminder-scheduler";
-import { createServices } from "@/services";
-import { BackgroundTaskResult } from "expo-background-task";
-import {
-  AndroidImportance,
-  DEFAULT_ACTION_IDENTIFIER,
-  IosAuthorizationStatus,
-} from "expo-notifications";
 import { Platform } from "react-native";
+
+import { createServices } from "@/services";
 
 import { native, serializeRequest } from "./support/notification-modules";
 import { flushPromises, settleReminders } from "../support/notifications";
 import { createReminder } from "../support/reminders";
 import { addTask, listTasks } from "../support/tasks";
 import { createTestPorts } from "../support/test-services";
+
+// These look up their native modules as they load, so they have to load after `native`.
+const { BackgroundTaskResult } = jest.requireActual("expo-background-task");
+const { AndroidImportance, DEFAULT_ACTION_IDENTIFIER, IosAuthorizationStatus } =
+  jest.requireActual("expo-notifications");
+const { deviceNotifications: notifications } = jest.requireActual(
+  "@/device/notifications/notifications",
+);
+const { registerReminderTasks } = jest.requireActual("@/device/notifications/register-tasks");
+const { deviceReminderScheduler: scheduler } = jest.requireActual(
+  "@/device/notifications/reminder-scheduler",
+);
 
 const IS_ANDROID = Platform.OS === "android";
 const RESPONSE_EVENT = "onDidReceiveNotificationResponse";

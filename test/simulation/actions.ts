@@ -1,9 +1,10 @@
 // Each action does one thing to the app, and the same to the oracle's world.
+import { isEqual } from "es-toolkit";
+
 import { setHabitArchived, setHabitDay } from "@/commands/habits";
 import { respondToNotification } from "@/commands/reminders/respond";
 import { completeTask, reopenTask } from "@/commands/tasks/complete-task";
 import { deleteItem, restoreItem } from "@/commands/trash";
-import { isEqual } from "es-toolkit";
 
 import { drawStart, drawTiming, getTaskDue, saveItem } from "./items";
 import { applyCompletion, applyTimeZone, applyUndo, CLEARED_STATE } from "./oracle-changes";

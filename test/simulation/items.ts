@@ -1,6 +1,7 @@
+import { pick } from "es-toolkit";
+
 import { saveHabit } from "@/commands/habits";
 import { saveReminders } from "@/commands/reminders/save-reminders";
-import { pick } from "es-toolkit";
 
 import { CLEARED_STATE } from "./oracle-changes";
 import { getToday, MINUTE_MS } from "./oracle-firings";

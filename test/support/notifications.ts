@@ -1,5 +1,6 @@
-import { respondToNotification } from "@/commands/reminders/respond";
 import { sortBy } from "es-toolkit";
+
+import { respondToNotification } from "@/commands/reminders/respond";
 
 import { formatWallClock } from "./format-due";
 

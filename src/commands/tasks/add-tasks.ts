@@ -8,8 +8,8 @@ import { parseInput } from "@/lib/validation/input-error";
 import { getSwatchAt } from "@/theme/palette";
 
 import type { CommandContext } from "../context";
-import { writeInCurrentZone } from "../reminders/time-zone-change";
 import { validateAndWriteTasks } from "./edit-task";
+import { writeInCurrentZone } from "../reminders/time-zone-change";
 
 /** Looks `name` up first, because an earlier task can have created it since it was typed. */
 async function findOrCreateTag(

@@ -3,7 +3,7 @@ import { ScrollView } from "react-native";
 
 import { defineStyles } from "@/hooks/use-styles";
 import type { EntryChip } from "@/lib/quick-add/entry";
-import { size, space } from "@/theme/tokens";
+import { size } from "@/theme/tokens";
 
 import { Chip } from "../basics/Chip";
 import { ChipGroup } from "../basics/ChipGroup";
