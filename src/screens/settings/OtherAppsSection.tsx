@@ -48,7 +48,7 @@ export function OtherAppsSection() {
         onPress={() => runJob({ ...jobTitles, run: shareCalendar })}
       />
       <ButtonRow
-        description={t`A zip of Markdown files and photos`}
+        description={t`Markdown and photos, in a zip that has no lock`}
         icon="document-text-outline"
         label={t`Export diary and notes`}
         onPress={exportWriting}
