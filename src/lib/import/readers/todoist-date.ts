@@ -12,7 +12,7 @@ const DATE_COLUMNS = ["DATE", "DEADLINE", "REMINDER_DATE"] as const;
 const MONTH_NAME = new RegExp(`\\b(${MONTH_NAMES.join("|")})`, "i");
 const HALF_YEAR_DAYS = 182;
 
-export type TodoistDate = Schedule & { isYearGuessed: boolean };
+type TodoistDate = Schedule & { isYearGuessed: boolean };
 export type TodoistDateReader = (
   row: CsvRow,
   column: (typeof DATE_COLUMNS)[number],

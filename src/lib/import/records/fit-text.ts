@@ -3,7 +3,7 @@ import { t } from "@lingui/core/macro";
 import { truncateText } from "../../text/truncate";
 import { MAX_TITLE_LENGTH } from "../../validation/fields";
 
-export function toSingleLine(text: string): string {
+function toSingleLine(text: string): string {
   return text.replace(/[\p{Cc}\u2028\u2029]+/gu, " ").trim();
 }
 
