@@ -27,10 +27,14 @@ async function expectTodayTasks({ app, page }, titles) {
   await expect.poll(async () => (await app.listCheckboxNames()).sort()).toEqual(titles);
 }
 
-test.beforeEach(async ({ app, page }) => {
+/** A new row is drawn before it is written. The count changes only once it has been. */
+async function addSavedTask({ app, page }, title, expectedCount) {
   await page.goto("/");
-  await app.addTask("Pay rent");
-});
+  await app.addTask(title);
+  await expect(app.getByText(`0 / ${expectedCount} done`)).toBeVisible();
+}
+
+test.beforeEach(({ app, page }) => addSavedTask({ app, page }, "Pay rent", 1));
 
 test("acceptance 12: a malformed file shows an error and changes nothing", async ({
   app,
@@ -58,8 +62,7 @@ test.describe("importing an earlier export", () => {
   test.beforeEach(async ({ app, page }) => {
     await app.openMenuItem("Settings");
     const path = await downloadFrom(page, app.getRow("Export data"));
-    await app.pressButton("Back");
-    await app.addTask("Buy milk");
+    await addSavedTask({ app, page }, "Buy milk", 2);
     await app.openMenuItem("Settings");
     await chooseImportFile({ app, page }, path);
     await expect(app.getByRole("group", "Tasks: 2 now, 1 afterwards")).toBeVisible();
@@ -92,8 +95,7 @@ test.describe("with a daily snapshot", () => {
   test.beforeEach(async ({ app, page }) => {
     await page.goto("/settings/snapshots");
     await expect(app.getByText("Daily")).toBeVisible();
-    await page.goto("/");
-    await app.addTask("Buy milk");
+    await addSavedTask({ app, page }, "Buy milk", 2);
   });
 
   test("restoring it brings back its data", async ({ app, page }) => {

@@ -17,7 +17,7 @@ export function JobFailureDialog({ title, message }: { title: string; message: s
 
   return (
     <DialogFrame
-      buttons={<Button label={t`OK`} onPress={closeOverlay} variant="tinted" />}
+      buttons={<Button label={t`OK`} onPress={closeOverlay} />}
       onBackdropPress={closeOverlay}
       title={title}
     >
