@@ -24,6 +24,12 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
   from: LAYERS.slice(0, index + 1).flat(),
 }));
 
+// The exempt queries, like the table lists in src/db, read only ids and timestamps.
+const DIARY_TABLE_OUTSIDERS = [
+  "./src/!(db)/**",
+  "./src/db/queries/!(active-reminders|imported-items).ts",
+];
+
 const HERMES_MESSAGE = "Hermes does not implement this API.";
 const MISSING_FROM_HERMES = [
   { property: "toSorted" },
@@ -40,7 +46,7 @@ module.exports = defineConfig([
   {
     ignores: [
       "**/.expo",
-      "dev/dist",
+      "*/dist",
       "android",
       "ios",
       "src/db/migrations",
@@ -55,7 +61,7 @@ module.exports = defineConfig([
       "import/order": [
         "error",
         {
-          groups: [["builtin", "external"], "internal", ["parent", "sibling"]],
+          groups: [["builtin", "external"], "internal", "parent", "sibling"],
           pathGroups: [{ pattern: "@/**", group: "internal" }],
           "newlines-between": "always",
           alphabetize: { order: "asc", caseInsensitive: true },
@@ -80,6 +86,12 @@ module.exports = defineConfig([
           zones: [
             ...layerZones,
             { target: "./src", from: ["./dev", "./test", "./e2e", "./bench"] },
+            {
+              target: DIARY_TABLE_OUTSIDERS,
+              from: "./src/db/schema/diary.ts",
+              message: "Query the diary in src/db/diary, through a DiaryReader.",
+            },
+            ,
           ],
         },
       ],

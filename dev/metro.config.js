@@ -1,7 +1,8 @@
-const { getDefaultConfig } = require("expo/metro-config");
 const path = require("node:path");
 
-const config = getDefaultConfig(__dirname);
+const { createMetroConfig } = require("../scripts/create-metro-config");
+
+const config = createMetroConfig(__dirname);
 
 // The app's source is outside this workspace, and expo-sqlite loads SQLite as a WebAssembly asset.
 module.exports = {

@@ -7,7 +7,10 @@ import { getDeviceState, updateDeviceState } from "../device-state";
 import { previewFileStore } from "./file-store";
 import { createTransactionLock } from "./transaction-lock";
 
-const WRITE_STATEMENT = /^(insert|update|delete)\b/;
+/** The reminder reconciler's own writes must not use up the simulated failure. */
+function isUserWrite(sql: string): boolean {
+  return /^(insert|update|delete)\b/.test(sql) && !/set "(time_zone|os_notification_id)"/.test(sql);
+}
 
 const transactionLock = createTransactionLock();
 let database: Awaited<ReturnType<typeof openDatabaseAsync>>;
@@ -21,7 +24,7 @@ export const previewDatabaseFile: DatabaseFile = {
       ...connection,
       execute: transactionLock.wrapExecute(connection.execute),
       async query(sql, parameters) {
-        if (getDeviceState().failsNextWrite && WRITE_STATEMENT.test(sql)) {
+        if (getDeviceState().failsNextWrite && isUserWrite(sql)) {
           updateDeviceState({ failsNextWrite: false });
           throw new Error("disk I/O error");
         }

@@ -10,7 +10,7 @@ import { useToast } from "./use-toast";
 export type CommandEndpoint<Input, Output> = {
   initiate(
     input: Input,
-    options: { track: boolean },
+    options: object,
   ): ThunkAction<{ unwrap(): Promise<Output> }, unknown, unknown, UnknownAction>;
 };
 

@@ -1,4 +1,4 @@
-import { type BaseQueryApi, createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
+import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
 
 import { DiaryLockedError } from "@/commands/diary/diary-gate";
 import { DATA_KINDS } from "@/db/data-kinds";
@@ -29,7 +29,7 @@ export function createQueryFn<Input, Output>(
 ) {
   return async (
     input: Input,
-    { extra }: BaseQueryApi,
+    { extra }: { extra: unknown },
   ): Promise<{ data: Output } | { error: JobError }> => {
     const services = extra as Services;
     try {

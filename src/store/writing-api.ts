@@ -1,5 +1,5 @@
-import { claimLockOffer, setDiaryLock } from "@/commands/diary/diary-lock";
-import { attachPhotos, recoverPhotoPick, removeImage } from "@/commands/images/attach-photos";
+import { claimLockOffer } from "@/commands/diary/diary-lock";
+import { recoverPhotoPick, removeImage } from "@/commands/images/attach-photos";
 import { discardIfEmpty, saveEntry, saveNote } from "@/commands/writing";
 
 import { api, createQueryFn, defineCommand } from "./api";
@@ -22,10 +22,8 @@ export const {
     saveNote: build.mutation(defineCommand(saveNote)),
     saveEntry: build.mutation(defineCommand(saveEntry)),
     discardIfEmpty: build.mutation(defineCommand(discardIfEmpty)),
-    attachPhotos: build.mutation(defineCommand(attachPhotos)),
     recoverPhotoPick: build.mutation<void, void>(defineCommand(recoverPhotoPick)),
     removeImage: build.mutation(defineCommand(removeImage)),
-    setDiaryLock: build.mutation(defineCommand(setDiaryLock)),
     claimLockOffer: build.mutation<boolean, void>(defineCommand(claimLockOffer)),
   }),
 });

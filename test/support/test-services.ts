@@ -1,3 +1,6 @@
+// Imported rather than global, because the benchmark uses these ports outside Jest.
+import { fn } from "jest-mock";
+
 import { createEmitter } from "@/lib/async/emitter";
 import { createServices } from "@/services";
 
@@ -31,17 +34,17 @@ export function createTestPorts(options) {
     notificationState,
     clock,
     deviceLock: {
-      isAvailable: jest.fn(async () => true),
-      authenticate: jest.fn(async () => true),
-      setScreenProtected: jest.fn(async () => {}),
+      isAvailable: fn(async () => true),
+      authenticate: fn(async () => true),
+      setScreenProtected: fn(async () => {}),
     },
-    widgets: { publishSnapshot: jest.fn(async () => {}) },
+    widgets: { publishSnapshot: fn(async () => {}) },
     launcherShortcuts: createEmitter(),
     lifecycle: createEmitter(),
     databaseFile: createSqliteFile(memoryFiles.files),
-    documents: { pickFile: jest.fn(), shareFile: jest.fn() },
+    documents: { pickFile: fn(), shareFile: fn() },
     createId: createTestId,
-    shareText: jest.fn(),
+    shareText: fn(),
   };
 }
 

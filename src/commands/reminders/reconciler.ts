@@ -90,7 +90,9 @@ export function createReminderReconciler(context: CommandContext) {
         .map((notification) => reminderScheduler.schedule(notification)),
       ...plan.toDismiss.map(({ osNotificationId }) => notifications.dismiss(osNotificationId)),
     ]);
-    await recordSchedule(database, records, reminders, plan.notifications);
+    await recordSchedule(database, records, reminders, plan.notifications).catch(
+      errorLog.recordError,
+    );
 
     const failure = [...cancellations, ...updates].find((result) => result.status === "rejected");
     if (failure) void errorLog.recordError(failure.reason);

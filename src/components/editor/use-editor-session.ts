@@ -7,6 +7,7 @@ import { useScreenExit } from "@/hooks/use-screen-exit";
 import { usePorts } from "@/hooks/use-services";
 import { createAutosaver } from "@/lib/async/autosaver";
 import type { ImageOwner } from "@/lib/images/image";
+import { interactiveCommands } from "@/store/interactive-commands";
 import { writingCommands } from "@/store/writing-api";
 
 import { useDialog } from "../overlays/use-dialog";
@@ -42,7 +43,7 @@ export function useEditorSession<Draft extends { id: string }>({
   const deleteItem = useDeleteItem();
   const saveDraft = useCommand(saveCommand);
   const discardIfEmpty = useCommand(writingCommands.discardIfEmpty);
-  const attachPhotos = useCommand(writingCommands.attachPhotos);
+  const attachPhotos = useCommand(interactiveCommands.attachPhotos);
   const editorRef = useRef<EditorHandle>(null);
   const [autosaver] = useState(() =>
     createAutosaver(initialDraft, async (draft) => (await saveDraft(draft)).ok),

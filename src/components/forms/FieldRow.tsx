@@ -66,5 +66,5 @@ const useStyles = defineStyles((palette) => ({
     width: 36,
   },
   unsetBadge: { backgroundColor: palette.well },
-  texts: { flex: 1, minWidth: "28%", paddingVertical: space.sm },
+  texts: { flex: 1, minWidth: 76, paddingVertical: space.sm },
 }));

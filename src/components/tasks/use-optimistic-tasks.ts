@@ -19,10 +19,22 @@ export function useOptimisticTasks() {
   const { askAboutSubtasks, completeTask, reopenTask } = useTaskCompletion();
   const deleteItem = useDeleteItem();
 
+  /** RTK Query starts a refetch only once no query or mutation is running. */
+  async function waitForRefetch() {
+    const listRequests = () => [
+      ...dispatch(api.util.getRunningQueriesThunk()),
+      ...dispatch(api.util.getRunningMutationsThunk()),
+    ];
+    while (listRequests().length > 0) {
+      await Promise.all(listRequests());
+      await delay(0);
+    }
+  }
+
   async function releaseChange(change: PendingTaskChange, isSaved: boolean) {
     if (isSaved) {
       await delay(ROW_HOLD_MS);
-      await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+      await waitForRefetch();
     }
     setPendingChanges((current) => current.filter((other) => other !== change));
   }

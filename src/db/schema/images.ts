@@ -1,7 +1,6 @@
 import { sql } from "drizzle-orm";
-import { check, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { check, index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-import { createSparseIndex } from "./constraints";
 import { diaryEntries } from "./diary";
 import { notes } from "./notes";
 
@@ -19,7 +18,7 @@ export const images = sqliteTable(
   },
   (table) => [
     check("images_one_owner", sql`(${table.noteId} is null) <> (${table.entryId} is null)`),
-    createSparseIndex("images_by_note", table.noteId),
-    createSparseIndex("images_by_entry", table.entryId),
+    index("images_by_note").on(table.noteId, table.sortOrder),
+    index("images_by_entry").on(table.entryId, table.sortOrder),
   ],
 );

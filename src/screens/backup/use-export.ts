@@ -5,12 +5,18 @@ import { useJob } from "@/components/jobs/use-job";
 import { useDialog } from "@/components/overlays/use-dialog";
 import { useServices } from "@/hooks/use-services";
 import { JobCancelledError, type JobControl } from "@/lib/jobs/job";
+import type { StoredFile } from "@/ports/files";
 import type { Services } from "@/services";
 
-const loadExporter = () => import("@/commands/backup/export-data");
+export type Exporter = {
+  exportData(services: Services, control: JobControl): Promise<StoredFile>;
+  shareExport(services: Services, file: StoredFile): Promise<void>;
+};
 
-/** Returns a function that exports all data and opens the share sheet. */
-export function useExport() {
+const loadJsonExporter = () => import("@/commands/backup/export-data");
+
+/** Returns a function that writes an export that holds the diary, and opens the share sheet. */
+export function useExport(loadExporter: () => Promise<Exporter> = loadJsonExporter) {
   const { diaryGate } = useServices();
   const runJob = useJob();
   const showDialog = useDialog();

@@ -2,12 +2,13 @@ import { t } from "@lingui/core/macro";
 
 import { useDialog } from "@/components/overlays/use-dialog";
 import { useCommand } from "@/hooks/use-command";
+import { interactiveCommands } from "@/store/interactive-commands";
 import { writingCommands } from "@/store/writing-api";
 
 /** Returns a function that offers the diary lock, unless it has been offered before. */
 export function useLockOffer() {
   const claimLockOffer = useCommand(writingCommands.claimLockOffer);
-  const setDiaryLock = useCommand(writingCommands.setDiaryLock);
+  const setDiaryLock = useCommand(interactiveCommands.setDiaryLock);
   const showDialog = useDialog();
 
   return async () => {

@@ -13,8 +13,9 @@ type GroupKind = SearchKind | "diary";
 /** Searches each kind separately, so that the first results do not wait for the last. */
 export function useSearchGroups(query: string) {
   const isDiaryOpen = useIsDiaryOpen();
-  const [shownCounts, setShownCounts] = useState<Record<string, number>>({});
-  const getShownCount = (kind: GroupKind) => shownCounts[`${kind} ${query}`] ?? INITIAL_HIT_COUNT;
+  const [shownCounts, setShownCounts] = useState(new Map<string, number>());
+  const getShownCount = (kind: GroupKind) =>
+    shownCounts.get(`${kind} ${query}`) ?? INITIAL_HIT_COUNT;
   // One extra hit shows whether there are more.
   const getRequest = <Kind extends GroupKind>(kind: Kind) => ({
     kind,
@@ -42,7 +43,7 @@ export function useSearchGroups(query: string) {
       const shownCount = getShownCount(kind);
       const hits = result.data ?? [];
       const showMore = () =>
-        setShownCounts({ ...shownCounts, [`${kind} ${query}`]: shownCount + HIT_COUNT_STEP });
+        setShownCounts(new Map(shownCounts).set(`${kind} ${query}`, shownCount + HIT_COUNT_STEP));
       return {
         title,
         result,

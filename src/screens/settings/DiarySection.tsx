@@ -4,7 +4,8 @@ import { SwitchRow } from "@/components/forms/SwitchRow";
 import { SectionHeading } from "@/components/layout/SectionHeading";
 import { useCommand } from "@/hooks/use-command";
 import { useAppSelector } from "@/hooks/use-store";
-import { useCanAuthenticateQuery, writingCommands } from "@/store/writing-api";
+import { interactiveCommands } from "@/store/interactive-commands";
+import { useCanAuthenticateQuery } from "@/store/writing-api";
 
 import { EveningReminderRows } from "./EveningReminderRows";
 
@@ -13,7 +14,7 @@ export function DiarySection() {
   const { data: canAuthenticate = true } = useCanAuthenticateQuery(undefined, {
     refetchOnMountOrArgChange: true,
   });
-  const setDiaryLock = useCommand(writingCommands.setDiaryLock);
+  const setDiaryLock = useCommand(interactiveCommands.setDiaryLock);
   return (
     <>
       <SectionHeading title={t`Diary`} />

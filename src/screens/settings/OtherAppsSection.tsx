@@ -1,13 +1,13 @@
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 
-import { useUnlockDiary } from "@/components/diary-lock/use-diary-lock";
 import { ButtonRow } from "@/components/forms/ButtonRow";
 import { useJob } from "@/components/jobs/use-job";
 import { SectionHeading } from "@/components/layout/SectionHeading";
 import type { JobControl } from "@/lib/jobs/job";
 import type { Services } from "@/services";
 
+import { type Exporter, useExport } from "../backup/use-export";
 import { loadCommands } from "../other-apps/load-commands";
 
 async function shareCalendar(services: Services, control: JobControl) {
@@ -16,21 +16,16 @@ async function shareCalendar(services: Services, control: JobControl) {
   await services.ports.documents.shareFile(file, "text/calendar");
 }
 
-async function shareMarkdown(services: Services, control: JobControl) {
-  const file = await (await loadCommands()).exportMarkdown(services, control);
-  // The diary can lock while its last images are being written.
-  await services.diaryGate.assertOpen();
-  await services.ports.documents.shareFile(file, "application/zip");
+async function loadMarkdownExporter(): Promise<Exporter> {
+  return {
+    exportData: (await loadCommands()).exportMarkdown,
+    shareExport: ({ ports }, file) => ports.documents.shareFile(file, "application/zip"),
+  };
 }
 
 export function OtherAppsSection() {
   const runJob = useJob();
-  const unlockDiary = useUnlockDiary();
-  const jobTitles = { title: t`Exporting`, failureTitle: t`Couldn't export` };
-
-  async function exportWriting() {
-    if (await unlockDiary()) await runJob({ ...jobTitles, run: shareMarkdown });
-  }
+  const exportWriting = useExport(loadMarkdownExporter);
 
   return (
     <>
@@ -45,10 +40,12 @@ export function OtherAppsSection() {
         description={t`An .ics file for any calendar app`}
         icon="calendar-outline"
         label={t`Export calendar`}
-        onPress={() => runJob({ ...jobTitles, run: shareCalendar })}
+        onPress={() =>
+          runJob({ title: t`Exporting`, failureTitle: t`Couldn't export`, run: shareCalendar })
+        }
       />
       <ButtonRow
-        description={t`Markdown and photos, in a zip that has no lock`}
+        description={t`A zip of Markdown files and photos`}
         icon="document-text-outline"
         label={t`Export diary and notes`}
         onPress={exportWriting}

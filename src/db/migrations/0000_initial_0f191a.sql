@@ -85,8 +85,8 @@ CREATE TABLE `images` (
 	CONSTRAINT "images_one_owner" CHECK(("images"."note_id" is null) <> ("images"."entry_id" is null))
 );
 --> statement-breakpoint
-CREATE INDEX `images_by_note` ON `images` (`note_id`) WHERE "images"."note_id" is not null;--> statement-breakpoint
-CREATE INDEX `images_by_entry` ON `images` (`entry_id`) WHERE "images"."entry_id" is not null;--> statement-breakpoint
+CREATE INDEX `images_by_note` ON `images` (`note_id`,`sort_order`);--> statement-breakpoint
+CREATE INDEX `images_by_entry` ON `images` (`entry_id`,`sort_order`);--> statement-breakpoint
 CREATE TABLE `notes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
