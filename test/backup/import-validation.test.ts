@@ -48,7 +48,7 @@ test.each([
   ["an array", () => "[1]", /isn't a Do List Diary export/],
   ["another app's JSON", () => '{"tasks":[{"name":"Milk"}]}', /isn't a Do List Diary export/],
   ["a repeated list", () => validText.replace("{", '{"notes":[],'), /exactly one “notes” list/],
-  ["deep nesting", () => "[".repeat(100_000), /nested more than 8 levels/],
+  ["deep nesting", () => '{"a":'.repeat(100_000), /nested more than 8 levels/],
   ["a huge list in one item", () => editExport("habits.0.weekdays", Array(1e6).fill(1)), /values/],
 ])("refuses %s", (_description, createContent, cause) =>
   expectRefusal(importText(services, createContent()), cause),

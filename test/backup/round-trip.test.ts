@@ -22,7 +22,9 @@ async function expectLosslessRoundTrip(dataset, settings) {
 describe("export, wipe, import is lossless", () => {
   test("for any data", () =>
     fc.assert(fc.asyncProperty(datasetArbitrary, settingsArbitrary, expectLosslessRoundTrip), {
-      numRuns: 30,
+      numRuns: 60,
+      // Shrinking would outlast the timeout and hide the difference.
+      endOnFailure: true,
     }));
 
   test("for no data", () => expectLosslessRoundTrip(createEmptyDataset()));
