@@ -91,7 +91,6 @@ module.exports = defineConfig([
               from: "./src/db/schema/diary.ts",
               message: "Query the diary in src/db/diary, through a DiaryReader.",
             },
-            ,
           ],
         },
       ],

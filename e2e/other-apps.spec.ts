@@ -1,7 +1,6 @@
 import { unzipSync } from "fflate";
 import { readFile } from "node:fs/promises";
 
-import { expect, test } from "./support/fixtures";
 import {
   createCalendar,
   createComponent,
@@ -14,6 +13,8 @@ import {
   createZip,
   PNG_BYTES,
 } from "../test/other-apps/fixtures";
+
+import { expect, test } from "./support/fixtures";
 
 const TODOIST_CSV = createTodoistCsv([{ CONTENT: "Pay rent", DATE: "today" }]);
 const DAYLIO_CSV = createDaylioCsv([{ mood: "elated", note: "Passed the exam" }]);

@@ -57,6 +57,19 @@ describe("with the lock on and the diary unlocked", () => {
     expect(gate.getState()).toBe(expected);
   });
 
+  test("leaving the app as the prompt succeeds still locks it after a minute", async () => {
+    gate.lockDiary();
+    ports.deviceLock.authenticate.mockImplementation(async () => {
+      ports.lifecycle.emit("background");
+      return true;
+    });
+    await gate.unlockDiary();
+    ports.clock.advanceBy(60_000);
+    ports.lifecycle.emit("active");
+
+    expect(gate.getState()).toBe("locked");
+  });
+
   test("a slow prompt's own time in the background does not lock it", async () => {
     gate.lockDiary();
     ports.deviceLock.authenticate.mockImplementation(async () => {

@@ -3,6 +3,7 @@ import { useTransition } from "react";
 
 import { updateDeviceState } from "../device-state";
 import { loadSampleData } from "../sample-data";
+
 import { ClockControls } from "./ClockControls";
 import { DatabaseControls } from "./DatabaseControls";
 import { DeviceCheckbox } from "./DeviceCheckbox";

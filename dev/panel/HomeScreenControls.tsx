@@ -1,11 +1,12 @@
 import { parseWidgetSnapshot } from "@/lib/widgets/snapshot";
 import type { Services } from "@/services";
 
-import { Disclosure } from "./Disclosure";
-import { SimulatedWidget } from "./SimulatedWidget";
 import shortcuts from "../../plugins/launcher-shortcuts.json";
 import { useDeviceValue } from "../device-state";
 import { previewLauncherShortcuts } from "../ports/launcher-shortcuts";
+
+import { Disclosure } from "./Disclosure";
+import { SimulatedWidget } from "./SimulatedWidget";
 
 function SnapshotView({ services }: { services: Services }) {
   const snapshotJson = useDeviceValue("widgetSnapshotJson");

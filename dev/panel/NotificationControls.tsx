@@ -3,9 +3,10 @@ import { readTimeContext } from "@/lib/date/time-context";
 import { sortBy } from "es-toolkit";
 
 import { type DeviceState, updateDeviceState, useDeviceValue } from "../device-state";
+import { previewClock } from "../ports/clock";
+
 import { DeviceCheckbox } from "./DeviceCheckbox";
 import { Disclosure } from "./Disclosure";
-import { previewClock } from "../ports/clock";
 
 /** Also resumes the app, as returning from the system's settings does. */
 export function setNotificationPermission(

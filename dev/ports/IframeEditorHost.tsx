@@ -1,8 +1,7 @@
+import type { EditorHostProps } from "@/ports/views";
 import type { EditorBridge } from "@10play/tentap-editor";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import type WebView from "react-native-webview";
-
-import type { EditorHostProps } from "@/ports/views";
 
 /** The editor's page with the globals and styles that TenTap injects into a phone's web view. */
 function buildDocument({

@@ -4,6 +4,7 @@ import type { DatabaseFile } from "@/ports/sqlite";
 import { deleteDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 import { getDeviceState, updateDeviceState } from "../device-state";
+
 import { previewFileStore } from "./file-store";
 import { createTransactionLock } from "./transaction-lock";
 

@@ -12,7 +12,7 @@ function ignoreNotFound(error: unknown): null {
   throw error;
 }
 
-export async function findBrowserFile({ directory, name }: StoredFile): Promise<File | null> {
+async function findBrowserFile({ directory, name }: StoredFile): Promise<File | null> {
   const handle = await (await getDirectory(directory)).getFileHandle(name).catch(ignoreNotFound);
   return handle && handle.getFile();
 }
@@ -62,6 +62,8 @@ export const previewFileStore: FileStore = {
     await response.body?.pipeTo(await createWritable(storedFile));
     URL.revokeObjectURL(uri);
   },
+
+  removeCacheCopy: async (uri) => URL.revokeObjectURL(uri),
 
   async remove({ directory, name }) {
     await (await getDirectory(directory)).removeEntry(name).catch(ignoreNotFound);

@@ -3,6 +3,7 @@ import type { Ports } from "@/ports";
 import { randomUUID } from "expo-crypto";
 
 import { getDeviceState, updateDeviceState } from "../device-state";
+
 import { previewLifecycle } from "./app-lifecycle";
 import { previewClock } from "./clock";
 import { previewDatabaseFile } from "./database-file";

@@ -1,4 +1,5 @@
 import { getDeviceState, updateDeviceState } from "../device-state";
+
 import { previewClock } from "./clock";
 import { createSimulatedNotifications } from "./simulated-notifications";
 

@@ -5,6 +5,9 @@ import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
 import { IframeEditorHost } from "./IframeEditorHost";
 
 export const previewViewPorts: ViewPorts = {
+  setNativeMode(mode) {
+    document.body.style.colorScheme = mode === "system" ? "" : mode;
+  },
   AdSlot: AdPlaceholder,
   DateTimeInput: BrowserDateTimeInput,
   EditorHost: IframeEditorHost,

@@ -1,8 +1,9 @@
 import { updateDeviceState, useDeviceValue } from "../device-state";
-import { NotificationShade } from "./NotificationShade";
-import { SystemDialog } from "./SystemDialog";
 import { setNotificationPermission } from "../panel/NotificationControls";
 import { answerUnlockPrompt } from "../ports/device-lock";
+
+import { NotificationShade } from "./NotificationShade";
+import { SystemDialog } from "./SystemDialog";
 
 /** What the phone's operating system would draw over the app. */
 export function SystemOverlays() {

@@ -4,8 +4,9 @@ const fs = require("node:fs");
 const path = require("node:path");
 const { before, describe, test } = require("node:test");
 
-const { prebuildProject, PROJECT_ROOT } = require("./expo-cli");
 const { packages } = require("../../package-lock.json");
+
+const { prebuildProject, PROJECT_ROOT } = require("./expo-cli");
 
 const DATABASE_PATHS = ["SQLite/do-list-diary.db", "SQLite/do-list-diary.db-wal"];
 const DATA_DOMAINS = ["file", "database", "sharedpref"];

@@ -7,8 +7,9 @@ const path = require("node:path");
 const { test } = require("node:test");
 const tsx = require("tsx/cjs/api");
 
-const { PROJECT_ROOT } = require("./expo-cli");
 const { expo: appConfig } = require("../../app.json");
+
+const { PROJECT_ROOT } = require("./expo-cli");
 
 const { widgetSnapshotSchema } = tsx.require("../../src/lib/widgets/snapshot.ts", module.filename);
 

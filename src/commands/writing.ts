@@ -18,7 +18,7 @@ export async function saveEntry({ database, ports }: CommandContext, input: Diar
   await database.write((transaction) => writeEntry(transaction, draft, ports.clock.now()));
 }
 
-/** Removes a note or entry that has no content and no photos on their way. */
+/** Removes a note or entry that has no content and no pending photo pick. */
 export function discardIfEmpty(
   { database, ports, runFileJob }: CommandContext,
   { type, id }: ImageOwner,

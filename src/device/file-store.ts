@@ -65,6 +65,12 @@ export const deviceFileStore: FileStore = {
 
   moveFromUri: (uri, storedFile) => new File(uri).move(getFile(storedFile)),
 
+  async removeCacheCopy(uri) {
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
   async remove(storedFile) {
     const file = getFile(storedFile);
     if (file.exists) file.delete();

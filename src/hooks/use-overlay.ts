@@ -3,9 +3,17 @@ import { createContext, type ReactNode, useEffect, useId } from "react";
 import { useRequiredContext } from "./use-required-context";
 
 export type Overlay = { key: string; content: ReactNode };
-type OverlayStack = { open(overlay: Overlay): void; close(key: string): void };
+export type OverlayStack = {
+  open(overlay: Overlay): void;
+  close(key: string): void;
+  /** Closes the overlay if its guard, when it has one, resolves to true. */
+  requestClose(key: string): void;
+  /** Returns a function that removes the guard. */
+  addCloseGuard(key: string, confirmClose: () => Promise<boolean>): () => void;
+};
 
 export const OverlayStackContext = createContext<OverlayStack | null>(null);
+export const HasOverlayContext = createContext(false);
 export const OverlayKeyContext = createContext<string | null>(null);
 
 /**
@@ -17,6 +25,17 @@ export function useOverlay() {
   const key = useId();
   useEffect(() => () => stack.close(key), [stack, key]);
   return (content: ReactNode) => stack.open({ key, content });
+}
+
+/** Returns a function that closes the enclosing overlay, after `confirmClose` if it is given. */
+export function useGuardedClose(confirmClose?: () => Promise<boolean>) {
+  const stack = useRequiredContext(OverlayStackContext, "OverlayProvider");
+  const key = useRequiredContext(OverlayKeyContext, "an overlay");
+  useEffect(
+    () => confirmClose && stack.addCloseGuard(key, confirmClose),
+    [stack, key, confirmClose],
+  );
+  return () => stack.requestClose(key);
 }
 
 /** Returns a function that closes the enclosing overlay. */

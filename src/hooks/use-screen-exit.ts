@@ -16,8 +16,15 @@ export function useScreenExit(isGuarded: boolean, confirmExit: () => Promise<boo
   const navigation = useNavigation();
   const isConfirmedRef = useRef(false);
 
+  const isConfirmingRef = useRef(false);
+
   usePreventRemove(isGuarded, async ({ data }) => {
-    if (isConfirmedRef.current || (await confirmExit())) navigation.dispatch(data.action);
+    // A second Back while the first is pending must not pop a second screen.
+    if (isConfirmingRef.current) return;
+    isConfirmingRef.current = true;
+    const mayExit = isConfirmedRef.current || (await confirmExit());
+    isConfirmingRef.current = false;
+    if (mayExit) navigation.dispatch(data.action);
   });
 
   return (navigate: () => void = navigateBack) => {

@@ -1,4 +1,4 @@
-export type LifecycleState = "active" | "inactive" | "background";
+type LifecycleState = "active" | "inactive" | "background";
 
 export type AppLifecycle = {
   /** Returns the unsubscribe function. */

@@ -26,6 +26,8 @@ export type FileStore = {
   getUri(file: StoredFile): Promise<string | null>;
   createWriter(file: StoredFile): Promise<FileWriter>;
   moveFromUri(uri: string, file: StoredFile): Promise<void>;
+  /** Deletes the copy that the photo picker made, which still has its location data. */
+  removeCacheCopy(uri: string): Promise<void>;
   /** Does nothing if the file does not exist. */
   remove(file: StoredFile): Promise<void>;
 };

@@ -1,6 +1,6 @@
 import type { StoredFile } from "./files";
 
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 export type SqlConnection = {
   /** Runs one statement and returns each row as an array of column values. */

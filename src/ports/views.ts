@@ -2,7 +2,7 @@ import type { EditorBridge } from "@10play/tentap-editor";
 import type { ComponentType } from "react";
 
 /** The banner at the bottom of Today. It renders nothing while offline or after a failed load. */
-export type AdSlot = ComponentType;
+type AdSlot = ComponentType;
 
 export type DateTimeInputProps = {
   mode: "date" | "time";
@@ -21,6 +21,8 @@ export type EditorHostProps = {
 
 /** Views that depend on the device. An entry point supplies them. */
 export type ViewPorts = {
+  /** Makes native dialogs and keyboards follow the app's mode. */
+  setNativeMode(mode: "light" | "dark" | "system"): void;
   AdSlot: AdSlot;
   /** The web view that runs the rich text editor's page. */
   EditorHost: ComponentType<EditorHostProps>;

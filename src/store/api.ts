@@ -16,7 +16,7 @@ export type CacheTag = (typeof CACHE_TAGS)[number];
 export type JobError = { fieldErrors: FieldErrors | null };
 
 /** A `readKey` that is unique to the caller makes the query bypass the cache. */
-export type FreshReadInput = { id: string; readKey: string };
+export type FreshReadInput<Draft> = { id: string; emptyDraft: Draft | null; readKey: string };
 
 export const api = createApi({
   baseQuery: fakeBaseQuery<JobError>(),

@@ -7,7 +7,7 @@ import {
   selectEntryPage,
 } from "@/db/diary/entries";
 import type { Page } from "@/db/page";
-import type { EntryPreview } from "@/lib/diary/entry";
+import type { DiaryEntryDraft, EntryPreview } from "@/lib/diary/entry";
 
 import { definePaging, type FreshReadInput } from "./api";
 import { defineDiaryQuery, diaryApi } from "./diary-base-api";
@@ -29,9 +29,13 @@ export const {
     listEntriesOn: build.query(defineDiaryQuery(["diary"], selectEntriesOn)),
     countEntries: build.query<number, void>(defineDiaryQuery(["diary"], countEntries)),
     listDiaryDays: build.query(defineDiaryQuery(["diary"], selectDiaryDays)),
-    getEntry: build.query(defineDiaryQuery(["diary"], selectEntryDraft)),
+    getEntry: build.query(
+      defineDiaryQuery(["diary"], (reader, id: string) => selectEntryDraft(reader, id, null)),
+    ),
     readEntryDraft: build.query({
-      ...defineDiaryQuery([], (reader, { id }: FreshReadInput) => selectEntryDraft(reader, id)),
+      ...defineDiaryQuery([], (reader, { id, emptyDraft }: FreshReadInput<DiaryEntryDraft>) =>
+        selectEntryDraft(reader, id, emptyDraft),
+      ),
       keepUnusedDataFor: 0,
     }),
     listEntryImages: build.query(defineDiaryQuery(["image"], selectEntryImages)),

@@ -1,6 +1,6 @@
 import type { Page } from "@/db/page";
 import { countNotes, selectNoteDraft, selectNoteImages, selectNotePage } from "@/db/queries/notes";
-import type { NoteFilters, NotePreview } from "@/lib/notes/note";
+import type { NoteDraft, NoteFilters, NotePreview } from "@/lib/notes/note";
 
 import { api, definePaging, defineQuery, type FreshReadInput } from "./api";
 
@@ -19,7 +19,9 @@ export const {
     }),
     countNotes: build.query<number, void>(defineQuery(["note"], countNotes)),
     readNoteDraft: build.query({
-      ...defineQuery([], (reader, { id }: FreshReadInput) => selectNoteDraft(reader, id)),
+      ...defineQuery([], (reader, { id, emptyDraft }: FreshReadInput<NoteDraft>) =>
+        selectNoteDraft(reader, id, emptyDraft),
+      ),
       keepUnusedDataFor: 0,
     }),
     listNoteImages: build.query(defineQuery(["image"], selectNoteImages)),

@@ -12,7 +12,7 @@ import { api, type CacheTag, defineCommand, definePaging, defineQuery } from "./
 
 type TaskPage = Page<TaskSummary, TaskCursor>;
 
-export const TASK_TAGS: CacheTag[] = ["task", "label", "member", "day"];
+const TASK_TAGS: CacheTag[] = ["task", "label", "member", "day"];
 
 const taskQueries = api.injectEndpoints({
   endpoints: (build) => ({

@@ -2,9 +2,10 @@ import { isEqual } from "es-toolkit";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { createSeededServices, dumpState } from "../support/backup";
+
 import { PREPARE_BY_COMMAND } from "./command-inputs";
 import { runWithFailure } from "./inject-failure";
-import { createSeededServices, dumpState } from "../support/backup";
 
 // The reconciler's own writes, which follow a command's, would be counted as the command's steps.
 jest.mock("@/commands/reminders/reconciler", () => ({

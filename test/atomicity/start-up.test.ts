@@ -5,9 +5,10 @@ import { openConnection } from "@/db/open-connection";
 import { listSnapshots } from "@/db/snapshots/snapshot-store";
 import { createServices } from "@/services";
 
-import { runWithFailure } from "./inject-failure";
 import { createSeededServices, readState } from "../support/backup";
 import { createTestPorts } from "../support/test-services";
+
+import { runWithFailure } from "./inject-failure";
 
 const LATER_SCRIPTS = [
   ...MIGRATION_SCRIPTS,

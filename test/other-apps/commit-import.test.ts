@@ -11,6 +11,9 @@ import { labels } from "@/db/schema/tags";
 import { tasks } from "@/db/schema/tasks";
 import { JobCancelledError } from "@/lib/jobs/job";
 
+import { addTask, listTasks } from "../support/tasks";
+import { createTestId, createTestServices } from "../support/test-services";
+
 import {
   createCalendar,
   createComponent,
@@ -31,8 +34,6 @@ import {
   selectRows,
   SILENT_CONTROL,
 } from "./import-steps";
-import { addTask, listTasks } from "../support/tasks";
-import { createTestId, createTestServices } from "../support/test-services";
 
 const JOURNAL_ZIP = createZip({
   "Journal.json": createDayOneJournal([{ text: "Snow", photos: [{ md5: "aa", type: "png" }] }]),

@@ -10,10 +10,11 @@ import { eventSchema } from "@/lib/events/event";
 import { createReminderDraft, reminderSchema } from "@/lib/reminders/reminder";
 import { repeatRuleSchema } from "@/lib/repeat/rule";
 
-import { previewFile, SILENT_CONTROL } from "./import-steps";
 import { addTask } from "../support/tasks";
 import { parseWallClock } from "../support/test-clock";
 import { createTestId, createTestServices } from "../support/test-services";
+
+import { previewFile, SILENT_CONTROL } from "./import-steps";
 
 const timeZone = "America/New_York";
 const HOLIDAY = { span: { allDay: true, startDate: "2027-06-02", endDate: "2027-06-04" } };

@@ -6,9 +6,10 @@ import { deleteItem } from "@/commands/trash";
 import { readBytesFile } from "@/db/files";
 import { diaryEntries } from "@/db/schema/diary";
 
+import { createTestServices } from "../support/test-services";
+
 import { createDaylioCsv, createKeepNote, createZip, PNG_BYTES } from "./fixtures";
 import { importFile, lockDiary, selectRows, SILENT_CONTROL } from "./import-steps";
-import { createTestServices } from "../support/test-services";
 
 let services;
 

@@ -1,8 +1,9 @@
 import { habitChecks } from "@/db/schema/habits";
 
+import { createTestServices } from "../support/test-services";
+
 import { createLoopZip } from "./fixtures";
 import { importFile, listWarningCodes, previewFile, selectRows } from "./import-steps";
-import { createTestServices } from "../support/test-services";
 
 const previewHabit = (habit, lines) => previewFile("loop.zip", createLoopZip(habit, lines));
 

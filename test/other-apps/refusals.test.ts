@@ -1,5 +1,7 @@
 import { previewImport } from "@/commands/other-apps";
 
+import { createTestServices } from "../support/test-services";
+
 import {
   createCalendar,
   createDaylioCsv,
@@ -8,7 +10,6 @@ import {
   createZip,
 } from "./fixtures";
 import { previewFile, SILENT_CONTROL } from "./import-steps";
-import { createTestServices } from "../support/test-services";
 
 const MEGABYTE = 1024 * 1024;
 const MOODS_CSV = createDaylioCsv([{ note: "Café, at last" }]);

@@ -1,6 +1,7 @@
+import { parseWallClock } from "../support/test-clock";
+
 import { createTickTickCsv } from "./fixtures";
 import { listWarningCodes, previewFile } from "./import-steps";
-import { parseWallClock } from "../support/test-clock";
 
 const previewRows = (...rows) => previewFile("backup.csv", createTickTickCsv(rows));
 const readTask = async (row) => (await previewRows(row)).dataset.tasks[0];

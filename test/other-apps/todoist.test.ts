@@ -1,6 +1,7 @@
+import { parseWallClock } from "../support/test-clock";
+
 import { createTodoistCsv, createZip } from "./fixtures";
 import { listWarningCodes, previewFile } from "./import-steps";
-import { parseWallClock } from "../support/test-clock";
 
 const previewRows = (...rows) => previewFile("Inbox.csv", createTodoistCsv(rows));
 const readTask = async (...rows) => (await previewRows(...rows)).dataset.tasks[0];

@@ -2,11 +2,12 @@ import { Platform } from "react-native";
 
 import { createServices } from "@/services";
 
-import { native, serializeRequest } from "./support/notification-modules";
 import { flushPromises, settleReminders } from "../support/notifications";
 import { createReminder } from "../support/reminders";
 import { addTask, listTasks } from "../support/tasks";
 import { createTestPorts } from "../support/test-services";
+
+import { native, serializeRequest } from "./support/notification-modules";
 
 // These look up their native modules as they load, so they have to load after `native`.
 const { BackgroundTaskResult } = jest.requireActual("expo-background-task");

@@ -1,6 +1,7 @@
 import { saveLabel } from "@/commands/tags";
 import { completeTask, reopenTask } from "@/commands/tasks/complete-task";
 import { saveTasks } from "@/commands/tasks/edit-task";
+import { deleteItem } from "@/commands/trash";
 import { goals } from "@/db/schema/goals";
 
 import { formatTestDue, parseTestDue } from "../support/format-due";
@@ -162,4 +163,14 @@ test("removing the rule ends the series", async () => {
   await markDone(task);
 
   expect(await listOpenDues()).toEqual([]);
+});
+
+test("reopening a task takes the series back from its deleted copy", async () => {
+  const task = await addWeeklyTask();
+  await markDone(task);
+  const [copy] = await readOpenTasks();
+  await deleteItem(services, { type: "task", id: copy.id });
+  await reopenTask(services, task);
+
+  expect(await readOpenTasks()).toEqual([task]);
 });

@@ -6,11 +6,12 @@ import { respondToNotification } from "@/commands/reminders/respond";
 import { completeTask, reopenTask } from "@/commands/tasks/complete-task";
 import { deleteItem, restoreItem } from "@/commands/trash";
 
+import { TIME_ZONES } from "../support/arbitrary-rules";
+import { addDays } from "../support/naive-calendar";
+
 import { drawStart, drawTiming, getTaskDue, saveItem } from "./items";
 import { applyCompletion, applyTimeZone, applyUndo, CLEARED_STATE } from "./oracle-changes";
 import { getToday, isItemActive, MINUTE_MS } from "./oracle-firings";
-import { TIME_ZONES } from "../support/arbitrary-rules";
-import { addDays } from "../support/naive-calendar";
 
 /** Prefers an item that is about to fire, where a mistake shows. */
 function pickActiveItem({ world, phone, random }, type) {

@@ -3,8 +3,6 @@ import { pick } from "es-toolkit";
 import { saveHabit } from "@/commands/habits";
 import { saveReminders } from "@/commands/reminders/save-reminders";
 
-import { CLEARED_STATE } from "./oracle-changes";
-import { getToday, MINUTE_MS } from "./oracle-firings";
 import {
   anyTime,
   anyWeekdays,
@@ -17,6 +15,9 @@ import { findInstant } from "../support/naive-calendar";
 import { addTarget } from "../support/reminder-targets";
 import { addTask } from "../support/tasks";
 import { createTestId } from "../support/test-services";
+
+import { CLEARED_STATE } from "./oracle-changes";
+import { getToday, MINUTE_MS } from "./oracle-firings";
 
 /** Each entry is an item's type and the kinds of its reminders. */
 const ITEM_SHAPES = [

@@ -1,6 +1,8 @@
 // How each user action changes the oracle's world. It must import nothing from src/.
 import { partition, pick } from "es-toolkit";
 
+import { addDays, findInstant, listMatchingDates } from "../support/naive-calendar";
+
 import {
   findFiringInstant,
   getToday,
@@ -9,7 +11,6 @@ import {
   listDatesAroundToday,
   MINUTE_MS,
 } from "./oracle-firings";
-import { addDays, findInstant, listMatchingDates } from "../support/naive-calendar";
 
 /** A task can be a year overdue, and its rule can occur once in three years. */
 const MAX_GAP_DAYS = 5 * 365;

@@ -1,7 +1,8 @@
 import { createServices } from "@/services";
 
-import { describeFiring } from "./oracle-firings";
 import { createTestPorts } from "../support/test-services";
+
+import { describeFiring } from "./oracle-firings";
 
 /** The app on a device whose scheduler can fail and whose alarms can be lost. */
 export function createPhone(clockOptions, random) {

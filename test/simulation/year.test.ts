@@ -1,13 +1,14 @@
 import { difference, uniq } from "es-toolkit";
 
+import { generateInteger } from "../support/arbitrary-rules";
+import { flushPromises, settleReminders } from "../support/notifications";
+
 import { ACTIONS } from "./actions";
 import { addRandomItem } from "./items";
 import { dropSilentSnoozes } from "./oracle-changes";
 import { listActiveReminders, listNextFirings, MINUTE_MS } from "./oracle-firings";
 import { createPhone } from "./phone";
 import { createRandom } from "./random";
-import { generateInteger } from "../support/arbitrary-rules";
-import { flushPromises, settleReminders } from "../support/notifications";
 
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const REMINDER_COUNT = 200;

@@ -38,6 +38,7 @@ export function createMemoryFiles() {
         async discard() {},
       };
     },
+    removeCacheCopy: async (uri) => void bytesByPath.delete(uri),
     async moveFromUri(uri, file) {
       files.onWrite(toPath(file));
       bytesByPath.set(toPath(file), bytesByPath.get(uri));

@@ -3,8 +3,9 @@ import initSqlJs from "sql.js";
 
 import { readBytesFile, writeBytesFile } from "@/db/files";
 
-import { createMemoryFiles } from "./memory-files";
 import { createTransactionLock } from "../../dev/ports/transaction-lock";
+
+import { createMemoryFiles } from "./memory-files";
 
 const sqlJs = initSqlJs();
 

@@ -4,13 +4,14 @@ import { fn } from "jest-mock";
 import { createEmitter } from "@/lib/async/emitter";
 import { createServices } from "@/services";
 
-import { createMemoryFiles } from "./memory-files";
-import { createSqliteFile } from "./sqlite-file";
-import { createTestClock } from "./test-clock";
 import {
   createSimulatedNotifications,
   INITIAL_NOTIFICATION_STATE,
 } from "../../dev/ports/simulated-notifications";
+
+import { createMemoryFiles } from "./memory-files";
+import { createSqliteFile } from "./sqlite-file";
+import { createTestClock } from "./test-clock";
 
 let idCount = 0;
 

@@ -1,9 +1,10 @@
 import { handleWidgetTick, handleWidgetUpdate } from "@/headless/widget-tasks";
 import { createReminderDraft } from "@/lib/reminders/reminder";
 
-import { listWidgetTitles } from "./support";
 import { addTask, createSubtask, listTasks } from "../support/tasks";
 import { createTestId, createTestServices } from "../support/test-services";
+
+import { listWidgetTitles } from "./support";
 
 const DAILY_RULE = { freq: "daily", startDate: "2027-01-07", time: "18:00" };
 

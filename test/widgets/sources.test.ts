@@ -11,9 +11,10 @@ import { createDue } from "@/lib/tasks/due";
 import { PRIORITIES } from "@/lib/tasks/priority";
 import { createTaskDraft } from "@/lib/tasks/task";
 
-import { getPublishedSnapshot, listWidgetTitles } from "./support";
 import { readAllPages } from "../support/tasks";
 import { createTestId, createTestServices } from "../support/test-services";
+
+import { getPublishedSnapshot, listWidgetTitles } from "./support";
 
 const taskArbitrary = fc.record({
   priority: fc.constantFrom(...PRIORITIES),

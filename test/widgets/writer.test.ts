@@ -2,9 +2,10 @@ import { saveAppearance } from "@/commands/settings";
 import { deleteItem } from "@/commands/trash";
 import { getPalette } from "@/theme/palette";
 
-import { getPublishedSnapshot, listWidgetTitles } from "./support";
 import { addTask } from "../support/tasks";
 import { createTestServices } from "../support/test-services";
+
+import { getPublishedSnapshot, listWidgetTitles } from "./support";
 
 const DUE_TODAY = { title: "Pay rent", dueDate: "2027-01-07" };
 

@@ -9,8 +9,9 @@ import { createPhaseControl, createProgressCounter } from "@/lib/jobs/job";
 import type { Ports } from "@/ports";
 import type { ReadableFile } from "@/ports/files";
 
-import { replaceData, type Replacement, type ReplaceOptions } from "./replace-data";
 import type { CommandContext } from "../context";
+
+import { replaceData, type Replacement, type ReplaceOptions } from "./replace-data";
 
 /** The share of the progress bar that reading takes. Writing takes the rest. */
 const READ_FRACTION = 0.6;

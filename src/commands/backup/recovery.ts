@@ -9,9 +9,10 @@ import type { Snapshot } from "@/lib/backup/snapshot";
 import { ignoreCorruption } from "@/lib/errors/corruption";
 import { InputError } from "@/lib/validation/input-error";
 
+import type { CommandContext } from "../context";
+
 import { writeReplacement } from "./replace-data";
 import { selectReplacement } from "./snapshots";
-import type { CommandContext } from "../context";
 
 /** Resolves to the newest snapshot that passes an integrity check, or to null. */
 export function findLastGoodSnapshot({

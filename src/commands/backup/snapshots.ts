@@ -8,8 +8,9 @@ import type { Reader } from "@/db/transaction";
 import type { Snapshot } from "@/lib/backup/snapshot";
 import { createProgressCounter } from "@/lib/jobs/job";
 
-import { replaceData, type Replacement, type ReplaceOptions } from "./replace-data";
 import type { CommandContext } from "../context";
+
+import { replaceData, type Replacement, type ReplaceOptions } from "./replace-data";
 
 /** `source` must stay open until the replacement has been written. */
 export async function selectReplacement(source: Reader): Promise<Replacement> {

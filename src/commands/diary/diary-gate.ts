@@ -53,6 +53,8 @@ export function createDiaryGate(
   async function runPrompt(): Promise<UnlockResult> {
     if (!(await deviceLock.isAvailable())) return "noPasscode";
     if (!(await deviceLock.authenticate(t`Unlock your diary`))) return "refused";
+    // Android's prompt sends the app to the background too, which must not count as an absence.
+    backgroundedAt &&= clock.now();
     setState("unlocked");
     return "open";
   }
@@ -75,8 +77,7 @@ export function createDiaryGate(
   });
 
   lifecycle.subscribe((lifecycleState) => {
-    // Android's prompt sends the app to the background too, which must not start the timeout.
-    if (lifecycleState === "background" && !activePrompt) backgroundedAt ??= clock.now();
+    if (lifecycleState === "background") backgroundedAt ??= clock.now();
     if (lifecycleState !== "active" || backgroundedAt === null) return;
 
     const elapsedMs = clock.now() - backgroundedAt;

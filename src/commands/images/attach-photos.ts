@@ -12,6 +12,7 @@ import type { FileStore } from "@/ports/files";
 import type { PhotoPick } from "@/ports/photos";
 
 import type { CommandContext } from "../context";
+
 import { storeImage } from "./store-image";
 
 /** Exists while the picker is open, because Android can destroy the app's activity meanwhile. */
@@ -31,6 +32,7 @@ async function addImages({ database, ports }: CommandContext, owner: ImageOwner,
   for (const uri of uris) {
     const image = await storeImage(ports, uri);
     if (image) storedImages.push(image);
+    await ports.files.removeCacheCopy(uri);
   }
 
   const ownerKey = owner.type === "note" ? "noteId" : "entryId";

@@ -18,8 +18,9 @@ import {
 import type { Ports } from "@/ports";
 
 import type { CommandContext } from "../context";
-import { writeImportReceipt } from "./receipt-file";
 import { storeImage } from "../images/store-image";
+
+import { writeImportReceipt } from "./receipt-file";
 
 export type ImportRequest = { plan: ImportPlan; moodByName: Map<string, Mood | null> };
 

@@ -5,6 +5,7 @@ import { deleteItems, deleteUnusedTags } from "@/db/writes/remove-import";
 import { type JobControl, yieldProgress } from "@/lib/jobs/job";
 
 import type { CommandContext } from "../context";
+
 import { readImportReceipt, removeImportReceipt } from "./receipt-file";
 
 /** Removes what the last import added, except for items that have been edited since. */

@@ -12,6 +12,7 @@ import type { NotificationPermission } from "@/ports/notifications";
 import type { ScheduledReminder } from "@/ports/reminder-scheduler";
 
 import type { CommandContext } from "../context";
+
 import { recordSchedule, selectScheduleRecords } from "./record-schedule";
 import { applyTimeZoneChange } from "./time-zone-change";
 

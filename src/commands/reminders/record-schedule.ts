@@ -1,6 +1,6 @@
-import { isNotNull, or, sql } from "drizzle-orm";
+import { and, eq, isNotNull, or, sql } from "drizzle-orm";
 
-import { isInList } from "@/db/bulk";
+import { updateRows } from "@/db/bulk-update";
 import { pickColumns } from "@/db/columns";
 import type { Database } from "@/db/database";
 import { reminders } from "@/db/schema/reminders";
@@ -13,7 +13,7 @@ type ScheduleRecord = Awaited<ReturnType<typeof selectScheduleRecords>>[number];
 
 export function selectScheduleRecords(reader: Reader) {
   return reader
-    .select(pickColumns(reminders, ["id", "osNotificationId", "snoozedDate"]))
+    .select(pickColumns(reminders, ["id", "osNotificationId", "snoozedUntil", "snoozedDate"]))
     .from(reminders)
     .where(or(isNotNull(reminders.osNotificationId), isNotNull(reminders.snoozedUntil)));
 }
@@ -42,25 +42,14 @@ export async function recordSchedule(
   if (changedIds.length === 0 && staleSnoozes.length === 0) return;
 
   await database.write(async (transaction) => {
-    await transaction
-      .update(reminders)
-      .set({
-        osNotificationId: sql`${JSON.stringify(Object.fromEntries(changedIds))} ->> ('$."' || ${reminders.id} || '"')`,
-      })
-      .where(
-        isInList(
-          reminders.id,
-          changedIds.map(([id]) => id),
-        ),
-      );
-    await transaction
-      .update(reminders)
-      .set(NO_SNOOZE)
-      .where(
-        isInList(
-          reminders.id,
-          staleSnoozes.map(({ id }) => id),
-        ),
-      );
+    const idRows = changedIds.map(([id, osNotificationId]) => ({ id, osNotificationId }));
+    await updateRows(transaction, reminders, ["osNotificationId"], idRows);
+    for (const { id, snoozedUntil } of staleSnoozes) {
+      // The reminder can have been snoozed again since `records` was read.
+      await transaction
+        .update(reminders)
+        .set(NO_SNOOZE)
+        .where(and(eq(reminders.id, id), sql`${reminders.snoozedUntil} = ${snoozedUntil}`));
+    }
   });
 }

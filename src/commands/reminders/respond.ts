@@ -8,8 +8,9 @@ import type { ReminderPayload } from "@/ports/reminder-scheduler";
 
 import type { CommandContext } from "../context";
 import { setHabitDay } from "../habits";
-import type { ReminderReconciler } from "./reconciler";
 import { completeTask } from "../tasks/complete-task";
+
+import type { ReminderReconciler } from "./reconciler";
 
 const SNOOZE_MS = 10 * MINUTE_MS;
 

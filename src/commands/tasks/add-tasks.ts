@@ -8,8 +8,9 @@ import { parseInput } from "@/lib/validation/input-error";
 import { getSwatchAt } from "@/theme/palette";
 
 import type { CommandContext } from "../context";
-import { validateAndWriteTasks } from "./edit-task";
 import { writeInCurrentZone } from "../reminders/time-zone-change";
+
+import { validateAndWriteTasks } from "./edit-task";
 
 /** Looks `name` up first, because an earlier task can have created it since it was typed. */
 async function findOrCreateTag(

@@ -11,6 +11,7 @@ import { resetRelativeReminders } from "@/db/writes/reminders";
 import { updateTasks } from "@/db/writes/tasks";
 import { addCalendarDays } from "@/lib/date/calendar-date";
 import { moveDue } from "@/lib/tasks/catch-up";
+import { moveCurrentFiring } from "@/lib/tasks/moved-firing";
 import type { Task } from "@/lib/tasks/task";
 
 import type { CommandContext } from "../context";
@@ -59,13 +60,15 @@ export function catchUpTasks(
     const previousReminders = await selectTaskReminders(transaction, taskIds);
 
     const moveById = new Map(
-      previousTasks.map((task) => [task.id, moveDue(task, date, timeContext)]),
+      previousTasks.map((task) => [task.id, { task, ...moveDue(task, date, timeContext) }]),
     );
     const dueChanges = [...moveById].map(([id, { due }]) => ({ id, ...due }));
-    // Only this occurrence of a repeating task becomes all-day.
+    // Only the current occurrence of a repeating task moves or becomes all-day.
     const ruleChanges = previousReminders.flatMap(({ id, targetId, rule }) => {
-      const resumeTime = moveById.get(targetId)?.droppedTime;
-      return rule && resumeTime ? { id, rule: { ...rule, resumeTime } } : [];
+      const move = moveById.get(targetId);
+      if (!rule || !move) return [];
+      const movedRule = moveCurrentFiring(rule, move.task, move.due, timeContext.timeZone);
+      return { id, rule: { resumeTime: move.droppedTime ?? undefined, ...movedRule } };
     });
     await updateRows(transaction, tasks, ["dueAt", "dueDate"], dueChanges);
     await updateRows(transaction, reminders, ["rule"], ruleChanges);

@@ -5,8 +5,9 @@ import { selectLiveTask } from "@/db/queries/task-detail";
 import { subtasks, tasks } from "@/db/schema/tasks";
 
 import type { CommandContext } from "../context";
-import { createNextOccurrence, removeNextOccurrence } from "./task-series";
 import { writeInCurrentZone } from "../reminders/time-zone-change";
+
+import { createNextOccurrence, removeNextOccurrence } from "./task-series";
 
 type CompletionRequest = {
   id: string;

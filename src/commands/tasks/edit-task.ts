@@ -9,8 +9,9 @@ import { type TaskDraft, taskDraftSchema } from "@/lib/tasks/task";
 import { parseInput } from "@/lib/validation/input-error";
 
 import type { CommandContext } from "../context";
-import { endSilenceBeforeDue } from "./task-series";
 import { writeInCurrentZone } from "../reminders/time-zone-change";
+
+import { endSilenceBeforeDue } from "./task-series";
 
 export async function validateAndWriteTasks(
   transaction: Transaction,

@@ -1,18 +1,38 @@
 import { eq } from "drizzle-orm";
 
-import { tasks } from "@/db/schema/tasks";
-import { resetRelativeReminders } from "@/db/writes/reminders";
-import { updateTasks } from "@/db/writes/tasks";
+import { selectTaskDetail } from "@/db/queries/task-detail";
+import { reminders } from "@/db/schema/reminders";
+import { toWallClock } from "@/lib/date/time-zone";
+import { moveCurrentFiring } from "@/lib/tasks/moved-firing";
 import type { TaskDue } from "@/lib/tasks/task";
 
 import type { CommandContext } from "../context";
+import { writeInCurrentZone } from "../reminders/time-zone-change";
 
+import { validateAndWriteTasks } from "./edit-task";
+
+/** Moves a task with its reminders. Of a repeating task, only the current occurrence moves. */
 export async function rescheduleTask(
-  { database, ports }: CommandContext,
+  context: CommandContext,
   { id, dueAt, dueDate }: TaskDue & { id: string },
 ) {
-  await database.write(async (transaction) => {
-    await updateTasks(transaction, eq(tasks.id, id), { dueAt, dueDate }, ports.clock.now());
-    await resetRelativeReminders(transaction, [id]);
+  await writeInCurrentZone(context, async (transaction, timeContext) => {
+    const task = (await selectTaskDetail(transaction, id))?.draft;
+    if (!task) return;
+    await validateAndWriteTasks(transaction, [{ ...task, dueAt, dueDate }], timeContext);
+
+    const { timeZone } = timeContext;
+    for (const { id: reminderId, rule } of task.reminders) {
+      if (!rule) continue;
+      const seriesTime = task.dueAt === null ? null : toWallClock(task.dueAt, timeZone).time;
+      const movedRule = {
+        resumeTime: seriesTime,
+        ...moveCurrentFiring(rule, task, { dueAt, dueDate }, timeZone),
+      };
+      await transaction
+        .update(reminders)
+        .set({ rule: movedRule })
+        .where(eq(reminders.id, reminderId));
+    }
   });
 }

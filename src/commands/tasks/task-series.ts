@@ -1,6 +1,5 @@
 import { and, eq, gte, isNull } from "drizzle-orm";
 
-import { IS_OPEN_TASK } from "@/db/queries/task-conditions";
 import { selectLiveTask, selectTaskDetail } from "@/db/queries/task-detail";
 import { reminders } from "@/db/schema/reminders";
 import { tasks } from "@/db/schema/tasks";
@@ -82,25 +81,26 @@ export async function createNextOccurrence(
   }
 }
 
-/** Reverses `createNextOccurrence`, unless the copy has been edited, completed or deleted. */
+/** Reverses `createNextOccurrence`, unless the copy is completed, or is edited and not deleted. */
 export async function removeNextOccurrence(
   transaction: Transaction,
   taskId: string,
   timeZone: string,
 ): Promise<void> {
-  const copy = await transaction
-    .delete(tasks)
-    .where(
-      and(eq(tasks.previousTaskId, taskId), eq(tasks.updatedAt, tasks.createdAt), IS_OPEN_TASK),
-    )
-    .returning({ id: tasks.id })
-    .get();
-  if (!copy) return;
+  const copy = await transaction.select().from(tasks).where(eq(tasks.previousTaskId, taskId)).get();
+  if (!copy || copy.completedAt !== null) return;
+  const isEdited = copy.updatedAt !== copy.createdAt;
+  if (isEdited && copy.deletedAt === null) return;
+
+  // An edited copy stays in Recently deleted, as a one-off task.
+  const isCopy = eq(tasks.id, copy.id);
+  if (isEdited) await transaction.update(tasks).set({ previousTaskId: null }).where(isCopy);
+  else await transaction.delete(tasks).where(isCopy);
 
   const copyReminders = await transaction
     .select()
     .from(reminders)
-    .where(eq(reminders.targetId, copy.id));
+    .where(isSeriesReminderOf(copy.id));
   for (const { id, undoState } of copyReminders) {
     const [state, ...earlierStates] = listUndoStates(undoState);
     const { rule, silentThrough = null, due } = state ?? {};
@@ -117,7 +117,7 @@ export async function removeNextOccurrence(
   }
 }
 
-/** Call it before writing `draft`: a copy moved back into its silent days must ring when due. */
+/** Call it before writing `draft`: a copy moved back into its silent days must fire when due. */
 export async function endSilenceBeforeDue(
   transaction: Transaction,
   draft: TaskDraft,

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -9,17 +10,29 @@ import {
 import { joinStyles } from "@/hooks/use-styles";
 import { size } from "@/theme/tokens";
 
-type TouchableProps = Omit<PressableProps, "style" | "disabled"> & {
+type TouchableProps = Omit<PressableProps, "style" | "disabled" | "onPress"> & {
+  /** If it returns a promise, further presses are ignored until that settles. */
+  onPress(): unknown;
   style?: StyleProp<ViewStyle>;
   disabled?: boolean;
 };
 
 /** A button with the minimum touch target, a pressed state and a disabled state. */
-export function Touchable({ style, disabled, role = "button", ...props }: TouchableProps) {
+export function Touchable({ style, disabled, role = "button", onPress, ...props }: TouchableProps) {
+  const isPendingRef = useRef(false);
+
+  async function handlePress() {
+    if (isPendingRef.current) return;
+    const result = onPress();
+    if (!(result instanceof Promise)) return;
+    isPendingRef.current = true;
+    await result.finally(() => (isPendingRef.current = false));
+  }
   return (
     <Pressable
       {...props}
       disabled={disabled}
+      onPress={handlePress}
       role={role}
       style={({ pressed }) => [joinStyles(styles, "target", { pressed, disabled }), style]}
     />

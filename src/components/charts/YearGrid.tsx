@@ -17,7 +17,7 @@ const WIDTH = LABEL_WIDTH + 31 * CELL_SIZE;
 const HEIGHT = 12 * ROW_HEIGHT;
 
 /** `scale` is the dot's share of its cell. Marks differ in size, so colour is not the only cue. */
-export type DayMark = { colour: string; scale: number; label: string };
+type DayMark = { colour: string; scale: number; label: string };
 
 type YearGridProps = {
   /** Twelve whole months. */

@@ -10,6 +10,7 @@ import { EmptyState } from "../layout/EmptyState";
 import { Screen } from "../layout/Screen";
 import { TabHeader } from "../layout/TabHeader";
 import { TopBar } from "../layout/TopBar";
+
 import { getNoPasscodeMessage, useDiaryLockState, useIsDiaryOpen } from "./use-diary-lock";
 
 type DiaryGuardProps = PropsWithChildren<{ isTab?: boolean; skipsPrompt?: boolean }>;

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 
 import { ButtonRow } from "../forms/ButtonRow";
+
 import { useUnlockDiary } from "./use-diary-lock";
 
 /** Stands in for diary content outside the Diary tab, whether or not there is any. */

@@ -8,6 +8,7 @@ import { space } from "@/theme/tokens";
 
 import { PhotoButtons } from "../images/PhotoGallery";
 import { FormattedText } from "../rich-text/FormattedText";
+
 import { MoodLabel } from "./MoodFace";
 
 /** An entry's mood, text and photos, for reading. */

@@ -2,6 +2,7 @@ import { useEditorBridge } from "@10play/tentap-editor";
 import {
   type ReactNode,
   type Ref,
+  use,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -9,6 +10,7 @@ import {
 } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { HasOverlayContext } from "@/hooks/use-overlay";
 import { useViewPorts } from "@/hooks/use-services";
 import { usePalette } from "@/hooks/use-styles";
 
@@ -58,7 +60,15 @@ function EditorInstance({
   useImperativeHandle(ref, () => ({
     syncContent: content.syncContent,
     focusText: () => editor.focus("end"),
+    blurText: editor.blur,
   }));
+
+  // Keyboard.dismiss does not reach a web view.
+  const hasOverlay = use(HasOverlayContext);
+  const blurText = useEffectEvent(() => editor.blur());
+  useEffect(() => {
+    if (hasOverlay) blurText();
+  }, [hasOverlay]);
 
   const applyCss = useEffectEvent((css: string) => editor.injectCSS(css));
   useEffect(() => applyCss(buildEditorCss(palette)), [palette]);

@@ -1,23 +1,22 @@
 import { t } from "@lingui/core/macro";
-import { useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from "react";
+import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from "react";
 
 import { type CommandEndpoint, useCommand } from "@/hooks/use-command";
 import { useDeleteItem } from "@/hooks/use-delete-item";
 import { useScreenExit } from "@/hooks/use-screen-exit";
-import { usePorts } from "@/hooks/use-services";
-import { createAutosaver } from "@/lib/async/autosaver";
 import type { ImageOwner } from "@/lib/images/image";
 import { interactiveCommands } from "@/store/interactive-commands";
 import { writingCommands } from "@/store/writing-api";
 
 import { useDialog } from "../overlays/use-dialog";
 
-const RETRY_INTERVAL_MS = 5000;
+import { useAutosaver } from "./use-autosaver";
 
 export type EditorHandle = {
   /** Resolves once the web view's latest content has been reported, or after a timeout. */
   syncContent(): Promise<void>;
   focusText(): void;
+  blurText(): void;
 };
 
 type SessionOptions<Draft> = {
@@ -38,16 +37,12 @@ export function useEditorSession<Draft extends { id: string }>({
   beforeExit,
 }: SessionOptions<Draft>) {
   const owner = { type, id: initialDraft.id };
-  const { lifecycle } = usePorts();
   const showDialog = useDialog();
   const deleteItem = useDeleteItem();
-  const saveDraft = useCommand(saveCommand);
   const discardIfEmpty = useCommand(writingCommands.discardIfEmpty);
   const attachPhotos = useCommand(interactiveCommands.attachPhotos);
   const editorRef = useRef<EditorHandle>(null);
-  const [autosaver] = useState(() =>
-    createAutosaver(initialDraft, async (draft) => (await saveDraft(draft)).ok),
-  );
+  const autosaver = useAutosaver(initialDraft, saveCommand);
   const { draft, status } = useSyncExternalStore(autosaver.subscribe, autosaver.getState);
 
   async function saveNow(options?: { isForced: boolean }) {
@@ -71,6 +66,7 @@ export function useEditorSession<Draft extends { id: string }>({
       choices: [{ value: "leave", label: t`Leave anyway`, variant: "danger" }],
       cancelLabel: t`Keep editing`,
     });
+    if (choice === "leave") autosaver.discardChanges();
     return choice === "leave";
   }
 
@@ -79,14 +75,6 @@ export function useEditorSession<Draft extends { id: string }>({
   // Locking the diary unmounts the editor without any navigation.
   const handleUnmount = useEffectEvent(finishEditing);
   useEffect(() => () => void handleUnmount(), []);
-
-  useEffect(() => lifecycle.subscribe(() => autosaver.flushDraft()), [lifecycle, autosaver]);
-
-  useEffect(() => {
-    if (status !== "failed") return;
-    const timer = setInterval(() => autosaver.flushDraft(), RETRY_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [status, autosaver]);
 
   /** Images and reminders need the record to exist. */
   const ensureSaved = () => saveNow({ isForced: isNew });

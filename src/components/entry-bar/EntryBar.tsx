@@ -6,12 +6,13 @@ import { useOverlay } from "@/hooks/use-overlay";
 import { defineStyles } from "@/hooks/use-styles";
 import { space } from "@/theme/tokens";
 
-import { EntryChips } from "./EntryChips";
-import { QuickAddSheet } from "./QuickAddSheet";
-import { type EntryFormOptions, useEntryForm } from "./use-entry-form";
 import { IconButton } from "../basics/IconButton";
 import { FieldError } from "../forms/FieldError";
 import { WrappingField } from "../forms/WrappingField";
+
+import { EntryChips } from "./EntryChips";
+import { QuickAddSheet } from "./QuickAddSheet";
+import { type EntryFormOptions, useEntryForm } from "./use-entry-form";
 
 export function EntryBar({ defaults, onAddTasks }: EntryFormOptions) {
   const styles = useStyles();

@@ -4,10 +4,11 @@ import { View } from "react-native";
 import { defineStyles, usePalette } from "@/hooks/use-styles";
 import { size } from "@/theme/tokens";
 
-import { FieldError } from "./FieldError";
-import { WrappingField } from "./WrappingField";
 import { Icon } from "../basics/Icon";
 import { IconButton } from "../basics/IconButton";
+
+import { FieldError } from "./FieldError";
+import { WrappingField } from "./WrappingField";
 
 type AddFieldProps = {
   label: string;

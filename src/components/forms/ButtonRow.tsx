@@ -2,9 +2,10 @@ import { StyleSheet } from "react-native";
 
 import { space } from "@/theme/tokens";
 
-import { FieldRow, type FieldRowProps } from "./FieldRow";
 import { ThemedText } from "../basics/ThemedText";
 import { Touchable } from "../basics/Touchable";
+
+import { FieldRow, type FieldRowProps } from "./FieldRow";
 
 type ButtonRowProps = FieldRowProps & { value?: string; onPress(): void };
 

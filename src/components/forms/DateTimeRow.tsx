@@ -6,8 +6,9 @@ import type { WallClock } from "@/lib/date/time-zone";
 import type { DateTimeInputProps } from "@/ports/views";
 import { space } from "@/theme/tokens";
 
-import { FieldRow } from "./FieldRow";
 import type { IconName } from "../basics/Icon";
+
+import { FieldRow } from "./FieldRow";
 
 /** A row with a date picker or a time picker. */
 export function PickerRow({ icon, ...input }: DateTimeInputProps & { icon?: IconName }) {

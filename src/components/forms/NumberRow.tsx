@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "../basics/IconButton";
+
 import { FieldError } from "./FieldError";
 import { FieldRow } from "./FieldRow";
 import { TextField } from "./TextField";

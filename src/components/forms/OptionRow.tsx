@@ -1,6 +1,7 @@
-import { FieldRow, type FieldRowProps } from "./FieldRow";
 import { Icon } from "../basics/Icon";
 import { Touchable } from "../basics/Touchable";
+
+import { FieldRow, type FieldRowProps } from "./FieldRow";
 
 type OptionRowProps = FieldRowProps & {
   role: "radio" | "checkbox";

@@ -7,6 +7,7 @@ import { corner, space } from "@/theme/tokens";
 
 import { Icon } from "../basics/Icon";
 import { IconButton } from "../basics/IconButton";
+
 import { TextField } from "./TextField";
 
 const DEBOUNCE_MS = 200;

@@ -3,8 +3,9 @@ import { View } from "react-native";
 import { defineStyles, joinStyles } from "@/hooks/use-styles";
 import { corner } from "@/theme/tokens";
 
-import { FieldRow, type FieldRowProps } from "./FieldRow";
 import { Touchable } from "../basics/Touchable";
+
+import { FieldRow, type FieldRowProps } from "./FieldRow";
 
 type SwitchRowProps = FieldRowProps & {
   value: boolean;

@@ -11,6 +11,7 @@ import { corner, space } from "@/theme/tokens";
 
 import { ThemedText } from "../basics/ThemedText";
 import { Touchable } from "../basics/Touchable";
+
 import { FieldError } from "./FieldError";
 
 type WeekdayPickerProps = {

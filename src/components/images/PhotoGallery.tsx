@@ -10,6 +10,7 @@ import { writingCommands } from "@/store/writing-api";
 import { space } from "@/theme/tokens";
 
 import { Touchable } from "../basics/Touchable";
+
 import { PhotoViewer } from "./PhotoViewer";
 import { StoredPhoto } from "./StoredPhoto";
 

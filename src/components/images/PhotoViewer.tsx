@@ -12,9 +12,10 @@ import { space } from "@/theme/tokens";
 
 import { IconButton } from "../basics/IconButton";
 import { ThemedText } from "../basics/ThemedText";
+import { SwipePager } from "../layout/SwipeArea";
 import { FADE } from "../overlays/transitions";
 import { useDialog } from "../overlays/use-dialog";
-import { SwipePager } from "../layout/SwipeArea";
+
 import { StoredPhoto } from "./StoredPhoto";
 
 type PhotoViewerProps = {

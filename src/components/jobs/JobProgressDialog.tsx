@@ -2,11 +2,12 @@ import { t } from "@lingui/core/macro";
 import { noop } from "es-toolkit";
 import { useEffect, useSyncExternalStore } from "react";
 
-import type { JobState } from "./job-state";
 import { Button } from "../basics/Button";
 import { ProgressBar } from "../basics/ProgressBar";
 import { ThemedText } from "../basics/ThemedText";
 import { DialogFrame } from "../overlays/DialogFrame";
+
+import type { JobState } from "./job-state";
 
 export function JobProgressDialog({ title, job }: { title: string; job: JobState }) {
   const percent = useSyncExternalStore(job.subscribe, job.getPercent);

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 
 import type { IconName } from "../basics/Icon";
+
 import { EmptyState } from "./EmptyState";
 import { FLOATING_LIST_STYLE, FloatingButtonArea } from "./FloatingButtonArea";
 import { LoadFailure, type QueryStatus } from "./LoadFailure";

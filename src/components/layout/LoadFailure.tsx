@@ -1,7 +1,8 @@
 import { t } from "@lingui/core/macro";
 
-import { EmptyState } from "./EmptyState";
 import { Button } from "../basics/Button";
+
+import { EmptyState } from "./EmptyState";
 
 export type QueryStatus = { isError: boolean; refetch(): unknown };
 

@@ -6,10 +6,11 @@ import { StyleSheet, View } from "react-native";
 import { useOverlay } from "@/hooks/use-overlay";
 import { space } from "@/theme/tokens";
 
-import { NotificationBanner } from "../reminders/NotificationBanner";
-import { TitleHeader } from "./TitleHeader";
 import { IconButton } from "../basics/IconButton";
 import { MenuSheet } from "../overlays/MenuSheet";
+import { NotificationBanner } from "../reminders/NotificationBanner";
+
+import { TitleHeader } from "./TitleHeader";
 
 type TabHeaderProps = PropsWithChildren<{
   title: string;

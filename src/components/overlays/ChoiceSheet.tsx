@@ -3,10 +3,11 @@ import { View } from "react-native";
 
 import { useCloseOverlay } from "@/hooks/use-overlay";
 
-import { Sheet } from "./Sheet";
 import { OptionRow } from "../forms/OptionRow";
 
-export type Choice<Value> = { value: Value; label: string; leading?: ReactNode };
+import { Sheet } from "./Sheet";
+
+type Choice<Value> = { value: Value; label: string; leading?: ReactNode };
 
 type ChoiceSheetProps<Value> = PropsWithChildren<{
   title: string;

@@ -5,6 +5,7 @@ import { useCloseOverlay } from "@/hooks/use-overlay";
 
 import { Button, type ButtonVariant } from "../basics/Button";
 import { ThemedText } from "../basics/ThemedText";
+
 import { DialogFrame } from "./DialogFrame";
 
 export type DialogOptions<Value> = {

@@ -5,9 +5,10 @@ import Animated from "react-native-reanimated";
 import { defineStyles } from "@/hooks/use-styles";
 import { corner, space } from "@/theme/tokens";
 
+import { ThemedText } from "../basics/ThemedText";
+
 import { Backdrop } from "./Backdrop";
 import { FADE } from "./transitions";
-import { ThemedText } from "../basics/ThemedText";
 
 type DialogFrameProps = PropsWithChildren<{
   title: string;

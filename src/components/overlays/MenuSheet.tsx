@@ -1,10 +1,11 @@
 import { useCloseOverlay } from "@/hooks/use-overlay";
 
-import { Sheet } from "./Sheet";
 import type { IconName } from "../basics/Icon";
 import { ButtonRow } from "../forms/ButtonRow";
 
-export type MenuItem = { icon: IconName; label: string; isHidden?: boolean; onPress(): void };
+import { Sheet } from "./Sheet";
+
+type MenuItem = { icon: IconName; label: string; isHidden?: boolean; onPress(): void };
 
 type MenuSheetProps = { title: string; items: MenuItem[] };
 

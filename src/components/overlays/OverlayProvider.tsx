@@ -1,8 +1,40 @@
 import { type PropsWithChildren, useEffect, useState } from "react";
-import { BackHandler, Platform, StyleSheet, View } from "react-native";
-import { KeyboardController } from "react-native-keyboard-controller";
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 
-import { type Overlay, OverlayKeyContext, OverlayStackContext } from "@/hooks/use-overlay";
+import {
+  HasOverlayContext,
+  type Overlay,
+  OverlayKeyContext,
+  type OverlayStack,
+  OverlayStackContext,
+} from "@/hooks/use-overlay";
+
+function removeOverlay(overlays: Overlay[], key: string): Overlay[] {
+  const remaining = overlays.filter((overlay) => overlay.key !== key);
+  return remaining.length === overlays.length ? overlays : remaining;
+}
+
+function createOverlayStack(
+  updateOverlays: (update: (current: Overlay[]) => Overlay[]) => void,
+): OverlayStack {
+  const guardByKey = new Map<string, () => Promise<boolean>>();
+  const close = (key: string) => updateOverlays((current) => removeOverlay(current, key));
+  return {
+    close,
+    open(overlay) {
+      Keyboard.dismiss();
+      updateOverlays((current) => [...removeOverlay(current, overlay.key), overlay]);
+    },
+    async requestClose(key) {
+      const confirmClose = guardByKey.get(key);
+      if (!confirmClose || (await confirmClose())) close(key);
+    },
+    addCloseGuard(key, confirmClose) {
+      guardByKey.set(key, confirmClose);
+      return () => guardByKey.delete(key);
+    },
+  };
+}
 
 type OverlayProviderProps = PropsWithChildren<{
   /** Every overlay closes when this value changes. */
@@ -15,26 +47,18 @@ type OverlayProviderProps = PropsWithChildren<{
  */
 export function OverlayProvider({ resetKey, children }: OverlayProviderProps) {
   const [overlays, setOverlays] = useState<Overlay[]>([]);
+  const [stack] = useState(() => createOverlayStack(setOverlays));
   const [previousResetKey, setPreviousResetKey] = useState(resetKey);
   if (resetKey !== previousResetKey) {
     setPreviousResetKey(resetKey);
     setOverlays([]);
   }
 
-  const [stack] = useState(() => ({
-    open(overlay: Overlay) {
-      // Unlike Keyboard.dismiss, this also closes a web view's keyboard.
-      void KeyboardController.dismiss();
-      setOverlays((current) => [...removeOverlay(current, overlay.key), overlay]);
-    },
-    close: (key: string) => setOverlays((current) => removeOverlay(current, key)),
-  }));
-
   const topKey = overlays.at(-1)?.key;
   useEffect(() => {
     if (topKey === undefined || Platform.OS !== "android") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      stack.close(topKey);
+      stack.requestClose(topKey);
       return true;
     });
     return () => subscription.remove();
@@ -42,15 +66,15 @@ export function OverlayProvider({ resetKey, children }: OverlayProviderProps) {
 
   return (
     <OverlayStackContext value={stack}>
-      <View aria-hidden={topKey !== undefined} collapsable={false} style={styles.content}>
-        {children}
+      <View aria-hidden={overlays.length > 0} collapsable={false} style={styles.content}>
+        <HasOverlayContext value={overlays.length > 0}>{children}</HasOverlayContext>
       </View>
       {overlays.map(({ key, content }) => (
         <View
           aria-hidden={key !== topKey}
           collapsable={false}
           key={key}
-          onAccessibilityEscape={() => stack.close(key)}
+          onAccessibilityEscape={() => stack.requestClose(key)}
           style={StyleSheet.absoluteFill}
         >
           <OverlayKeyContext value={key}>{content}</OverlayKeyContext>
@@ -58,11 +82,6 @@ export function OverlayProvider({ resetKey, children }: OverlayProviderProps) {
       ))}
     </OverlayStackContext>
   );
-}
-
-function removeOverlay(overlays: Overlay[], key: string): Overlay[] {
-  const remaining = overlays.filter((overlay) => overlay.key !== key);
-  return remaining.length === overlays.length ? overlays : remaining;
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

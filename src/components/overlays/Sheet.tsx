@@ -5,26 +5,31 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useCloseOverlay } from "@/hooks/use-overlay";
+import { useGuardedClose } from "@/hooks/use-overlay";
 import { defineStyles } from "@/hooks/use-styles";
 import { corner, size, space } from "@/theme/tokens";
 
-import { Backdrop } from "./Backdrop";
-import { RISE } from "./transitions";
 import { IconButton } from "../basics/IconButton";
 import { ThemedText } from "../basics/ThemedText";
+
+import { Backdrop } from "./Backdrop";
+import { RISE } from "./transitions";
+import { useDiscardDialog } from "./use-discard-dialog";
 
 type SheetProps = PropsWithChildren<{
   title: string;
   /** Adds a Done button. The handler closes the sheet once it accepts the input. */
   onConfirm?(): void;
+  /** Makes closing ask first. */
+  isDirty?: boolean;
 }>;
 
 /** The frame of a bottom sheet. Open it with `useOverlay`. */
-export function Sheet({ title, onConfirm, children }: SheetProps) {
+export function Sheet({ title, onConfirm, isDirty, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const closeOverlay = useCloseOverlay();
+  const confirmDiscard = useDiscardDialog();
+  const closeOverlay = useGuardedClose(isDirty ? confirmDiscard : undefined);
   return (
     <KeyboardAvoidingView
       behavior="padding"

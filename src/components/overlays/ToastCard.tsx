@@ -6,9 +6,10 @@ import { defineStyles, joinStyles } from "@/hooks/use-styles";
 import type { Toast } from "@/hooks/use-toast";
 import { corner, space } from "@/theme/tokens";
 
-import { FADE } from "./transitions";
 import { ThemedText } from "../basics/ThemedText";
 import { Touchable } from "../basics/Touchable";
+
+import { FADE } from "./transitions";
 
 const TOAST_DURATION_MS = 5000;
 

@@ -6,6 +6,7 @@ import { describeReminder, type ReminderSubject } from "@/lib/reminders/describe
 import type { ReminderDraft } from "@/lib/reminders/reminder";
 
 import { ButtonRow } from "../forms/ButtonRow";
+
 import { ReminderSheet } from "./ReminderSheet";
 
 type ReminderRowsProps = {

@@ -24,6 +24,7 @@ import { FieldError } from "../forms/FieldError";
 import { SwitchRow } from "../forms/SwitchRow";
 import { Sheet } from "../overlays/Sheet";
 import { SchedulePreview } from "../repeat/SchedulePreview";
+
 import { OneTimeFields, RepeatFields } from "./ReminderTimingFields";
 
 const PREVIEW_COUNT = 3;
@@ -42,9 +43,10 @@ export function ReminderSheet({ reminder, subject, canRepeat, onChange }: Remind
   const { createId, clock } = usePorts();
   const closeOverlay = useCloseOverlay();
   const [id] = useState(() => reminder?.id ?? createId());
-  const [form, setForm] = useState(() =>
+  const [initialForm] = useState(() =>
     createReminderForm(reminder, subject, canRepeat, timeContext),
   );
+  const [form, setForm] = useState(initialForm);
   const [error, setError] = useState<string | null>(null);
 
   // Undefined while a field is invalid. That field shows its own message.
@@ -80,7 +82,7 @@ export function ReminderSheet({ reminder, subject, canRepeat, onChange }: Remind
   }
 
   return (
-    <Sheet onConfirm={confirmReminder} title={t`Reminder`}>
+    <Sheet isDirty={!isEqual(form, initialForm)} onConfirm={confirmReminder} title={t`Reminder`}>
       {canRepeat && (
         <View style={styles.kind}>
           <SegmentedControl

@@ -4,7 +4,7 @@ import { uniq } from "es-toolkit";
 import { useTimeContext } from "@/hooks/use-time-context";
 import { describeOffset, type ReminderSubject } from "@/lib/reminders/describe-reminder";
 import { listOffsetPresets, type ReminderForm } from "@/lib/reminders/reminder-form";
-import { shiftRule } from "@/lib/repeat/build-rule";
+import { omitOccurrenceMove, shiftRule } from "@/lib/repeat/build-rule";
 
 import { ChipChoice } from "../forms/ChipChoice";
 import { PickerRow } from "../forms/DateTimeRow";
@@ -56,7 +56,8 @@ export function OneTimeFields({
   );
 }
 
-export function RepeatFields({ form: { rule }, subject, onChange }: TimingFieldsProps) {
+export function RepeatFields({ form, subject, onChange }: TimingFieldsProps) {
+  const rule = omitOccurrenceMove(form.rule);
   function changeStartDate(startDate: string) {
     // These rules have no day fields, so the start date decides their day.
     const followsStartDate = rule.freq === "yearly" || rule.afterCompletion;

@@ -14,6 +14,7 @@ import { SegmentedControl } from "../basics/SegmentedControl";
 import { ChipChoice } from "../forms/ChipChoice";
 import { NumberRow } from "../forms/NumberRow";
 import { SwitchRow } from "../forms/SwitchRow";
+
 import { RepeatDayFields } from "./RepeatDayFields";
 import { RepeatEndFields } from "./RepeatEndFields";
 

@@ -1,10 +1,11 @@
 import { useCloseOverlay } from "@/hooks/use-overlay";
 import type { TagKind } from "@/lib/tags/tag";
 
-import { getTagWording } from "./tag-wording";
-import { renderTagMark, useTags } from "./use-tags";
 import { ButtonRow } from "../forms/ButtonRow";
 import { ChoiceSheet } from "../overlays/ChoiceSheet";
+
+import { getTagWording } from "./tag-wording";
+import { renderTagMark, useTags } from "./use-tags";
 
 type TagChoiceSheetProps = {
   kind: TagKind;

@@ -6,13 +6,14 @@ import { useCloseOverlay } from "@/hooks/use-overlay";
 import type { TagKind, Label } from "@/lib/tags/tag";
 import { tagCommands } from "@/store/tags-api";
 
-import { getTagWording } from "./tag-wording";
 import { Button } from "../basics/Button";
 import { FieldError } from "../forms/FieldError";
 import { ColourPicker } from "../forms/SwatchPicker";
 import { TextField } from "../forms/TextField";
 import { Sheet } from "../overlays/Sheet";
 import { useDialog } from "../overlays/use-dialog";
+
+import { getTagWording } from "./tag-wording";
 
 const SAVE_COMMANDS = {
   label: tagCommands.saveLabel,
@@ -26,7 +27,7 @@ type TagSheetProps = { kind: TagKind; tag: Label; onSaved?(id: string): void };
 export function TagSheet({ kind, tag, onSaved }: TagSheetProps) {
   const closeOverlay = useCloseOverlay();
   const showDialog = useDialog();
-  const { draft, updateDraft, errors, setErrors } = useDraft(tag);
+  const { draft, updateDraft, errors, setErrors, isDirty } = useDraft(tag);
   const saveTag = useCommand<Label, void>(SAVE_COMMANDS[kind], setErrors);
   const deleteTag = useCommand(tagCommands.deleteTag);
   const wording = getTagWording(kind);
@@ -49,7 +50,7 @@ export function TagSheet({ kind, tag, onSaved }: TagSheetProps) {
   }
 
   return (
-    <Sheet onConfirm={handleSave} title={isNew ? wording.create : wording.edit}>
+    <Sheet isDirty={isDirty} onConfirm={handleSave} title={isNew ? wording.create : wording.edit}>
       <TextField
         autoFocus={isNew}
         enterKeyHint="done"

@@ -4,8 +4,9 @@ import type { TagKind, Tag } from "@/lib/tags/tag";
 import { useListTagsQuery } from "@/store/tags-api";
 import { getSwatchAt } from "@/theme/palette";
 
-import { TagSheet } from "./TagSheet";
 import { Avatar, ColourDot } from "../basics/Avatar";
+
+import { TagSheet } from "./TagSheet";
 
 const NO_TAGS: Tag[] = [];
 

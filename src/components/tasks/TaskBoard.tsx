@@ -13,13 +13,14 @@ import type { TaskSortKey } from "@/lib/tasks/order";
 import type { TaskDraft, TaskSummary } from "@/lib/tasks/task";
 import { space } from "@/theme/tokens";
 
+import { EntryBar } from "../entry-bar/EntryBar";
+import { LoadFailure } from "../layout/LoadFailure";
+import { getPagingProps, listLoadedItems, type PagedQuery } from "../layout/paged-query";
+
 import { TaskGroupHeading } from "./TaskGroupHeading";
 import { TaskListItem } from "./TaskListItem";
 import { useCatchUp } from "./use-catch-up";
 import { useOptimisticTasks } from "./use-optimistic-tasks";
-import { EntryBar } from "../entry-bar/EntryBar";
-import { LoadFailure } from "../layout/LoadFailure";
-import { getPagingProps, listLoadedItems, type PagedQuery } from "../layout/paged-query";
 
 type TaskBoardProps = {
   query: PagedQuery<TaskSummary>;

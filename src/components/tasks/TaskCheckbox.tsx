@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { CheckCircle } from "../basics/CheckCircle";
+
 import { useTaskCompletion } from "./use-task-completion";
 
 type TaskCheckboxProps = {

@@ -10,14 +10,15 @@ import type { TaskGroup } from "@/lib/tasks/list-rows";
 import { getPriorityName, type TaskSummary } from "@/lib/tasks/task";
 import { size, space } from "@/theme/tokens";
 
-import { PriorityFlag } from "./PriorityFlag";
-import { SwipeActions } from "./SwipeActions";
-import { listTaskDetails } from "./task-details";
 import { Avatar } from "../basics/Avatar";
 import { CheckCircle } from "../basics/CheckCircle";
 import { Icon } from "../basics/Icon";
 import { ThemedText } from "../basics/ThemedText";
 import { Touchable } from "../basics/Touchable";
+
+import { PriorityFlag } from "./PriorityFlag";
+import { SwipeActions } from "./SwipeActions";
+import { listTaskDetails } from "./task-details";
 
 type TaskListItemProps = {
   task: TaskSummary;

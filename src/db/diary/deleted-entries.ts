@@ -1,6 +1,7 @@
-import type { DiaryReader } from "./diary-reader";
 import { selectDeletedItemPage } from "../queries/deleted-items";
 import { diaryEntries } from "../schema/diary";
+
+import type { DiaryReader } from "./diary-reader";
 
 export function selectDeletedItemPageWithDiary(reader: DiaryReader, offset: number) {
   const { bodyText, date } = diaryEntries;

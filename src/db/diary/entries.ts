@@ -9,6 +9,7 @@ import { createOffsetPage, type Page, PAGE_SIZE } from "../page";
 import { selectCoverFileName, selectOwnedImages } from "../queries/images";
 import { diaryEntries } from "../schema/diary";
 import { images } from "../schema/images";
+
 import type { DiaryReader } from "./diary-reader";
 
 export const IS_LIVE_ENTRY = isNull(diaryEntries.deletedAt);
@@ -60,16 +61,20 @@ export function selectDiaryDays(
     .orderBy(diaryEntries.date);
 }
 
+/** A deleted entry is null. One that was never saved is `emptyDraft`. */
 export async function selectEntryDraft(
   reader: DiaryReader,
   id: string,
+  emptyDraft: DiaryEntryDraft | null,
 ): Promise<DiaryEntryDraft | null> {
-  const entry = await reader
-    .select(pickColumns(diaryEntries, ["id", "date", "mood", "bodyHtml"]))
+  const draft = pickColumns(diaryEntries, ["id", "date", "mood", "bodyHtml"]);
+  const row = await reader
+    .select({ draft, deletedAt: diaryEntries.deletedAt })
     .from(diaryEntries)
-    .where(and(eq(diaryEntries.id, id), IS_LIVE_ENTRY))
+    .where(eq(diaryEntries.id, id))
     .get();
-  return entry ?? null;
+  if (!row) return emptyDraft;
+  return row.deletedAt === null ? row.draft : null;
 }
 
 export function selectEntryImages(reader: DiaryReader, entryId: string) {

@@ -5,7 +5,6 @@ import type { CollectionName } from "@/lib/dataset/dataset";
 import { DIARY_PROMPT_ID } from "@/lib/reminders/reminder";
 import { REMINDER_TARGET_TYPES } from "@/ports/reminder-scheduler";
 
-import type { DiaryReader } from "./diary-reader";
 import { COLLECTION_TABLES, type Row, scanTable, type TableScan } from "../data-tables";
 import { getItemTable } from "../item-tables";
 import { diaryEntries } from "../schema/diary";
@@ -13,6 +12,8 @@ import { images } from "../schema/images";
 import { notes } from "../schema/notes";
 import { reminders } from "../schema/reminders";
 import { taskLabels, tasks } from "../schema/tasks";
+
+import type { DiaryReader } from "./diary-reader";
 
 function selectIdList(idColumn: SQLiteColumn, where: SQL, order: SQL | SQLiteColumn): SQL {
   return sql`(select json_group_array(${idColumn} order by ${order}) from ${idColumn.table} where ${where})`.mapWith(

@@ -8,6 +8,7 @@ import { getHabitStartDate } from "@/lib/habits/completion";
 
 import { pickColumns } from "../columns";
 import { habitChecks, habits } from "../schema/habits";
+
 import type { DiaryReader } from "./diary-reader";
 import { selectDiaryDays } from "./entries";
 

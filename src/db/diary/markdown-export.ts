@@ -5,11 +5,12 @@ import type { ExportedDocument } from "@/lib/markdown-export/document";
 
 import { isInList } from "../bulk";
 import { pickColumns } from "../columns";
-import type { DiaryReader } from "./diary-reader";
 import { diaryEntries } from "../schema/diary";
 import { images } from "../schema/images";
 import { notes } from "../schema/notes";
 import { categories } from "../schema/tags";
+
+import type { DiaryReader } from "./diary-reader";
 
 /** Lists every entry and note without its body, oldest first. */
 export async function selectExportedDocuments(reader: DiaryReader): Promise<ExportedDocument[]> {

@@ -4,6 +4,7 @@ import { createSearchHit, type SearchHit, type SearchRequest } from "@/lib/searc
 
 import { diaryEntries } from "../schema/diary";
 import { matchesSearch } from "../search";
+
 import type { DiaryReader } from "./diary-reader";
 import { IS_LIVE_ENTRY } from "./entries";
 

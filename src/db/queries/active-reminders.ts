@@ -15,6 +15,7 @@ import { notes } from "../schema/notes";
 import { reminders } from "../schema/reminders";
 import { subtasks, tasks } from "../schema/tasks";
 import type { Reader } from "../transaction";
+
 import { IS_OPEN_TASK } from "./task-conditions";
 
 /** A habit's notification can still be in the tray this long after its day. */

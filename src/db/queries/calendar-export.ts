@@ -8,6 +8,7 @@ import { goals } from "../schema/goals";
 import { reminders } from "../schema/reminders";
 import { tasks } from "../schema/tasks";
 import type { Reader } from "../transaction";
+
 import { IS_OPEN_TASK } from "./task-conditions";
 
 async function selectGoalsAsEvents(reader: Reader) {

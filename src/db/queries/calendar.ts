@@ -18,6 +18,7 @@ import { goals } from "../schema/goals";
 import { reminders } from "../schema/reminders";
 import { tasks } from "../schema/tasks";
 import type { Reader } from "../transaction";
+
 import { selectEventItems } from "./events";
 import {
   IS_COMPLETED_TASK,

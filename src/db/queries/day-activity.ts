@@ -9,6 +9,7 @@ import { pickColumns } from "../columns";
 import { habitChecks, habits } from "../schema/habits";
 import { tasks } from "../schema/tasks";
 import type { Reader } from "../transaction";
+
 import { selectEventItems } from "./events";
 import { isCompletedWithin } from "./task-conditions";
 import { countTasksByCondition } from "./task-counts";

@@ -11,6 +11,7 @@ import { moveSpanToDate } from "@/lib/events/span";
 import { pickColumns } from "../columns";
 import { events } from "../schema/events";
 import type { Reader } from "../transaction";
+
 import { selectReminderDrafts } from "./reminder-drafts";
 
 export function selectLiveEvent(reader: Reader, id: string) {

@@ -6,6 +6,7 @@ import { pickColumns } from "../columns";
 import { goals } from "../schema/goals";
 import { tasks } from "../schema/tasks";
 import type { Reader } from "../transaction";
+
 import { OPEN_SUBTASK_COUNT } from "./task-conditions";
 
 const GOAL_COLUMNS = pickColumns(goals, ["id", "title", "targetDate"]);

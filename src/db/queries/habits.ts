@@ -9,6 +9,7 @@ import { pickColumns } from "../columns";
 import { habitChecks, habits } from "../schema/habits";
 import { reminders } from "../schema/reminders";
 import type { Reader } from "../transaction";
+
 import { selectReminderDrafts } from "./reminder-drafts";
 
 export function selectLiveHabit(reader: Reader, id: string) {

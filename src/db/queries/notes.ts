@@ -9,6 +9,7 @@ import { notes } from "../schema/notes";
 import { categories } from "../schema/tags";
 import { matchesSearch } from "../search";
 import type { Reader } from "../transaction";
+
 import { selectCoverFileName, selectOwnedImages } from "./images";
 
 const IS_LIVE_NOTE = isNull(notes.deletedAt);
@@ -46,13 +47,20 @@ export async function countNotes(reader: Reader): Promise<number> {
   return row?.count ?? 0;
 }
 
-export async function selectNoteDraft(reader: Reader, id: string): Promise<NoteDraft | null> {
-  const note = await reader
-    .select(pickColumns(notes, ["id", "title", "bodyHtml", "colour", "categoryId", "pinned"]))
+/** A deleted note is null. One that was never saved is `emptyDraft`. */
+export async function selectNoteDraft(
+  reader: Reader,
+  id: string,
+  emptyDraft: NoteDraft | null,
+): Promise<NoteDraft | null> {
+  const draft = pickColumns(notes, ["id", "title", "bodyHtml", "colour", "categoryId", "pinned"]);
+  const row = await reader
+    .select({ draft, deletedAt: notes.deletedAt })
     .from(notes)
-    .where(and(eq(notes.id, id), IS_LIVE_NOTE))
+    .where(eq(notes.id, id))
     .get();
-  return note ?? null;
+  if (!row) return emptyDraft;
+  return row.deletedAt === null ? row.draft : null;
 }
 
 export function selectNoteImages(reader: Reader, noteId: string) {

@@ -8,6 +8,7 @@ import { PAGE_SIZE } from "../page";
 import { tasks } from "../schema/tasks";
 import { matchesSearch } from "../search";
 import type { Reader } from "../transaction";
+
 import { IS_OPEN_TASK, isTimedBefore } from "./task-conditions";
 
 function selectChoices(reader: Reader, where: SQL | undefined, searchQuery: string) {

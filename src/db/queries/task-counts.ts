@@ -7,6 +7,7 @@ import type { TaskFilters } from "@/lib/tasks/task";
 
 import { tasks } from "../schema/tasks";
 import type { Reader } from "../transaction";
+
 import {
   IS_OPEN_TASK,
   isCompletedWithin,

@@ -7,6 +7,7 @@ import type { TaskDraft } from "@/lib/tasks/task";
 import { pickColumns } from "../columns";
 import { subtasks, taskLabels, tasks } from "../schema/tasks";
 import type { Reader } from "../transaction";
+
 import { selectReminderDrafts } from "./reminder-drafts";
 
 export type TaskDetail = { draft: TaskDraft; completedAt: Instant | null };

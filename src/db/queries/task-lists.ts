@@ -11,6 +11,7 @@ import { reminders } from "../schema/reminders";
 import { labels, members } from "../schema/tags";
 import { subtasks, taskLabels, tasks } from "../schema/tasks";
 import type { Reader } from "../transaction";
+
 import {
   IS_OPEN_TASK,
   isCompletedWithin,

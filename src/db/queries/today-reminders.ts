@@ -4,6 +4,7 @@ import { listEarliestFirings } from "@/lib/reminders/firings";
 import { getFiringPayload, getReminderTitle } from "@/lib/reminders/notification";
 
 import type { Reader } from "../transaction";
+
 import { selectActiveReminders } from "./active-reminders";
 
 const MAX_LISTED_COUNT = 20;

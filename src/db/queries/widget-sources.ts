@@ -7,6 +7,7 @@ import { TASK_ROW_COUNT } from "@/lib/widgets/task-timeline";
 
 import { tasks } from "../schema/tasks";
 import type { Reader } from "../transaction";
+
 import { selectActiveReminders } from "./active-reminders";
 import { selectSettings } from "./settings";
 import { IS_OPEN_TASK } from "./task-conditions";

@@ -6,9 +6,10 @@ import { InputError } from "@/lib/validation/input-error";
 import type { Ports } from "@/ports";
 import type { SqlConnection } from "@/ports/sqlite";
 
-import { getSnapshotFile } from "./snapshot-store";
 import { MIGRATION_SCRIPTS, migrateSchema, readSchemaVersion } from "../migrate";
 import { createQueryBuilder, type Reader } from "../transaction";
+
+import { getSnapshotFile } from "./snapshot-store";
 
 function createDamageError() {
   return new InputError({ snapshot: t`This snapshot is damaged and can't be restored.` });

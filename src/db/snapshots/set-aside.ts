@@ -1,9 +1,10 @@
 import { DEFAULT_SETTINGS } from "@/lib/settings/settings";
 import type { Ports } from "@/ports";
 
-import { allocateSnapshot, getSnapshotFile, writeManifest } from "./snapshot-store";
 import type { Database } from "../database";
 import { readSettingsMirror, writeSettingsMirror } from "../settings-mirror";
+
+import { allocateSnapshot, getSnapshotFile, writeManifest } from "./snapshot-store";
 
 /** Moves a damaged database in among the snapshots. The next job opens a new, empty one. */
 export async function setDatabaseAside(ports: Ports, database: Database): Promise<void> {

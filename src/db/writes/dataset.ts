@@ -17,6 +17,7 @@ import { reminders } from "../schema/reminders";
 import { categories, labels, members } from "../schema/tags";
 import { subtasks, taskLabels, tasks } from "../schema/tasks";
 import type { Transaction } from "../transaction";
+
 import {
   addEntryColumns,
   addEventColumns,

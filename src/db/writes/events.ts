@@ -2,6 +2,7 @@ import type { CalendarEvent } from "@/lib/events/event";
 
 import { events } from "../schema/events";
 import type { Transaction } from "../transaction";
+
 import { addEventColumns } from "./derived-columns";
 
 export async function writeEvent(transaction: Transaction, event: CalendarEvent) {

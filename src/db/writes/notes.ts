@@ -5,6 +5,7 @@ import type { NoteDraft } from "@/lib/notes/note";
 
 import { notes } from "../schema/notes";
 import type { Transaction } from "../transaction";
+
 import { hasNoAttachments } from "./attachments";
 import { addNoteColumns } from "./derived-columns";
 

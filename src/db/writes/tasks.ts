@@ -7,6 +7,7 @@ import { insertRows } from "../bulk";
 import { pickColumns } from "../columns";
 import { subtasks, taskLabels, tasks } from "../schema/tasks";
 import type { Transaction } from "../transaction";
+
 import { addTitleColumns } from "./derived-columns";
 import { resetRelativeReminders, writeReminders } from "./reminders";
 

@@ -33,3 +33,11 @@ test("a failed save is repeated by the next flush", async () => {
   expect([await autosaver.flushDraft(), await autosaver.flushDraft()]).toEqual([false, true]);
   expect(save).toHaveBeenCalledTimes(2);
 });
+
+test("a failed save is retried without further typing", async () => {
+  save.mockResolvedValueOnce(false);
+  autosaver.updateDraft({ text: "a" });
+  await jest.advanceTimersByTimeAsync(6000);
+
+  expect(autosaver.getState().status).toBe("saved");
+});

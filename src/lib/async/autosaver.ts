@@ -5,10 +5,13 @@ import { createSerialQueue } from "./serial-queue";
 
 /** Together with the write itself, this bounds what a killed app can lose. */
 const SAVE_DELAY_MS = 400;
+const RETRY_DELAY_MS = 5000;
 
 type SaveStatus = "unchanged" | "saving" | "saved" | "failed";
 
-/** Saves a draft as it changes. `save` resolves to whether it succeeded. */
+export type Autosaver<Draft> = ReturnType<typeof createAutosaver<Draft>>;
+
+/** Saves a draft as it changes, and retries until `save` resolves to true. */
 export function createAutosaver<Draft>(
   initialDraft: Draft,
   save: (draft: Draft) => Promise<boolean>,
@@ -30,6 +33,7 @@ export function createAutosaver<Draft>(
 
     const isSaved = await save(draft);
     if (isSaved) savedDraft = draft;
+    else timer ??= setTimeout(() => flushDraft(), RETRY_DELAY_MS);
     if (draft === state.draft) setState({ status: isSaved ? "saved" : "failed" });
     return isSaved;
   }
@@ -44,10 +48,17 @@ export function createAutosaver<Draft>(
   function updateDraft(update: Partial<Draft>) {
     const draft = { ...state.draft, ...update };
     if (isEqual(draft, state.draft)) return;
-    setState({ draft, status: "saving" });
+    setState({ draft, status: state.status === "failed" ? "failed" : "saving" });
     // Not a debounce: continuous typing must not postpone the save.
     timer ??= setTimeout(() => flushDraft(), SAVE_DELAY_MS);
   }
 
-  return { getState: () => state, subscribe: changes.subscribe, updateDraft, flushDraft };
+  return {
+    getState: () => state,
+    subscribe: changes.subscribe,
+    hasUnsavedChanges: () => state.draft !== savedDraft,
+    discardChanges: () => setState({ draft: savedDraft, status: "unchanged" }),
+    updateDraft,
+    flushDraft,
+  };
 }

@@ -1,6 +1,14 @@
 import { t } from "@lingui/core/macro";
 import { sumBy } from "es-toolkit";
 
+import { type CollectionName, RECORD_SCHEMAS } from "../dataset/dataset";
+import {
+  createObjectSplitter,
+  type JsonFragment,
+  type JsonProblem,
+  JsonSplitError,
+} from "../json/object-splitter";
+
 import {
   createFileError,
   getForeignFileMessage,
@@ -10,13 +18,6 @@ import {
   MAX_TEXT_MEGABYTES,
   MEGABYTE,
 } from "./format";
-import { type CollectionName, RECORD_SCHEMAS } from "../dataset/dataset";
-import {
-  createObjectSplitter,
-  type JsonFragment,
-  type JsonProblem,
-  JsonSplitError,
-} from "../json/object-splitter";
 
 const HEADER_KEYS = ["app", "version", "timeZone", "settings"];
 

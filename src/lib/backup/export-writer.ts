@@ -1,10 +1,11 @@
 import type { FileWriter } from "@/ports/files";
 
-import { EXPORT_APP_ID, EXPORT_VERSION } from "./format";
-import type { Fields } from "./record-format";
 import type { CollectionName } from "../dataset/dataset";
 import type { Instant } from "../date/time-zone";
 import type { Settings } from "../settings/settings";
+
+import { EXPORT_APP_ID, EXPORT_VERSION } from "./format";
+import type { Fields } from "./record-format";
 
 export type ExportWriter = ReturnType<typeof createExportWriter>;
 

@@ -2,6 +2,10 @@ import { t } from "@lingui/core/macro";
 
 import type { ReadableFile } from "@/ports/files";
 
+import { COLLECTION_NAMES, createEmptyDataset, type Dataset } from "../dataset/dataset";
+import { type JobControl, yieldProgress } from "../jobs/job";
+import { InputError } from "../validation/input-error";
+
 import { createExportParser, type ParsedRecord } from "./export-parser";
 import { createFileError, GIGABYTE, MAX_FILE_GIGABYTES } from "./format";
 import type { Fields } from "./record-format";
@@ -13,9 +17,6 @@ import {
   validateRecord,
 } from "./validate-record";
 import { validateRelations } from "./validate-relations";
-import { COLLECTION_NAMES, createEmptyDataset, type Dataset } from "../dataset/dataset";
-import { type JobControl, yieldProgress } from "../jobs/job";
-import { InputError } from "../validation/input-error";
 
 const CHUNK_SIZE = 512 * 1024;
 

@@ -2,6 +2,10 @@ import { t } from "@lingui/core/macro";
 import { attempt, isPlainObject } from "es-toolkit";
 import * as z from "zod";
 
+import type { CollectionName, Dataset } from "../dataset/dataset";
+import { isKnownTimeZone } from "../date/time-zone";
+import { settingsSchema } from "../settings/settings";
+
 import { decodeBase64 } from "./base64";
 import { createFileError, EXPORT_APP_ID, EXPORT_VERSION, getForeignFileMessage } from "./format";
 import {
@@ -10,9 +14,6 @@ import {
   type Fields,
   getFileFieldName,
 } from "./record-format";
-import type { CollectionName, Dataset } from "../dataset/dataset";
-import { isKnownTimeZone } from "../date/time-zone";
-import { settingsSchema } from "../settings/settings";
 
 const headerSchema = z.object({
   version: z.int().positive(),

@@ -1,10 +1,11 @@
 import { t } from "@lingui/core/macro";
 import { memoize } from "es-toolkit";
 
-import { createRecordError } from "./validate-record";
 import { COLLECTION_NAMES, type CollectionName, type Dataset } from "../dataset/dataset";
 import { DIARY_PROMPT_ID } from "../reminders/reminder";
 import { getNameKey } from "../tags/tag";
+
+import { createRecordError } from "./validate-record";
 
 type IdentifiedName = Exclude<CollectionName, "habitChecks">;
 type Reference = {

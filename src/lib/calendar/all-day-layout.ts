@@ -1,4 +1,5 @@
 import { countDaysBetween, type DateRange } from "../date/calendar-date";
+
 import type { CalendarItem } from "./calendar-item";
 
 /** One item across one or more days, or several that a "+N more" bar stands for. */

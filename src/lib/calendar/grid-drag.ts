@@ -4,6 +4,7 @@ import { addCalendarDays } from "../date/calendar-date";
 import { createTimedSpan } from "../events/edit-event";
 import type { EventSpan } from "../events/event";
 import { getSpanStart, moveSpanToDate } from "../events/span";
+
 import type { AllDayBar } from "./all-day-layout";
 import { type CalendarItem, isMovable } from "./calendar-item";
 import { getInstantAt, type TimeAxis } from "./time-axis";

@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { parseWallClock } from "../../../test/support/test-clock";
 import { HOUR_MS, MINUTE_MS } from "../date/calendar-date";
 import { toWallClock } from "../date/time-zone";
+
 import { layoutAllDayItems } from "./all-day-layout";
 import { resolveTimedDrop } from "./grid-drag";
 import { buildTimeAxis, getPosition } from "./time-axis";

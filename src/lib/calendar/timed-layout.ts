@@ -1,6 +1,7 @@
 import { sortBy } from "es-toolkit";
 
 import type { EventSpan } from "../events/event";
+
 import type { CalendarItem } from "./calendar-item";
 import { getPosition, type GridDay } from "./time-axis";
 

@@ -18,8 +18,8 @@ const FORMATS = {
   short: { weekday: "short", day: "numeric", month: "short" },
   long: { weekday: "long", day: "numeric", month: "long" },
   full: { weekday: "long", day: "numeric", month: "long", year: "numeric" },
-  hour12: { hour: "numeric", hour12: true },
-  time12: { hour: "numeric", minute: "2-digit", hour12: true },
+  hour12: { hour: "numeric", hourCycle: "h12" },
+  time12: { hour: "numeric", minute: "2-digit", hourCycle: "h12" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type FormatName = keyof typeof FORMATS;
@@ -31,7 +31,11 @@ function formatUtc(isoText: string, formatName: FormatName, locale: string): str
   const cacheKey = `${locale} ${formatName}`;
   let formatter = formatterCache.get(cacheKey);
   if (!formatter) {
-    formatter = new Intl.DateTimeFormat(locale, { ...FORMATS[formatName], timeZone: "UTC" });
+    formatter = new Intl.DateTimeFormat(locale, {
+      ...FORMATS[formatName],
+      calendar: "gregory",
+      timeZone: "UTC",
+    });
     formatterCache.set(cacheKey, formatter);
   }
   return formatter.format(Date.parse(isoText));

@@ -33,10 +33,12 @@ function getZoneCache(timeZone: string): ZoneCache {
 
 function computeOffset(instant: Instant, { formatter }: ZoneCache): number {
   const minuteStart = Math.floor(instant / MINUTE_MS) * MINUTE_MS;
-  const fields = formatter.format(minuteStart).split(/\D+/).map(Number);
+  const text = formatter.format(minuteStart);
+  const fields = text.split(/\D+/).map(Number);
   const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields;
-  // Some engines format midnight as hour 24.
-  return Date.UTC(year, month - 1, day, hour % 24, minute) - minuteStart;
+  // Some engines format midnight as hour 24, and iOS can impose the device's 12-hour clock.
+  const hourOfDay = /[AP]M/i.test(text) ? (hour % 12) + (/PM/i.test(text) ? 12 : 0) : hour % 24;
+  return Date.UTC(year, month - 1, day, hourOfDay, minute) - minuteStart;
 }
 
 function getMidnightOffset(epochDay: number, cache: ZoneCache): number {

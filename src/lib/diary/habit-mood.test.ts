@@ -1,4 +1,5 @@
 import { listDates } from "../date/calendar-date";
+
 import { compareHabitMood } from "./habit-mood";
 
 const dates = listDates({ firstDate: "2027-01-01", lastDate: "2027-01-22" });

@@ -1,6 +1,7 @@
 import { meanBy, partition } from "es-toolkit";
 
 import type { CalendarDate } from "../date/calendar-date";
+
 import type { MoodDay } from "./mood";
 
 export const MIN_DAYS_PER_SIDE = 10;

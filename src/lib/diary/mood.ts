@@ -1,4 +1,5 @@
 import type { CalendarDate } from "../date/calendar-date";
+
 import { type DiaryDay, type Mood, MOODS } from "./entry";
 
 export type MoodDay = { date: CalendarDate; mood: number };

@@ -1,11 +1,12 @@
 import { HOUR_MS } from "../date/calendar-date";
 import { type Instant, toInstant, toWallClock, type WallClock } from "../date/time-zone";
 import { shiftRule } from "../repeat/build-rule";
+
 import type { EventDraft, EventSpan } from "./event";
 import { alignRuleToSpan } from "./occurrences";
 import { getSpanDates, getSpanStart, moveSpanToDate } from "./span";
 
-export const DEFAULT_EVENT_DURATION_MS = HOUR_MS;
+const DEFAULT_EVENT_DURATION_MS = HOUR_MS;
 
 export function createTimedSpan(startAt: Instant, timeZone: string): EventSpan {
   return { allDay: false, startAt, endAt: startAt + DEFAULT_EVENT_DURATION_MS, timeZone };

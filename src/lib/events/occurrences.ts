@@ -1,5 +1,3 @@
-import type { CalendarEvent, EventSpan } from "./event";
-import { getSpanDates, getSpanStart, moveSpanToDate } from "./span";
 import {
   addCalendarDays,
   type CalendarDate,
@@ -8,6 +6,9 @@ import {
 } from "../date/calendar-date";
 import { findLastOccurrence, listOccurrences } from "../repeat/occurrences";
 import type { RepeatRule } from "../repeat/rule";
+
+import type { CalendarEvent, EventSpan } from "./event";
+import { getSpanDates, getSpanStart, moveSpanToDate } from "./span";
 
 /** Dates in two time zones differ by at most this. */
 const ZONE_MARGIN_DAYS = 2;

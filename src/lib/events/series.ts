@@ -1,11 +1,21 @@
-import { partition } from "es-toolkit";
+import { isEqual, partition } from "es-toolkit";
 
-import { addCalendarDays, type CalendarDate, countDaysBetween } from "../date/calendar-date";
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  type CalendarDate,
+  countDaysBetween,
+  getMonthRange,
+  splitDate,
+} from "../date/calendar-date";
 import {
   countOccurrencesBefore,
   findLastOccurrence,
+  findOccurrenceOnOrAfter,
   iterateOccurrences,
 } from "../repeat/occurrences";
+import type { RepeatRule } from "../repeat/rule";
+
 import type { CalendarEvent, EventDraft } from "./event";
 import { getSpanStart, moveSpanToDate } from "./span";
 
@@ -72,6 +82,22 @@ type OccurrenceEdit = {
   originalRule: CalendarEvent["rule"];
 };
 
+/** Maps each occurrence to its new date, given that the one on `fromDate` has moved to `toDate`. */
+function createOccurrenceShift(newRule: RepeatRule, fromDate: CalendarDate, toDate: CalendarDate) {
+  const countMonths = (date: CalendarDate) => splitDate(date).year * 12 + splitDate(date).month;
+  const hasFixedPeriod = ["daily", "interval", "weekly"].includes(newRule.freq);
+
+  return (date: CalendarDate): CalendarDate => {
+    if (hasFixedPeriod || fromDate === toDate)
+      return addCalendarDays(date, countDaysBetween(fromDate, toDate));
+    const startDate = addCalendarMonths(
+      getMonthRange(date).firstDate,
+      countMonths(toDate) - countMonths(fromDate),
+    );
+    return findOccurrenceOnOrAfter({ ...newRule, startDate, untilDate: null }, startDate) ?? date;
+  };
+}
+
 /** Applies an edit of one occurrence to every occurrence of `event`. */
 export function applyOccurrenceEdit(
   event: CalendarEvent,
@@ -79,20 +105,25 @@ export function applyOccurrenceEdit(
 ): CalendarEvent {
   if (!event.rule || !fields.rule) return { ...event, ...fields, excludedDates: [] };
 
-  const dayShift = countDaysBetween(date, getSpanStart(fields.span).date);
-  const shiftDate = (original: CalendarDate) => addCalendarDays(original, dayShift);
+  const editedDate = getSpanStart(fields.span).date;
+  const shiftDate = createOccurrenceShift(fields.rule, date, editedDate);
+  const isSpanEdited = !isEqual(fields.span, moveSpanToDate(event.span, date));
   const { count, untilDate } = fields.rule;
   return {
     ...event,
     ...fields,
-    span: moveSpanToDate(fields.span, shiftDate(getSpanStart(event.span).date)),
+    span: isSpanEdited
+      ? moveSpanToDate(fields.span, shiftDate(getSpanStart(event.span).date))
+      : event.span,
     excludedDates: event.excludedDates.map(shiftDate),
     // An end that was not edited still gives the same number of occurrences.
     rule: {
       ...fields.rule,
       count: count === originalRule?.count ? event.rule.count : count,
       untilDate:
-        untilDate && untilDate === originalRule?.untilDate ? shiftDate(untilDate) : untilDate,
+        untilDate && untilDate === originalRule?.untilDate
+          ? addCalendarDays(untilDate, countDaysBetween(date, editedDate))
+          : untilDate,
     },
   };
 }

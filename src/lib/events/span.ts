@@ -1,4 +1,3 @@
-import type { EventSpan } from "./event";
 import {
   addCalendarDays,
   type CalendarDate,
@@ -6,6 +5,8 @@ import {
   type DateRange,
 } from "../date/calendar-date";
 import { type Instant, toInstant, toWallClock, type WallClock } from "../date/time-zone";
+
+import type { EventSpan } from "./event";
 
 /** The start in the span's own zone. An all-day span starts at 00:00. */
 export function getSpanStart(span: EventSpan): WallClock {

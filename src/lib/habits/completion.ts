@@ -6,6 +6,7 @@ import {
 } from "../date/calendar-date";
 import type { TimeContext } from "../date/time-context";
 import { toWallClock } from "../date/time-zone";
+
 import type { HabitSummary } from "./habit";
 import { isScheduledOn } from "./streak";
 

@@ -1,9 +1,10 @@
 import { isEqual } from "es-toolkit";
 
-import type { HabitSchedule } from "./streak";
 import { addCalendarDays, type CalendarDate } from "../date/calendar-date";
 import type { ReminderDraft } from "../reminders/reminder";
 import { createEndlessSeries } from "../repeat/build-rule";
+
+import type { HabitSchedule } from "./streak";
 
 /** The habit's `pastSchedules` once `nextWeekdays` applies from `today` on. */
 export function getPastSchedules(

@@ -1,5 +1,6 @@
-import type { Habit, HabitCheck } from "./habit";
 import { addCalendarDays, type CalendarDate, getWeekday } from "../date/calendar-date";
+
+import type { Habit, HabitCheck } from "./habit";
 
 export type HabitSchedule = Pick<Habit, "weekdays" | "pastSchedules">;
 

@@ -1,11 +1,12 @@
 import { range } from "es-toolkit";
 
-import { formatUtcValue } from "./date-value";
-import { SHORTEST_MONTH_LENGTH, WEEKDAY_CODES } from "./parse-rrule";
 import { toInstant } from "../date/time-zone";
 import { getInterval } from "../repeat/build-rule";
 import { findLastOccurrence } from "../repeat/occurrences";
 import type { RepeatRule } from "../repeat/rule";
+
+import { formatUtcValue } from "./date-value";
+import { SHORTEST_MONTH_LENGTH, WEEKDAY_CODES } from "./parse-rrule";
 
 /** A plain BYMONTHDAY=30 would skip February, where the app's rule uses its last day. */
 function formatClampedDay(monthDay: number): string {

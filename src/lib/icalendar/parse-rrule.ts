@@ -1,10 +1,11 @@
 import { isEqual, range } from "es-toolkit";
 
-import { getAllDayDate, parseDateValue } from "./date-value";
 import { addCalendarDays, type CalendarDate, splitDate } from "../date/calendar-date";
 import { toWallClock, type WallClock } from "../date/time-zone";
 import { buildRule, changeInterval, createEndlessSeries } from "../repeat/build-rule";
 import { type RepeatRule, repeatRuleSchema, type Series } from "../repeat/rule";
+
+import { getAllDayDate, parseDateValue } from "./date-value";
 
 export const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
 export const SHORTEST_MONTH_LENGTH = 28;

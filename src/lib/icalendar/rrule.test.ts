@@ -1,11 +1,12 @@
 import fc from "fast-check";
 import ICAL from "ical.js";
 
-import { formatRrule } from "./format-rrule";
-import { parseRrule } from "./parse-rrule";
 import { addCalendarDays } from "../date/calendar-date";
 import { buildRule, changeInterval, createEndlessSeries } from "../repeat/build-rule";
 import { listOccurrences } from "../repeat/occurrences";
+
+import { formatRrule } from "./format-rrule";
+import { parseRrule } from "./parse-rrule";
 
 const RANGE = { firstDate: "2027-01-01", lastDate: "2040-12-31" };
 

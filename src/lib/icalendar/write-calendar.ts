@@ -1,10 +1,6 @@
 import { compact, groupBy } from "es-toolkit";
 import ICAL from "ical.js";
 
-import { ALL_DAY_ANCHOR_MINUTES, formatUtcValue, toMinuteOfDay } from "./date-value";
-import { formatRrule } from "./format-rrule";
-import { formatUid } from "./uid";
-import { createTimeZoneComponent, type JcalComponent, type JcalProperty } from "./write-time-zone";
 import { addCalendarDays, type CalendarDate, splitDate } from "../date/calendar-date";
 import type { TimeContext } from "../date/time-context";
 import { type Instant, toWallClock } from "../date/time-zone";
@@ -18,6 +14,11 @@ import type { Reminder } from "../reminders/reminder";
 import { countOccurrencesBefore, findOccurrenceOnOrAfter } from "../repeat/occurrences";
 import type { RepeatRule } from "../repeat/rule";
 import type { Task } from "../tasks/task";
+
+import { ALL_DAY_ANCHOR_MINUTES, formatUtcValue, toMinuteOfDay } from "./date-value";
+import { formatRrule } from "./format-rrule";
+import { formatUid } from "./uid";
+import { createTimeZoneComponent, type JcalComponent, type JcalProperty } from "./write-time-zone";
 
 const HEADER = "BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Do List Diary//EN\r\n";
 const FOOTER = "END:VCALENDAR\r\n";

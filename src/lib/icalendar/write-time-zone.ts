@@ -1,6 +1,7 @@
-import { formatUtcValue } from "./date-value";
 import { DAY_MS, MINUTE_MS } from "../date/calendar-date";
 import { getUtcOffset, type Instant } from "../date/time-zone";
+
+import { formatUtcValue } from "./date-value";
 
 /** jCal (RFC 7265), the form that ical.js serialises. */
 export type JcalProperty = [

@@ -1,6 +1,8 @@
 import { t } from "@lingui/core/macro";
 import { attempt, isPlainObject } from "es-toolkit";
 
+import { createFileError, EXPORT_APP_ID } from "../backup/format";
+
 import { parseCsvTable } from "./files/csv";
 import { createDamagedFileError } from "./files/source-file";
 import type { ReaderContext, ReadItem } from "./imported-item";
@@ -11,7 +13,6 @@ import { readCalendar } from "./readers/icalendar/read-calendar";
 import { LOOP_COLUMNS, readLoop } from "./readers/loop";
 import { readTickTick, TICKTICK_COLUMNS } from "./readers/ticktick";
 import { readTodoist, TODOIST_COLUMNS } from "./readers/todoist";
-import { createFileError, EXPORT_APP_ID } from "../backup/format";
 
 const CSV_FORMATS = [
   { sourceName: "Todoist", columns: TODOIST_COLUMNS, readRows: readTodoist },

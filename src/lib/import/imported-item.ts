@@ -1,5 +1,3 @@
-import type { SourceFile } from "./files/source-file";
-import type { WarningCode } from "./warnings";
 import type { TimeContext } from "../date/time-context";
 import type { Instant } from "../date/time-zone";
 import type { DiaryEntry } from "../diary/entry";
@@ -9,6 +7,9 @@ import type { Note } from "../notes/note";
 import type { RepeatRule } from "../repeat/rule";
 import type { Block } from "../rich-text/document";
 import type { Task } from "../tasks/task";
+
+import type { SourceFile } from "./files/source-file";
+import type { WarningCode } from "./warnings";
 
 // What readers produce. These items are not yet validated or fitted to the app's limits.
 

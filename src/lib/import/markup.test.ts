@@ -1,5 +1,6 @@
-import { parseMarkdown, parseTextWithTags } from "./markup";
 import { toPlainText } from "../rich-text/document";
+
+import { parseMarkdown, parseTextWithTags } from "./markup";
 
 test.each([
   ["a link keeps its address", "[map](https://example.org/a)", "map (https://example.org/a)"],

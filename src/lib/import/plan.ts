@@ -1,13 +1,5 @@
 import { uniq } from "es-toolkit";
 
-import type { SourceFile } from "./files/source-file";
-import type { ReadResult } from "./formats";
-import type { ImportedItem, ReadItem } from "./imported-item";
-import { mapWithProgress } from "./map-with-progress";
-import { fitTitle } from "./records/fit-text";
-import { buildItemRecords } from "./records/item-records";
-import { createTagResolver } from "./records/tag-resolver";
-import type { ImportWarning, WarningCode } from "./warnings";
 import {
   type CollectionName,
   createEmptyDataset,
@@ -18,6 +10,15 @@ import type { TimeContext } from "../date/time-context";
 import type { JobControl } from "../jobs/job";
 import { toPlainText } from "../rich-text/document";
 import type { Tag, TagKind } from "../tags/tag";
+
+import type { SourceFile } from "./files/source-file";
+import type { ReadResult } from "./formats";
+import type { ImportedItem, ReadItem } from "./imported-item";
+import { mapWithProgress } from "./map-with-progress";
+import { fitTitle } from "./records/fit-text";
+import { buildItemRecords } from "./records/item-records";
+import { createTagResolver } from "./records/tag-resolver";
+import type { ImportWarning, WarningCode } from "./warnings";
 
 const MAX_WARNING_TITLE_LENGTH = 60;
 

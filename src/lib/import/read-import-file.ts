@@ -3,16 +3,17 @@ import { sumBy } from "es-toolkit";
 
 import type { ReadableFile } from "@/ports/files";
 
-import { readSourceText, type SourceFile } from "./files/source-file";
 import { createFileError, GIGABYTE, MEGABYTE } from "../backup/format";
+import type { TimeContext } from "../date/time-context";
+import { createPhaseControl, type JobControl } from "../jobs/job";
+
+import { readSourceText, type SourceFile } from "./files/source-file";
 import { isZipFile, listZipFiles } from "./files/zip";
 import { readKnownFormat, type ReadResult } from "./formats";
 import { createSkippedItem, type ReaderContext } from "./imported-item";
 import { createItemIdFactory } from "./item-id";
 import { mapWithProgress } from "./map-with-progress";
 import { LOOP_HISTORY_FILE } from "./readers/loop";
-import type { TimeContext } from "../date/time-context";
-import { createPhaseControl, type JobControl } from "../jobs/job";
 
 const MAX_TEXT_MEGABYTES = 64;
 const MAX_UNPACKED_GIGABYTES = 8;

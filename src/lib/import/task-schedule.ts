@@ -1,13 +1,14 @@
 import { t } from "@lingui/core/macro";
 
-import { formatDetail } from "./details";
-import { listWarnings } from "./warnings";
 import type { TimeContext } from "../date/time-context";
 import { toWallClock } from "../date/time-zone";
 import { parseRrule } from "../icalendar/parse-rrule";
 import { ALL_DAY_REMINDER_TIME } from "../reminders/firing-times";
 import { shiftRule } from "../repeat/build-rule";
 import type { TaskDue } from "../tasks/task";
+
+import { formatDetail } from "./details";
+import { listWarnings } from "./warnings";
 
 export const NO_DUE: TaskDue = { dueAt: null, dueDate: null };
 

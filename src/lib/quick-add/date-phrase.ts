@@ -1,9 +1,5 @@
 import { range } from "es-toolkit";
 
-import { padField, parseStatedFields } from "./chrono";
-import { appendSuffixes, createMatcher, type Matcher } from "./grammar";
-import { DAY_PART, type DayPartValue, matchDayPartSuffix, parseDayPart } from "./time-phrase";
-import { COUNT, DAY_AND_MONTH, ORDINAL_DAY, parseCount, parseWeekday, WEEKDAY } from "./vocabulary";
 import {
   addCalendarDays,
   addCalendarMonths,
@@ -18,6 +14,11 @@ import {
 } from "../date/calendar-date";
 import type { TimeContext } from "../date/time-context";
 import { type Instant, toWallClock } from "../date/time-zone";
+
+import { padField, parseStatedFields } from "./chrono";
+import { appendSuffixes, createMatcher, type Matcher } from "./grammar";
+import { DAY_PART, type DayPartValue, matchDayPartSuffix, parseDayPart } from "./time-phrase";
+import { COUNT, DAY_AND_MONTH, ORDINAL_DAY, parseCount, parseWeekday, WEEKDAY } from "./vocabulary";
 
 const MONDAY = 1;
 const SATURDAY = 6;

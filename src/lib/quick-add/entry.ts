@@ -1,7 +1,8 @@
+import type { Priority } from "../tasks/priority";
+
 import type { TagValue } from "./marker-phrase";
 import type { PhraseKind } from "./phrases";
 import type { Schedule } from "./schedule";
-import type { Priority } from "../tasks/priority";
 
 /** A staged value. `key` identifies it for as long as its words are unchanged. */
 export type EntryChip = { key: string; kind: PhraseKind | "reminder"; label: string };

@@ -1,8 +1,9 @@
 import { maxBy } from "es-toolkit";
 
-import { createMatcher, type Match, WORD_END } from "./grammar";
 import { getNameKey, labelSchema, memberSchema, type Tag } from "../tags/tag";
 import type { Priority } from "../tasks/priority";
+
+import { createMatcher, type Match, WORD_END } from "./grammar";
 
 const TAG_SYNTAX = {
   label: { marker: "#", nameSchema: labelSchema.shape.name },

@@ -1,6 +1,7 @@
-import type { Entry } from "./entry";
 import { createReminderDraft, type ReminderDraft } from "../reminders/reminder";
 import { createTaskDraft, type TaskDraft } from "../tasks/task";
+
+import type { Entry } from "./entry";
 
 /** A task to add, with the names of its labels and members that do not exist yet. */
 export type NewTask = {

@@ -1,8 +1,9 @@
 import fc from "fast-check";
 
-import { parseEntry } from "./parse-entry";
 import { formatTestDue } from "../../../test/support/format-due";
 import { createTimeContext } from "../../../test/support/test-clock";
+
+import { parseEntry } from "./parse-entry";
 
 const context = {
   // A Wednesday.

@@ -1,6 +1,13 @@
 import { plural, t } from "@lingui/core/macro";
 import { uniqBy } from "es-toolkit";
 
+import { formatInstantDate, formatInstantTime, formatRelativeDate } from "../date/format";
+import type { TimeContext } from "../date/time-context";
+import { describeRule, describeRuleWithTime } from "../repeat/describe-rule";
+import { getNameKey } from "../tags/tag";
+import { formatDue } from "../tasks/due";
+import { getPriorityName } from "../tasks/task";
+
 import { dropFalsePhrases } from "./disambiguate";
 import type { Entry, EntryChip } from "./entry";
 import {
@@ -12,12 +19,6 @@ import {
   scanPhrases,
 } from "./phrases";
 import { resolveSchedule, type Schedule } from "./schedule";
-import { formatInstantDate, formatInstantTime, formatRelativeDate } from "../date/format";
-import type { TimeContext } from "../date/time-context";
-import { describeRule, describeRuleWithTime } from "../repeat/describe-rule";
-import { getNameKey } from "../tags/tag";
-import { formatDue } from "../tasks/due";
-import { getPriorityName } from "../tasks/task";
 
 const REMINDER_KEY = "reminder";
 /** Longer text cannot leave a valid title, so scanning it on each keystroke would be wasted. */

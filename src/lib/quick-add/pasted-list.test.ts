@@ -1,6 +1,7 @@
-import { parsePastedList } from "./pasted-list";
 import { formatChecklistText } from "../tasks/checklist-text";
 import { splitLines } from "../text/lines";
+
+import { parsePastedList } from "./pasted-list";
 
 const members = [
   { id: "sam", name: "Sam" },

@@ -1,12 +1,13 @@
 import { t } from "@lingui/core/macro";
 
-import type { Entry } from "./entry";
-import { buildNewTask, type NewTask, type NewTaskOptions } from "./new-task";
 import { findTagByName, type Tag } from "../tags/tag";
 import { isChecklistLine, parseChecklistLine } from "../tasks/checklist-text";
 import { createTaskDraft } from "../tasks/task";
 import { truncateText } from "../text/truncate";
 import { MAX_TITLE_LENGTH } from "../validation/fields";
+
+import type { Entry } from "./entry";
+import { buildNewTask, type NewTask, type NewTaskOptions } from "./new-task";
 
 export const MAX_PASTED_LINE_COUNT = 500;
 

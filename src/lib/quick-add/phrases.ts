@@ -1,3 +1,7 @@
+import type { TimeContext } from "../date/time-context";
+import type { Tag } from "../tags/tag";
+import type { Priority } from "../tasks/priority";
+
 import { type DateValue, matchDate } from "./date-phrase";
 import type { Match } from "./grammar";
 import { matchPriority, matchTag, type TagValue } from "./marker-phrase";
@@ -8,9 +12,6 @@ import {
   type RepeatValue,
 } from "./repeat-phrase";
 import { matchTime, type TimeValue } from "./time-phrase";
-import type { TimeContext } from "../date/time-context";
-import type { Tag } from "../tags/tag";
-import type { Priority } from "../tasks/priority";
 
 export type EntryContext = { timeContext: TimeContext; labels: Tag[]; members: Tag[] };
 

@@ -1,3 +1,5 @@
+import { type Frequency, LAST_ORDINAL, type Series } from "../repeat/rule";
+
 import { parseStatedFields } from "./chrono";
 import { matchBareDate, matchDate } from "./date-phrase";
 import { appendSuffixes, createMatcher, type Matcher } from "./grammar";
@@ -11,7 +13,6 @@ import {
   parseWeekday,
   WEEKDAY,
 } from "./vocabulary";
-import { type Frequency, LAST_ORDINAL, type Series } from "../repeat/rule";
 
 /** The rule fields that the text states. The others follow from the rule's start date. */
 export type RepeatValue = DayPartValue &

@@ -1,7 +1,8 @@
-import { parseSchedulePhrase } from "./schedule";
 import { formatTestDue } from "../../../test/support/format-due";
 import { createTimeContext } from "../../../test/support/test-clock";
 import { repeatRuleSchema } from "../repeat/rule";
+
+import { parseSchedulePhrase } from "./schedule";
 
 // A Wednesday.
 const timeContext = createTimeContext({ now: "2027-03-10T11:00" });

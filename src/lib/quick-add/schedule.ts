@@ -1,8 +1,5 @@
 import { uniqBy } from "es-toolkit";
 
-import { isSchedulePhrase, listValues, type Phrase, removePhrases, scanPhrases } from "./phrases";
-import type { RepeatValue } from "./repeat-phrase";
-import { resolveTime } from "./time-phrase";
 import { addCalendarDays, type CalendarDate } from "../date/calendar-date";
 import type { TimeContext } from "../date/time-context";
 import type { WallClock } from "../date/time-zone";
@@ -12,6 +9,10 @@ import { findOccurrenceOnOrAfter } from "../repeat/occurrences";
 import { type RepeatRule, repeatRuleSchema } from "../repeat/rule";
 import { createDue, isPastDue } from "../tasks/due";
 import type { TaskDue } from "../tasks/task";
+
+import { isSchedulePhrase, listValues, type Phrase, removePhrases, scanPhrases } from "./phrases";
+import type { RepeatValue } from "./repeat-phrase";
+import { resolveTime } from "./time-phrase";
 
 /** With a `rule`, `due` is its first occurrence. `due` is all-day unless a time was given. */
 export type Schedule = { due: TaskDue; rule: RepeatRule | null };

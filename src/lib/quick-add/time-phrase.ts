@@ -1,6 +1,7 @@
+import type { TimeOfDay } from "../date/time-zone";
+
 import { padField, parseStatedFields } from "./chrono";
 import { createMatcher } from "./grammar";
-import type { TimeOfDay } from "../date/time-zone";
 
 const DAY_PART_TIMES: Record<string, TimeOfDay> = {
   morning: "09:00",

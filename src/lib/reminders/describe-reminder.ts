@@ -4,6 +4,7 @@ import { formatInstant, formatTime } from "../date/format";
 import type { TimeContext } from "../date/time-context";
 import { followHabitWeekdays } from "../habits/schedule";
 import { describeRuleWithTime } from "../repeat/describe-rule";
+
 import { ALL_DAY_REMINDER_TIME, type ReminderAnchor } from "./firing-times";
 import { MINUTES_PER_DAY, type ReminderDraft, type ReminderTarget } from "./reminder";
 

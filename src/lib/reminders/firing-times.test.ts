@@ -1,13 +1,14 @@
 import fc from "fast-check";
 
-import { getTaskAnchor, iterateFiringTimes } from "./firing-times";
-import { createReminderDraft } from "./reminder";
 import { generateInteger, generateRule, TIME_ZONES } from "../../../test/support/arbitrary-rules";
 import { formatWallClock, parseTestDue } from "../../../test/support/format-due";
 import { findInstant, listMatchingDates } from "../../../test/support/naive-calendar";
 import { createRule } from "../../../test/support/rules";
 import { parseWallClock } from "../../../test/support/test-clock";
 import { MINUTE_MS } from "../date/calendar-date";
+
+import { getTaskAnchor, iterateFiringTimes } from "./firing-times";
+import { createReminderDraft } from "./reminder";
 
 const NEW_YORK = "America/New_York";
 

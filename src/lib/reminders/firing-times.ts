@@ -1,11 +1,13 @@
-import { MINUTES_PER_DAY, type ReminderTiming } from "./reminder";
 import { addCalendarDays, type CalendarDate, HOUR_MS, MINUTE_MS } from "../date/calendar-date";
-import { type Instant, toInstant, toWallClock } from "../date/time-zone";
+import { type Instant, toInstant, toWallClock, type WallClock } from "../date/time-zone";
 import type { EventSpan } from "../events/event";
 import type { EventSchedule } from "../events/occurrences";
 import { getSpanStart, moveSpanToDate } from "../events/span";
 import { iterateOccurrences } from "../repeat/occurrences";
+import type { RepeatRule } from "../repeat/rule";
 import type { TaskDue } from "../tasks/task";
+
+import { MINUTES_PER_DAY, type ReminderTiming } from "./reminder";
 
 /** A relative reminder on an all-day item counts from this time. */
 export const ALL_DAY_REMINDER_TIME = "09:00";
@@ -44,6 +46,21 @@ function applyOffset(span: EventSpan, offsetMinutes: number, deviceTimeZone: str
   return startAt - (offsetMinutes % MINUTES_PER_DAY) * MINUTE_MS;
 }
 
+function* iterateRuleFirings(rule: RepeatRule, firstDate: CalendarDate): Generator<WallClock> {
+  const { movedFiring, time } = rule;
+  // The date after an "after completion" occurrence is unknown until the task is completed.
+  const knownRule = rule.afterCompletion ? { ...rule, count: 1 } : rule;
+  let pendingFiring = movedFiring;
+  for (const date of iterateOccurrences(knownRule, firstDate)) {
+    if (pendingFiring && pendingFiring.date <= date) {
+      yield pendingFiring;
+      pendingFiring = undefined;
+    }
+    if (date !== movedFiring?.originalDate && date !== movedFiring?.date) yield { date, time };
+  }
+  if (pendingFiring) yield pendingFiring;
+}
+
 /** Yields every firing from `firstDate` on, and possibly a few earlier ones. */
 function* iterateCandidates(
   { fireAt, offsetMinutes, rule }: ReminderTiming,
@@ -54,10 +71,8 @@ function* iterateCandidates(
   if (fireAt !== null) {
     yield { fireAt, date: toWallClock(fireAt, timeZone).date };
   } else if (rule) {
-    // The date after an "after completion" occurrence is unknown until the task is completed.
-    const knownRule = rule.afterCompletion ? { ...rule, count: 1 } : rule;
-    for (const date of iterateOccurrences(knownRule, firstDate)) {
-      yield { fireAt: toInstant({ date, time: rule.time }, timeZone), date };
+    for (const wallClock of iterateRuleFirings(rule, firstDate)) {
+      yield { fireAt: toInstant(wallClock, timeZone), date: wallClock.date };
     }
   } else if (offsetMinutes !== null && anchor) {
     // The margin covers the anchor's zone being up to two dates behind the device's.

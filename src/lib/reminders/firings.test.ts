@@ -1,8 +1,9 @@
-import { listEarliestFirings } from "./firings";
 import { createActiveReminder } from "../../../test/support/active-reminder";
 import { formatWallClock } from "../../../test/support/format-due";
 import { createRule } from "../../../test/support/rules";
 import { DEFAULT_TIME_ZONE, parseWallClock } from "../../../test/support/test-clock";
+
+import { listEarliestFirings } from "./firings";
 
 const NOW = parseWallClock("2027-01-04T08:00");
 

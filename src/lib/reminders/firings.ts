@@ -1,9 +1,10 @@
 import { minBy } from "es-toolkit";
 
-import { type FiringTime, iterateFiringTimes, type ReminderAnchor } from "./firing-times";
-import type { Reminder } from "./reminder";
 import type { CalendarDate } from "../date/calendar-date";
 import { getDayEnd, type Instant } from "../date/time-zone";
+
+import { type FiringTime, iterateFiringTimes, type ReminderAnchor } from "./firing-times";
+import type { Reminder } from "./reminder";
 
 /** An enabled reminder whose target is not completed, archived or deleted. */
 export type ActiveReminder = Omit<Reminder, "enabled"> & {

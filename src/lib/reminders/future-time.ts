@@ -1,7 +1,8 @@
 import { t } from "@lingui/core/macro";
 
-import type { ReminderDraft } from "./reminder";
 import type { Instant } from "../date/time-zone";
+
+import type { ReminderDraft } from "./reminder";
 
 /** Returns the error for a one-time reminder that is new, moved or re-enabled, and not ahead. */
 export function findPastTimeError(

@@ -1,10 +1,11 @@
-import { getTaskAnchor } from "./firing-times";
-import { getReminderPath, planNotifications } from "./notification";
-import { DIARY_PROMPT_ID } from "./reminder";
 import { createActiveReminder } from "../../../test/support/active-reminder";
 import { parseTestDue } from "../../../test/support/format-due";
 import { createRule } from "../../../test/support/rules";
 import { createTimeContext } from "../../../test/support/test-clock";
+
+import { getTaskAnchor } from "./firing-times";
+import { getReminderPath, planNotifications } from "./notification";
+import { DIARY_PROMPT_ID } from "./reminder";
 
 const REFILL_NOTICE = "Open the app to keep reminders coming.";
 const timeContext = createTimeContext({ now: "2027-01-04T08:00" });

@@ -6,13 +6,14 @@ import type {
   ScheduledReminder,
 } from "@/ports/reminder-scheduler";
 
-import { type ActiveReminder, type Firing, listEarliestFirings } from "./firings";
-import { DIARY_PROMPT_ID } from "./reminder";
 import { formatInstant, formatRelativeDate } from "../date/format";
 import type { TimeContext } from "../date/time-context";
 import { toWallClock } from "../date/time-zone";
 import { moveSpanToDate } from "../events/span";
 import { getItemPath } from "../items/item";
+
+import { type ActiveReminder, type Firing, listEarliestFirings } from "./firings";
+import { DIARY_PROMPT_ID } from "./reminder";
 
 export function getReminderTitle({ targetType, targetTitle }: ActiveReminder): string {
   if (targetType === "diary") return t`Diary reminder`;

@@ -1,7 +1,8 @@
-import { planQueueChanges } from "./queue-plan";
 import { createActiveReminder } from "../../../test/support/active-reminder";
 import { createRule } from "../../../test/support/rules";
 import { createTimeContext } from "../../../test/support/test-clock";
+
+import { planQueueChanges } from "./queue-plan";
 
 const daily = createActiveReminder("a", { rule: createRule() });
 

@@ -2,10 +2,11 @@ import { isEqual, partition } from "es-toolkit";
 
 import type { ScheduledReminder } from "@/ports/reminder-scheduler";
 
-import { type ActiveReminder, isOccurrenceClosed } from "./firings";
-import { planNotifications } from "./notification";
 import { HOUR_MS } from "../date/calendar-date";
 import type { TimeContext } from "../date/time-context";
+
+import { type ActiveReminder, isOccurrenceClosed } from "./firings";
+import { planNotifications } from "./notification";
 
 const MAX_PENDING_COUNT = 50;
 /** Android can deliver an alarm this late, so a past notification may still be on its way. */

@@ -3,6 +3,7 @@ import { type Instant, toInstant, toWallClock, type WallClock } from "../date/ti
 import { followHabitWeekdays } from "../habits/schedule";
 import { buildRule, createEndlessSeries } from "../repeat/build-rule";
 import type { RepeatRule } from "../repeat/rule";
+
 import type { ReminderSubject } from "./describe-reminder";
 import { ALL_DAY_REMINDER_TIME, iterateFiringTimes } from "./firing-times";
 import {

@@ -1,6 +1,7 @@
-import { reminderListSchema } from "./reminder";
 import { createReminder, createRepeatReminder } from "../../../test/support/reminders";
 import { parseInput } from "../validation/input-error";
+
+import { reminderListSchema } from "./reminder";
 
 test.each([
   ["no timing", [createReminder({})], "A reminder needs one time or one repeat rule."],

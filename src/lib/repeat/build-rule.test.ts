@@ -1,5 +1,8 @@
 import fc from "fast-check";
 
+import { generateDate } from "../../../test/support/arbitrary-rules";
+import { createRule } from "../../../test/support/rules";
+
 import {
   buildRule,
   changeInterval,
@@ -8,8 +11,6 @@ import {
   shiftRule,
 } from "./build-rule";
 import { findOccurrenceOnOrAfter, listOccurrences } from "./occurrences";
-import { generateDate } from "../../../test/support/arbitrary-rules";
-import { createRule } from "../../../test/support/rules";
 
 describe.each(["daily", "interval", "weekly", "monthly", "monthlyWeekday", "yearly"])(
   "a new %s rule",

@@ -1,6 +1,7 @@
-import { type Frequency, LAST_ORDINAL, type RepeatRule, type Series } from "./rule";
 import { type CalendarDate, getWeekday, splitDate } from "../date/calendar-date";
 import type { WallClock } from "../date/time-zone";
+
+import { type Frequency, LAST_ORDINAL, type RepeatRule, type Series } from "./rule";
 
 const ORDINALS = [1, 2, 3, 4] as const;
 
@@ -30,6 +31,11 @@ export function buildRule(freq: Frequency, series: Series, weekStart = 1): Repea
     case "yearly":
       return { ...base, freq, month, monthDay, intervalYears: 1 };
   }
+}
+
+/** The rule without what it records about a moved occurrence of a task. */
+export function omitOccurrenceMove({ resumeTime, movedFiring, ...rule }: RepeatRule): RepeatRule {
+  return rule;
 }
 
 /** The number of days, weeks, months or years between the rule's periods. */

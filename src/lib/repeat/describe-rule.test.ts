@@ -1,6 +1,7 @@
-import { describeRule, describeRuleWithTime } from "./describe-rule";
 import { createRule } from "../../../test/support/rules";
 import { createTimeContext } from "../../../test/support/test-clock";
+
+import { describeRule, describeRuleWithTime } from "./describe-rule";
 
 const region = createTimeContext();
 

@@ -2,10 +2,11 @@ import { plural, selectOrdinal, t } from "@lingui/core/macro";
 
 import type { Region } from "@/ports/clock";
 
-import { getInterval } from "./build-rule";
-import { LAST_ORDINAL, type RepeatRule, type RuleOf } from "./rule";
 import { addCalendarMonths, listWeekdays } from "../date/calendar-date";
 import { formatDate, formatTime, formatWeekday } from "../date/format";
+
+import { getInterval } from "./build-rule";
+import { LAST_ORDINAL, type RepeatRule, type RuleOf } from "./rule";
 
 export function describeWeekdays(weekdays: number[], region: Region): string {
   if (weekdays.length === 7) return t`Every day`;

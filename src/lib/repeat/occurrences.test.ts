@@ -1,5 +1,9 @@
 import fc from "fast-check";
 
+import { generateDate, generateRule } from "../../../test/support/arbitrary-rules";
+import { listMatchingDates } from "../../../test/support/naive-calendar";
+import { createRule } from "../../../test/support/rules";
+
 import {
   countOccurrencesBefore,
   findLastOccurrence,
@@ -7,9 +11,6 @@ import {
   listOccurrences,
 } from "./occurrences";
 import * as sequences from "./sequence";
-import { generateDate, generateRule } from "../../../test/support/arbitrary-rules";
-import { listMatchingDates } from "../../../test/support/naive-calendar";
-import { createRule } from "../../../test/support/rules";
 
 const RANGE = { firstDate: "1990-01-01", lastDate: "2040-01-01" };
 

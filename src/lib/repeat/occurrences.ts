@@ -1,5 +1,3 @@
-import type { RepeatRule } from "./rule";
-import { createSequence, type Sequence } from "./sequence";
 import {
   type CalendarDate,
   type DateRange,
@@ -7,6 +5,9 @@ import {
   MAX_DATE,
   toEpochDay,
 } from "../date/calendar-date";
+
+import type { RepeatRule } from "./rule";
+import { createSequence, type Sequence } from "./sequence";
 
 /** Takes at most one period's steps, whatever the age of the rule. */
 function findIndexOnOrAfter(sequence: Sequence, epochDay: number): number {

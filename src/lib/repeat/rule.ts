@@ -29,8 +29,12 @@ const seriesSchema = z.object({
   count: createCountSchema(MAX_OCCURRENCE_COUNT).nullable().default(null),
   /** Tasks only: the interval restarts on the day the task is completed. */
   afterCompletion: z.boolean().default(false),
-  /** Tasks only: the time that the series returns to after an occurrence that was made all-day. */
-  resumeTime: timeOfDaySchema.optional(),
+  /** Tasks only: the due time that the series returns to after a moved occurrence. Null is all-day. */
+  resumeTime: timeOfDaySchema.nullish(),
+  /** Tasks only: the firing of `originalDate` has moved with the current occurrence. */
+  movedFiring: z
+    .object({ originalDate: calendarDateSchema, date: calendarDateSchema, time: timeOfDaySchema })
+    .optional(),
 });
 
 export const repeatRuleSchema = z.discriminatedUnion("freq", [

@@ -1,5 +1,6 @@
-import { LAST_ORDINAL, type RepeatRule, type RuleOf } from "./rule";
 import { DAY_MS, getWeekStart, toEpochDay } from "../date/calendar-date";
+
+import { LAST_ORDINAL, type RepeatRule, type RuleOf } from "./rule";
 
 /**
  * A rule's pattern as an ascending, randomly accessible sequence of epoch days. It ignores the

@@ -1,8 +1,9 @@
+import { truncateText } from "../text/truncate";
+
 import { type Block, getBlockText, toPlainText } from "./document";
 import { parseHtml } from "./parse-html";
 import { toHtml } from "./to-html";
 import { toMarkdown } from "./to-markdown";
-import { truncateText } from "../text/truncate";
 
 const PREVIEW_LENGTH = 140;
 const PREVIEW_BLOCK_COUNT = 5;

@@ -5,7 +5,7 @@ const HEADING_PREFIXES = { h1: "# ", h2: "## " };
 const WORD_JOINER = "\u2060";
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
-export function escapeMarkdown(text: string): string {
+function escapeMarkdown(text: string): string {
   return text.replace(/[\\`*_[\]<>~|&#]/g, "\\$&");
 }
 

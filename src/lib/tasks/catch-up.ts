@@ -1,8 +1,9 @@
-import { createDue, getDeadline } from "./due";
-import type { TaskDue } from "./task";
 import type { CalendarDate } from "../date/calendar-date";
 import type { TimeContext } from "../date/time-context";
 import { type TimeOfDay, toWallClock } from "../date/time-zone";
+
+import { createDue, getDeadline } from "./due";
+import type { TaskDue } from "./task";
 
 /** `droppedTime` is the task's time of day when the move made the task all-day. */
 type MovedDue = { due: TaskDue; droppedTime: TimeOfDay | null };

@@ -1,5 +1,6 @@
-import type { TaskDraft } from "./task";
 import { getNameKey, memberSchema, type Tag } from "../tags/tag";
+
+import type { TaskDraft } from "./task";
 
 const OPEN_BOX = "☐";
 const TICKED_BOX = "☑";

@@ -1,5 +1,6 @@
-import { getDueGroup } from "./due";
 import { createTimeContext, parseWallClock } from "../../../test/support/test-clock";
+
+import { getDueGroup } from "./due";
 
 describe.each(["America/Los_Angeles", "Pacific/Auckland"])("an all-day task in %s", (timeZone) => {
   test.each([

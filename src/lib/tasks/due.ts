@@ -1,8 +1,9 @@
-import type { TaskDue } from "./task";
 import { type CalendarDate, countDaysBetween } from "../date/calendar-date";
 import { formatInstant, formatRelativeDate } from "../date/format";
 import type { TimeContext } from "../date/time-context";
 import { getDayEnd, type TimeOfDay, toInstant, toWallClock } from "../date/time-zone";
+
+import type { TaskDue } from "./task";
 
 export type DueGroup = "overdue" | "today" | "tomorrow" | "week" | "later" | "undated";
 

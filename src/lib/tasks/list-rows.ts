@@ -1,7 +1,8 @@
+import type { TimeContext } from "../date/time-context";
+
 import { type DueGroup, getDueGroup } from "./due";
 import { sortTasks, type TaskSortKey } from "./order";
 import type { TaskDraft, TaskSummary } from "./task";
-import type { TimeContext } from "../date/time-context";
 
 export type TaskGroup = DueGroup | "completed";
 

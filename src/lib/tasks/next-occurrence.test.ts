@@ -1,7 +1,8 @@
-import { findNextOccurrence } from "./next-occurrence";
 import { formatTestDue, parseTestDue } from "../../../test/support/format-due";
 import { createRule } from "../../../test/support/rules";
 import { createTimeContext } from "../../../test/support/test-clock";
+
+import { findNextOccurrence } from "./next-occurrence";
 
 const TIME_ZONE = "America/New_York";
 const MONDAYS = { freq: "weekly", weekdays: [1] };

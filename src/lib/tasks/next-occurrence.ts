@@ -1,18 +1,20 @@
-import { createDue, getDeadline, getDueDate } from "./due";
-import type { TaskDue } from "./task";
 import { addCalendarDays, type CalendarDate, getLaterDate } from "../date/calendar-date";
 import type { TimeContext } from "../date/time-context";
 import { type Instant, type TimeOfDay, toInstant, toWallClock } from "../date/time-zone";
-import { buildRule, changeInterval, getInterval } from "../repeat/build-rule";
+import { buildRule, changeInterval, getInterval, omitOccurrenceMove } from "../repeat/build-rule";
 import { iterateOccurrences } from "../repeat/occurrences";
 import type { RepeatRule } from "../repeat/rule";
+
+import { createDue, getDeadline, getDueDate } from "./due";
+import type { TaskDue } from "./task";
 
 type RepeatingTask = TaskDue & { rule: RepeatRule; previousDueAt: Instant | null };
 type NextOccurrence = { due: TaskDue; rule: RepeatRule; silentThrough: CalendarDate };
 
 /** The wall-clock time of the next occurrence, or null if it is all-day. */
 function getSeriesTime(task: RepeatingTask, timeZone: string): TimeOfDay | null {
-  if (task.dueDate !== null) return task.rule.resumeTime ?? null;
+  if (task.rule.resumeTime !== undefined) return task.rule.resumeTime;
+  if (task.dueDate !== null) return null;
   if (task.dueAt === null) return task.rule.time;
 
   // A 02:30 task is due at 03:30 on the day the clocks go forward, and returns to 02:30 after it.
@@ -32,7 +34,7 @@ export function findNextOccurrence(
   task: RepeatingTask,
   { now, today, timeZone }: TimeContext,
 ): NextOccurrence | null {
-  const { resumeTime: _resumeTime, ...seriesRule } = task.rule;
+  const seriesRule = omitOccurrenceMove(task.rule);
   const { afterCompletion, count } = seriesRule;
   const rule = afterCompletion ? restartRule(seriesRule, today) : seriesRule;
   const currentDate = afterCompletion ? today : (getDueDate(task, timeZone) ?? today);

@@ -1,7 +1,8 @@
+import type { TimeContext } from "../date/time-context";
+
 import { getDeadline, isPastDue } from "./due";
 import { PRIORITIES } from "./priority";
 import type { TaskSummary } from "./task";
-import type { TimeContext } from "../date/time-context";
 
 /** Tasks sort ascending by each number in turn. The task list queries use the same orders. */
 export type TaskSortKey = (task: TaskSummary, timeContext: TimeContext) => number[];

@@ -1,7 +1,6 @@
 import { t } from "@lingui/core/macro";
 import * as z from "zod";
 
-import { PRIORITIES, type Priority } from "./priority";
 import { reminderListSchema } from "../reminders/reminder";
 import type { RepeatRule } from "../repeat/rule";
 import {
@@ -11,6 +10,8 @@ import {
   instantSchema,
   titleSchema,
 } from "../validation/fields";
+
+import { PRIORITIES, type Priority } from "./priority";
 
 export const MAX_NOTES_LENGTH = 100_000;
 

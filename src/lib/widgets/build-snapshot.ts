@@ -2,13 +2,14 @@ import { pick } from "es-toolkit";
 
 import { type ColourScheme, getPalette } from "@/theme/palette";
 
-import { buildReminderTimeline } from "./reminder-timeline";
-import { type WidgetSnapshotInput, widgetSnapshotSchema } from "./snapshot";
-import { buildTaskTimeline } from "./task-timeline";
 import type { TimeContext } from "../date/time-context";
 import type { ActiveReminder } from "../reminders/firings";
 import type { Settings } from "../settings/settings";
 import type { TaskSummary } from "../tasks/task";
+
+import { buildReminderTimeline } from "./reminder-timeline";
+import { type WidgetSnapshotInput, widgetSnapshotSchema } from "./snapshot";
+import { buildTaskTimeline } from "./task-timeline";
 
 export type WidgetSources = {
   openTasks: TaskSummary[];

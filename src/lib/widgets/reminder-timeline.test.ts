@@ -1,11 +1,12 @@
 import { range } from "es-toolkit";
 
-import { buildReminderTimeline } from "./reminder-timeline";
-import { getCurrentEntry } from "./timeline";
 import { createTimeContext, parseWallClock } from "../../../test/support/test-clock";
 import { MINUTE_MS } from "../date/calendar-date";
 import { createReminderDraft, DIARY_PROMPT_ID } from "../reminders/reminder";
 import { repeatRuleSchema } from "../repeat/rule";
+
+import { buildReminderTimeline } from "./reminder-timeline";
+import { getCurrentEntry } from "./timeline";
 
 const NOON = parseWallClock("2027-01-07T12:00");
 

@@ -1,11 +1,12 @@
 import { t } from "@lingui/core/macro";
 
-import type { WidgetRow, WidgetTimeline } from "./snapshot";
-import { buildEntries, type EntryContent } from "./timeline";
 import { formatInstant } from "../date/format";
 import type { TimeContext } from "../date/time-context";
 import { type ActiveReminder, type Firing, listEarliestFirings } from "../reminders/firings";
 import { getFiringPayload, getReminderPath, getReminderTitle } from "../reminders/notification";
+
+import type { WidgetRow, WidgetTimeline } from "./snapshot";
+import { buildEntries, type EntryContent } from "./timeline";
 
 const REMINDER_ROW_COUNT = 3;
 /** Bounds the snapshot's size. The notification queue runs out after as many firings. */

@@ -1,8 +1,9 @@
-import { buildTaskTimeline } from "./task-timeline";
-import { getCurrentEntry } from "./timeline";
 import { createTimeContext, parseWallClock } from "../../../test/support/test-clock";
 import { summarizeNewTask } from "../tasks/list-rows";
 import { createTaskDraft } from "../tasks/task";
+
+import { buildTaskTimeline } from "./task-timeline";
+import { getCurrentEntry } from "./timeline";
 
 function createTask(title, fields) {
   return summarizeNewTask(createTaskDraft(title, { title, ...fields }), 0);

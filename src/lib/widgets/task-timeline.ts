@@ -1,7 +1,5 @@
 import { t } from "@lingui/core/macro";
 
-import type { WidgetRow, WidgetTimeline } from "./snapshot";
-import { buildEntries, type EntryContent } from "./timeline";
 import { formatDate, formatInstantTime } from "../date/format";
 import type { TimeContext } from "../date/time-context";
 import { getDayEnd } from "../date/time-zone";
@@ -9,6 +7,9 @@ import { getItemPath } from "../items/item";
 import { formatDue, getDeadline, getDueDate, isPastDue } from "../tasks/due";
 import { getTodaySortKey, sortTasks } from "../tasks/order";
 import type { TaskSummary } from "../tasks/task";
+
+import type { WidgetRow, WidgetTimeline } from "./snapshot";
+import { buildEntries, type EntryContent } from "./timeline";
 
 export const TASK_ROW_COUNT = 5;
 

@@ -1,10 +1,11 @@
 import { t } from "@lingui/core/macro";
 import { isEqual, range } from "es-toolkit";
 
-import type { WidgetEntry, WidgetTimeline } from "./snapshot";
 import { addCalendarDays } from "../date/calendar-date";
 import type { TimeContext } from "../date/time-context";
 import { getDayStart, type Instant, toWallClock } from "../date/time-zone";
+
+import type { WidgetEntry, WidgetTimeline } from "./snapshot";
 
 /** Today and the seven days after it. */
 const TIMELINE_DAY_COUNT = 8;

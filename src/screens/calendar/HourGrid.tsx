@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 
 import { ThemedText } from "@/components/basics/ThemedText";
 import { describeSpanTimes } from "@/components/calendar/describe-item";
+import { FLOATING_LIST_STYLE } from "@/components/layout/FloatingButtonArea";
 import { defineStyles } from "@/hooks/use-styles";
 import { useTimeContext } from "@/hooks/use-time-context";
 import { type GridDrop, resolveTimedDrop } from "@/lib/calendar/grid-drag";
@@ -11,7 +12,6 @@ import { getSpanInterval, layoutTimedItems } from "@/lib/calendar/timed-layout";
 import { listDates } from "@/lib/date/calendar-date";
 import { formatHour } from "@/lib/date/format";
 import { toWallClock } from "@/lib/date/time-zone";
-import { FLOATING_LIST_STYLE } from "@/components/layout/FloatingButtonArea";
 
 import type { GridPartProps } from "./AllDayRow";
 import { DragSurface } from "./DragSurface";

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { useId } from "react";
+import { useId, useState } from "react";
 
 import { DiaryGuard } from "@/components/diary-lock/DiaryGuard";
 import { ItemFallback } from "@/components/layout/ItemFallback";
@@ -18,11 +18,11 @@ type EditEntryScreenProps = {
 };
 
 function EntryLoader({ id, newEntryDate }: EditEntryScreenProps) {
-  const query = useReadEntryDraftQuery({ id, readKey: useId() });
-  const emptyEntry = newEntryDate
-    ? { id, date: newEntryDate, bodyHtml: "", mood: null }
-    : undefined;
-  const entry = query.currentData === null ? emptyEntry : query.currentData;
+  const [emptyDraft] = useState(
+    newEntryDate ? { id, date: newEntryDate, bodyHtml: "", mood: null } : null,
+  );
+  const query = useReadEntryDraftQuery({ id, emptyDraft, readKey: useId() });
+  const entry = query.currentData;
   if (!entry) return <ItemFallback query={query} title={t`Diary`} />;
   return <EntryEditor initialDraft={entry} isNew={newEntryDate !== undefined} />;
 }

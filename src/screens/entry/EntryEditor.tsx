@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { KeyboardController, useKeyboardState } from "react-native-keyboard-controller";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { IconButton } from "@/components/basics/IconButton";
 import { LazyRichTextEditor } from "@/components/editor/LazyRichTextEditor";
@@ -43,7 +43,7 @@ export function EntryEditor({
           <IconButton
             icon="happy-outline"
             label={t`Date and mood`}
-            onPress={KeyboardController.dismiss}
+            onPress={() => editorRef.current?.blurText()}
           />
         )}
         <ReminderButton ensureSaved={session.ensureSaved} owner={owner} />

@@ -18,10 +18,11 @@ type RepeatSheetProps = { event: EventDraft; onChange(rule: RepeatRule | null): 
 export function RepeatSheet({ event, onChange }: RepeatSheetProps) {
   const region = useTimeContext();
   const closeOverlay = useCloseOverlay();
-  const [rule, setRule] = useState(
+  const [initialRule] = useState(
     event.rule ??
       buildRule("weekly", createEndlessSeries(getSpanStart(event.span)), region.firstWeekday),
   );
+  const [rule, setRule] = useState(initialRule);
   const validRule = repeatRuleSchema.safeParse(rule).data;
 
   function submitRule(result: RepeatRule | null) {
@@ -30,7 +31,11 @@ export function RepeatSheet({ event, onChange }: RepeatSheetProps) {
   }
 
   return (
-    <Sheet onConfirm={() => validRule && submitRule(validRule)} title={t`Repeat`}>
+    <Sheet
+      isDirty={rule !== initialRule}
+      onConfirm={() => validRule && submitRule(validRule)}
+      title={t`Repeat`}
+    >
       <RepeatEditor onChange={setRule} rule={rule} />
       {validRule && <SchedulePreview lines={[]} summary={describeRule(validRule, region)} />}
       <Button label={t`Don't repeat`} onPress={() => submitRule(null)} />

@@ -31,7 +31,7 @@ export function LinkTasksSheet({
   }
 
   return (
-    <Sheet onConfirm={confirmTasks} title={t`Link tasks`}>
+    <Sheet isDirty={selectedTasks !== value} onConfirm={confirmTasks} title={t`Link tasks`}>
       <SearchField label={t`Search tasks`} onSearch={setSearchQuery} />
       {tasks?.map((task) => (
         <OptionRow

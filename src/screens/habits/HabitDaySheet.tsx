@@ -1,10 +1,10 @@
 import { t } from "@lingui/core/macro";
 
+import type { HabitDayChange } from "@/commands/habits";
 import { ChipChoice } from "@/components/forms/ChipChoice";
 import { PickerRow } from "@/components/forms/DateTimeRow";
 import { FieldError } from "@/components/forms/FieldError";
 import { Sheet } from "@/components/overlays/Sheet";
-import type { HabitDayChange } from "@/commands/habits";
 import { useCommand } from "@/hooks/use-command";
 import { useDraft } from "@/hooks/use-draft";
 import { useCloseOverlay } from "@/hooks/use-overlay";

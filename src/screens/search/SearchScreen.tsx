@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { Fragment, useState } from "react";
 
+import { Button } from "@/components/basics/Button";
 import { UnlockDiaryRow } from "@/components/diary-lock/UnlockDiaryRow";
 import { useIsDiaryOpen } from "@/components/diary-lock/use-diary-lock";
 import { SearchField } from "@/components/forms/SearchField";
@@ -11,7 +12,6 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { SectionHeading } from "@/components/layout/SectionHeading";
 import { TopBar } from "@/components/layout/TopBar";
-import { Button } from "@/components/basics/Button";
 
 import { SearchHitRow } from "./SearchHitRow";
 import { useSearchGroups } from "./use-search-groups";

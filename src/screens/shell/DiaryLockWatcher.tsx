@@ -47,6 +47,9 @@ function UnlockedDiaryWatcher() {
 
 /** Locks the diary when the user leaves the screen that unlocked it. */
 export function DiaryLockWatcher() {
+  const { diaryGate } = useServices();
+  // The gate outlives the navigator, which Android unmounts when it recreates the activity.
+  useEffect(() => diaryGate.lockDiary, [diaryGate]);
   return useDiaryLockState() === "unlocked" ? <UnlockedDiaryWatcher /> : null;
 }
 

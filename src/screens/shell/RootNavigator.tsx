@@ -30,7 +30,8 @@ export function RootNavigator() {
   return (
     <ThemeProvider value={{ ...baseTheme, colors }}>
       <OverlayProvider resetKey={pathname}>
-        <Stack screenOptions={{ headerShown: false }} />
+        {/* On iOS 26, any pan to the right would close a form or an editor. */}
+        <Stack screenOptions={{ fullScreenGestureEnabled: false, headerShown: false }} />
       </OverlayProvider>
       <DiaryLockWatcher />
     </ThemeProvider>

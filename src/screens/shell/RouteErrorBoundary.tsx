@@ -5,7 +5,7 @@ import { useServices } from "@/hooks/use-services";
 
 import { CrashScreen } from "./CrashScreen";
 
-/** `retry` mounts the root navigator afresh, on Today, so a broken screen cannot trap the user. */
+/** `retry` remounts the root navigator on Today, so the user can always leave a broken screen. */
 export function RouteErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   const { diaryGate } = useServices();
 

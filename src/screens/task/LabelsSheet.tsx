@@ -21,7 +21,7 @@ export function LabelsSheet({ value, onChange }: LabelsSheetProps) {
   const closeOverlay = useCloseOverlay();
   const { tags: labels } = useTags("label");
   const [selectedIds, setSelectedIds] = useState(value);
-  const { draft, updateDraft, errors, setErrors } = useDraft({ name: "" });
+  const { draft, updateDraft, errors, setErrors, isDirty } = useDraft({ name: "" });
   const saveLabel = useCommand(tagCommands.saveLabel, setErrors);
 
   /** Selects the label with the typed name, creating it if needed. Resolves to null on failure. */
@@ -49,7 +49,11 @@ export function LabelsSheet({ value, onChange }: LabelsSheetProps) {
   }
 
   return (
-    <Sheet onConfirm={confirmLabels} title={t`Labels`}>
+    <Sheet
+      isDirty={isDirty || xor(selectedIds, value).length > 0}
+      onConfirm={confirmLabels}
+      title={t`Labels`}
+    >
       <AddField
         error={errors.name}
         label={t`New label`}

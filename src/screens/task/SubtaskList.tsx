@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { type ReactNode, useRef } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, type ScrollView, StyleSheet } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import type { FlatList } from "react-native-gesture-handler";
 
@@ -30,7 +30,9 @@ export function SubtaskList({ form, header, footer }: SubtaskListProps) {
   }
 
   function revealAddField() {
-    if (hasAddedRef.current) listRef.current?.scrollToEnd();
+    // The list's own scrollToEnd ignores the keyboard's inset on iOS.
+    const scrollView = listRef.current?.getNativeScrollRef() as ScrollView | undefined;
+    if (hasAddedRef.current) scrollView?.scrollToEnd();
     hasAddedRef.current = false;
   }
 

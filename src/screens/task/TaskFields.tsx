@@ -13,7 +13,8 @@ import { listPriorityChoices } from "@/components/tasks/priority-choices";
 import { useTimeContext } from "@/hooks/use-time-context";
 import { getTaskAnchor } from "@/lib/reminders/firing-times";
 import { formatDue } from "@/lib/tasks/due";
-import { getPriorityName } from "@/lib/tasks/task";
+import { moveCurrentFiring } from "@/lib/tasks/moved-firing";
+import { getPriorityName, type TaskDue } from "@/lib/tasks/task";
 
 import { AssigneeSheet } from "./AssigneeSheet";
 import { GoalRow } from "./GoalRow";
@@ -26,6 +27,17 @@ export function TaskFields({ form: { draft, errors, updateDraft }, isNew }: Task
   const timeContext = useTimeContext();
   const labels = useTags("label").tags.filter((label) => draft.labelIds.includes(label.id));
   const assignee = useTags("member").findTag(draft.assigneeId);
+
+  function changeDue(due: TaskDue) {
+    // A time that is set in the form holds for the later occurrences too.
+    const reminders = draft.reminders.map((reminder) => {
+      if (!reminder.rule) return reminder;
+      const { resumeTime, ...rule } = reminder.rule;
+      return { ...reminder, rule: moveCurrentFiring(rule, draft, due, timeContext.timeZone) };
+    });
+    updateDraft({ ...due, reminders });
+  }
+
   return (
     <>
       <TitleField
@@ -41,7 +53,7 @@ export function TaskFields({ form: { draft, errors, updateDraft }, isNew }: Task
         value={draft.notes}
       />
       <SheetRow icon="calendar-outline" label={t`Due`} value={formatDue(draft, timeContext)}>
-        <DueSheet onChange={updateDraft} title={t`Due`} value={draft} />
+        <DueSheet onChange={changeDue} title={t`Due`} value={draft} />
       </SheetRow>
       <ReminderRows
         onChange={(reminders) => updateDraft({ reminders })}

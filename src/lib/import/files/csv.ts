@@ -2,9 +2,10 @@ import { t } from "@lingui/core/macro";
 import { isEqual, memoize } from "es-toolkit";
 import Papa from "papaparse";
 
-import { getFileName } from "./source-file";
 import { createFileError } from "../../backup/format";
 import { formatDetail } from "../details";
+
+import { getFileName } from "./source-file";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 /** The header has to end within this many characters. */

@@ -1,7 +1,8 @@
-import { readSourceText } from "./source-file";
-import { listZipFiles } from "./zip";
 import { createZip } from "../../../../test/other-apps/fixtures";
 import { createReadableFile } from "../../../../test/support/memory-files";
+
+import { readSourceText } from "./source-file";
+import { listZipFiles } from "./zip";
 
 /** "a.txt" holding "Hello", written by `zip -X -fz`. */
 const ZIP64_BASE64 =

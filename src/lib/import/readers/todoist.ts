@@ -2,7 +2,6 @@ import { t } from "@lingui/core/macro";
 import { attempt, compact } from "es-toolkit";
 import * as z from "zod";
 
-import { createTodoistDateReader, type TodoistDateReader } from "./todoist-date";
 import type { Priority } from "../../tasks/priority";
 import { formatDetail, joinLines, joinParagraphs } from "../details";
 import { type CsvRow, describeRow, readCodeCell } from "../files/csv";
@@ -18,6 +17,8 @@ import {
 } from "../imported-item";
 import { parseMarkdown } from "../markup";
 import { listWarnings } from "../warnings";
+
+import { createTodoistDateReader, type TodoistDateReader } from "./todoist-date";
 
 export const TODOIST_COLUMNS = ["TYPE", "CONTENT", "PRIORITY", "INDENT"];
 

@@ -3,11 +3,6 @@ import { pick } from "es-toolkit";
 
 import { SWATCHES } from "@/theme/palette";
 
-import { fitTitle } from "./fit-text";
-import type { ItemRecords, RecordContext } from "./record-context";
-import { buildReminders } from "./reminder-records";
-import { buildTaskRecords } from "./task-records";
-import { buildEntryRecords, buildNoteRecords, fitNotes } from "./writing-records";
 import { getEarlierDate } from "../../date/calendar-date";
 import { getDayStart } from "../../date/time-zone";
 import { MAX_HABIT_NAME_LENGTH } from "../../habits/habit";
@@ -20,6 +15,12 @@ import {
   type ImportedItem,
 } from "../imported-item";
 import { listWarnings } from "../warnings";
+
+import { fitTitle } from "./fit-text";
+import type { ItemRecords, RecordContext } from "./record-context";
+import { buildReminders } from "./reminder-records";
+import { buildTaskRecords } from "./task-records";
+import { buildEntryRecords, buildNoteRecords, fitNotes } from "./writing-records";
 
 function buildEventRecords(item: ImportedEvent, context: RecordContext): ItemRecords {
   const { title, overflow } = fitTitle(item.title);

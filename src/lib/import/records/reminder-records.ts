@@ -1,6 +1,5 @@
 import { compact, partition, uniqBy } from "es-toolkit";
 
-import type { RecordContext } from "./record-context";
 import { ALL_DAY_ANCHOR_MINUTES } from "../../icalendar/date-value";
 import {
   createReminderDraft,
@@ -12,6 +11,8 @@ import {
 import type { RepeatRule } from "../../repeat/rule";
 import type { ImportedAlarm } from "../imported-item";
 import { listWarnings } from "../warnings";
+
+import type { RecordContext } from "./record-context";
 
 type ReminderSource = ReminderTarget & {
   alarms: ImportedAlarm[];

@@ -2,7 +2,6 @@ import { mapValues } from "es-toolkit";
 
 import { SWATCHES } from "@/theme/palette";
 
-import { fitTitle } from "./fit-text";
 import {
   getNameKey,
   type Label,
@@ -10,6 +9,8 @@ import {
   type Tag,
   type TagKind,
 } from "../../tags/tag";
+
+import { fitTitle } from "./fit-text";
 
 const COLOURS = Object.values(SWATCHES);
 

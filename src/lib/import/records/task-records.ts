@@ -1,11 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { compact, difference, pick, uniq } from "es-toolkit";
 
-import { fitTitle } from "./fit-text";
-import type { ItemRecords, RecordContext } from "./record-context";
-import { buildReminders } from "./reminder-records";
-import { fitTagName } from "./tag-resolver";
-import { fitNotes } from "./writing-records";
 import type { TimeContext } from "../../date/time-context";
 import { describeRule } from "../../repeat/describe-rule";
 import { getPriorityName } from "../../tasks/task";
@@ -13,6 +8,12 @@ import { formatDetail, formatFixedDue, joinLines, joinParagraphs } from "../deta
 import type { ImportedTask } from "../imported-item";
 import { type Descendant, listDescendants } from "../task-tree";
 import { listWarnings } from "../warnings";
+
+import { fitTitle } from "./fit-text";
+import type { ItemRecords, RecordContext } from "./record-context";
+import { buildReminders } from "./reminder-records";
+import { fitTagName } from "./tag-resolver";
+import { fitNotes } from "./writing-records";
 
 /** `details` is the text of every field that a subtask lacks. */
 type FlatSubtask = { title: string; done: boolean; assigneeName: string; details: string };

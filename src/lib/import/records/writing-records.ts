@@ -1,8 +1,5 @@
 import { t } from "@lingui/core/macro";
 
-import { fitTitle } from "./fit-text";
-import type { ItemRecords, RecordContext } from "./record-context";
-import { fitTagName } from "./tag-resolver";
 import type { Instant } from "../../date/time-zone";
 import { parsePlainText } from "../../rich-text/document";
 import { toHtml } from "../../rich-text/to-html";
@@ -11,6 +8,10 @@ import { truncateText } from "../../text/truncate";
 import { appendDetails, formatDetail } from "../details";
 import { createImportedNote, type ImportedEntry, type ImportedNote } from "../imported-item";
 import { listWarnings } from "../warnings";
+
+import { fitTitle } from "./fit-text";
+import type { ItemRecords, RecordContext } from "./record-context";
+import { fitTagName } from "./tag-resolver";
 
 function resolveTimestamps({ createdAt, updatedAt }: ImportedNote | ImportedEntry, now: Instant) {
   return { createdAt: createdAt ?? now, updatedAt: updatedAt ?? createdAt ?? now, deletedAt: null };

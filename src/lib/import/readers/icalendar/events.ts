@@ -2,16 +2,6 @@ import { t } from "@lingui/core/macro";
 import { compact, uniq } from "es-toolkit";
 import type ICAL from "ical.js";
 
-import { getRuleText, getText, isCancelled, listTexts } from "./components";
-import {
-  type CalendarContext,
-  type CalendarTime,
-  createComponentId,
-  getTime,
-  listTimes,
-  readAlarms,
-  readNotes,
-} from "./properties";
 import {
   addCalendarDays,
   type CalendarDate,
@@ -33,6 +23,17 @@ import {
   type SkippedItem,
 } from "../../imported-item";
 import { listWarnings } from "../../warnings";
+
+import { getRuleText, getText, isCancelled, listTexts } from "./components";
+import {
+  type CalendarContext,
+  type CalendarTime,
+  createComponentId,
+  getTime,
+  listTimes,
+  readAlarms,
+  readNotes,
+} from "./properties";
 
 export type EventRecord = {
   item: ImportedEvent | SkippedItem;

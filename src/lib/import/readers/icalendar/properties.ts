@@ -2,8 +2,6 @@ import { t } from "@lingui/core/macro";
 import { compact, partition, uniq } from "es-toolkit";
 import type ICAL from "ical.js";
 
-import { getText, listPropertyValues, listTexts } from "./components";
-import type { ZonedInstant, ZoneResolver } from "./zones";
 import { MINUTE_MS } from "../../../date/calendar-date";
 import {
   type DateValue,
@@ -16,6 +14,9 @@ import { formatDetail, joinLines, joinParagraphs } from "../../details";
 import type { ImportedAlarm, ReaderContext } from "../../imported-item";
 import { parseTextWithTags } from "../../markup";
 import { listWarnings } from "../../warnings";
+
+import { getText, listPropertyValues, listTexts } from "./components";
+import type { ZonedInstant, ZoneResolver } from "./zones";
 
 // The properties that events and tasks share.
 

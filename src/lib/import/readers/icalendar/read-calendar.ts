@@ -1,10 +1,5 @@
 import { compact, partition } from "es-toolkit";
 
-import { parseComponent, splitComponents } from "./components";
-import { type EventRecord, linkEvents, readEvent } from "./events";
-import type { CalendarContext } from "./properties";
-import { readTodo } from "./todos";
-import { createZoneResolver } from "./zones";
 import { createDamagedFileError } from "../../files/source-file";
 import {
   createSkippedItem,
@@ -13,6 +8,12 @@ import {
   type SkippedItem,
 } from "../../imported-item";
 import { linkTasks, type TaskNode } from "../../task-tree";
+
+import { parseComponent, splitComponents } from "./components";
+import { type EventRecord, linkEvents, readEvent } from "./events";
+import type { CalendarContext } from "./properties";
+import { readTodo } from "./todos";
+import { createZoneResolver } from "./zones";
 
 /** Resolves to null if `text` is not an iCalendar file. */
 export async function readCalendar(

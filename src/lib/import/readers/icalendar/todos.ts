@@ -1,6 +1,14 @@
 import { t } from "@lingui/core/macro";
 import type ICAL from "ical.js";
 
+import type { Priority } from "../../../tasks/priority";
+import type { TaskDue } from "../../../tasks/task";
+import { formatDetail, formatFixedDue } from "../../details";
+import { createImportedTask } from "../../imported-item";
+import { NO_DUE, readTaskRule } from "../../task-schedule";
+import type { TaskNode } from "../../task-tree";
+import { listWarnings } from "../../warnings";
+
 import { getRuleText, getText, isCancelled, listPropertyValues, listTexts } from "./components";
 import {
   type CalendarContext,
@@ -11,13 +19,6 @@ import {
   readAlarms,
   readNotes,
 } from "./properties";
-import type { Priority } from "../../../tasks/priority";
-import type { TaskDue } from "../../../tasks/task";
-import { formatDetail, formatFixedDue } from "../../details";
-import { createImportedTask } from "../../imported-item";
-import { NO_DUE, readTaskRule } from "../../task-schedule";
-import type { TaskNode } from "../../task-tree";
-import { listWarnings } from "../../warnings";
 
 function readPriority(component: ICAL.Component): Priority {
   const level = Number(getText(component, "priority"));

@@ -1,10 +1,11 @@
 import { attempt, memoize, range } from "es-toolkit";
 import ICAL from "ical.js";
 
-import { getText } from "./components";
 import { addCalendarDays } from "../../../date/calendar-date";
 import { type Instant, isKnownTimeZone, toInstant, type WallClock } from "../../../date/time-zone";
 import { ZONE_BY_WINDOWS_NAME } from "../../../icalendar/windows-zones";
+
+import { getText } from "./components";
 
 /** Unless `isZoneKnown`, `timeZone` is the device's. */
 export type ZonedInstant = { instant: Instant; timeZone: string; isZoneKnown: boolean };
