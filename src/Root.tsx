@@ -1,4 +1,4 @@
-import { once } from "es-toolkit";
+import { noop, once } from "es-toolkit";
 import { ExpoRoot } from "expo-router";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -18,7 +18,11 @@ import { createStore } from "@/store/create-store";
 
 /** Returns the root component. The store outlives it, as Android remounts it with each activity. */
 export function createRoot(services: Services, viewPorts: ViewPorts) {
-  const getStore = once(() => createStore(services));
+  const getStore = once(() => {
+    // The file opens on another thread during the first render. `StartupGate` reports a failure.
+    services.database.open().catch(noop);
+    return createStore(services);
+  });
 
   return function Root() {
     const { store, persistor } = getStore();

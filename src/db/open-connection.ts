@@ -33,8 +33,11 @@ export async function openConnection(
 ): Promise<SqlConnection> {
   const connection = await ports.databaseFile.open();
   try {
-    // With foreign keys on, a migration that rebuilds a table would cascade-delete its children.
-    await connection.execute("PRAGMA busy_timeout = 5000; PRAGMA foreign_keys = OFF");
+    // Large pages hold several notes each, so a search reads fewer. With foreign keys on, a
+    // migration that rebuilds a table would cascade-delete its children.
+    await connection.execute(
+      "PRAGMA busy_timeout = 5000; PRAGMA page_size = 16384; PRAGMA foreign_keys = OFF",
+    );
     await prepareSchema(ports, connection, scripts);
     await connection.execute(
       "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON",

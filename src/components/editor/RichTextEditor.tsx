@@ -15,7 +15,7 @@ import { useViewPorts } from "@/hooks/use-services";
 import { usePalette } from "@/hooks/use-styles";
 
 import { createContentBridge } from "./content-bridge";
-import { buildEditorCss, createFormatBridges, EDITOR_PAGE } from "./editor-page";
+import { buildEditorCss, createFormatBridges, createLabelBridge, EDITOR_PAGE } from "./editor-page";
 import { EditorToolbar, type ToolbarOptions } from "./EditorToolbar";
 import type { EditorHandle } from "./use-editor-session";
 
@@ -47,6 +47,7 @@ function EditorInstance({
   const [content] = useState(() => createContentBridge(html, onChange));
   const [bridgeExtensions] = useState(() => [
     ...createFormatBridges(placeholder, palette),
+    createLabelBridge(placeholder),
     content.bridge,
   ]);
   const editor = useEditorBridge({

@@ -1,7 +1,10 @@
 import {
   BoldBridge,
+  BridgeExtension,
   BulletListBridge,
   CoreBridge,
+  CoreEditorActionType,
+  type CoreMessages,
   editorHtml,
   HardBreakBridge,
   HeadingBridge,
@@ -47,6 +50,23 @@ export function buildEditorCss(palette: Palette): string {
     li p { margin: 0; }
     .ProseMirror .is-editor-empty:first-child::before { color: ${palette.quietText}; }
   `;
+}
+
+/** TenTap gives its text box no name for screen readers. */
+export function createLabelBridge(label: string) {
+  return new BridgeExtension<object, object, CoreMessages>({
+    forceName: "label",
+    onEditorMessage({ type }, editor) {
+      if (type === CoreEditorActionType.EditorReady) {
+        editor.injectJS(`
+          document.getElementById("root").setAttribute("role", "region");
+          for (const element of document.querySelectorAll("#root, .ProseMirror"))
+            element.setAttribute("aria-label", ${JSON.stringify(label)});
+        `);
+      }
+      return false;
+    },
+  });
 }
 
 /** Typed or pasted `*x*` and `# 1` stay text. */

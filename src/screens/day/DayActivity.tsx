@@ -1,4 +1,4 @@
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 
 import { Chip } from "@/components/basics/Chip";
@@ -33,9 +33,24 @@ export function DayActivity({ date }: { date: CalendarDate }) {
       <Card>
         <Figures
           figures={[
-            { label: t`Events`, value: String(events.length) },
-            { label: t`Tasks finished`, value: String(completedTasks.length) },
-            { label: t`Habits checked`, value: String(checkedHabits.length) },
+            {
+              label: plural(events.length, { one: "Event", other: "Events" }),
+              value: String(events.length),
+            },
+            {
+              label: plural(completedTasks.length, {
+                one: "Task finished",
+                other: "Tasks finished",
+              }),
+              value: String(completedTasks.length),
+            },
+            {
+              label: plural(checkedHabits.length, {
+                one: "Habit checked",
+                other: "Habits checked",
+              }),
+              value: String(checkedHabits.length),
+            },
           ]}
         />
       </Card>
