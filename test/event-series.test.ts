@@ -6,7 +6,11 @@ import { toWallClock } from "@/lib/date/time-zone";
 import { createTimedSpan } from "@/lib/events/edit-event";
 import { buildRule, createEndlessSeries } from "@/lib/repeat/build-rule";
 
-import { listPendingTimes } from "./support/notifications";
+import {
+  listPendingTimes,
+  pressNotificationButton,
+  settleReminders,
+} from "./support/notifications";
 import { createReminder } from "./support/reminders";
 import { DEFAULT_TIME_ZONE, parseWallClock } from "./support/test-clock";
 import { createTestId, createTestServices } from "./support/test-services";
@@ -24,7 +28,7 @@ const runQuery = (select, input) =>
   services.database.read((reader) => select(reader, input, readTimeContext(services.ports.clock)));
 
 async function listStarts() {
-  const range = { firstDate: "2027-03-01", lastDate: "2027-05-31" };
+  const range = { firstDate: "2027-03-01", lastDate: "2027-06-30" };
   return (await runQuery(selectCalendarItems, { range })).map(({ span }) =>
     Object.values(toWallClock(span.startAt, DEFAULT_TIME_ZONE)).join(" ").slice(5),
   );
@@ -99,4 +103,26 @@ test("the last occurrence can move past the end of the series", async () => {
   await moveEvent(services, { id, date: "2027-04-06", scope: "this", span });
 
   expect((await listStarts()).at(-1)).toBe("04-08 09:00");
+});
+
+test("a monthly series that moves into the next month keeps its last occurrence", async () => {
+  const rule = buildRule("monthly", createEndlessSeries({ date: "2027-02-28", time: "09:00" }));
+  await addSeries({
+    span: createSpan("2027-02-28T09:00"),
+    rule: { ...rule, untilDate: "2027-05-28" },
+  });
+  const span = createSpan("2027-03-01T09:00");
+  await moveEvent(services, { id, date: "2027-02-28", scope: "all", span });
+
+  expect((await listStarts()).at(-1)).toBe("06-01 09:00");
+});
+
+test("a snooze survives an edit of its occurrence", async () => {
+  await addSeries({ reminders: [createReminder({ offsetMinutes: 60 })] });
+  await settleReminders(services);
+  services.ports.clock.setWallClock("2027-03-16T08:01");
+  await pressNotificationButton(services, "snooze");
+  await editOccurrence("2027-03-16", "this", { notes: "Bring a calculator" });
+
+  expect((await listPendingTimes(services))[0]).toBe("2027-03-16T08:11");
 });

@@ -147,14 +147,14 @@ describe("the diary lock", () => {
   test("refuses an import if it closes during the confirmation", async () => {
     const services = await createSeededServices({ settings: { diaryLock: true } });
     await services.diaryGate.unlockDiary();
-    async function confirm() {
+    async function confirmImport() {
       services.diaryGate.lockDiary();
       return true;
     }
 
-    await expect(importText(services, await createExport(), { confirm })).rejects.toThrow(
-      DiaryLockedError,
-    );
+    await expect(
+      importText(services, await createExport(), { confirm: confirmImport }),
+    ).rejects.toThrow(DiaryLockedError);
   });
 
   test.each([

@@ -52,7 +52,7 @@ test("a fixed alarm on a one-off task stays fixed", async () => {
   expect(reminders).toMatchObject([{ fireAt: Date.parse("2027-02-01T16:00Z") }]);
 });
 
-test("a fixed alarm at a repeating task's due time rings on every occurrence", async () => {
+test("a fixed alarm at a repeating task's due time fires on every occurrence", async () => {
   const { reminders } = await readDataset(
     createTodo("Pills", "DUE:20270201T160000Z", "RRULE:FREQ=DAILY", FIXED_ALARM),
   );

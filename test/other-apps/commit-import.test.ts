@@ -1,4 +1,5 @@
 import { commitImport, undoImport } from "@/commands/other-apps";
+import { saveReminders } from "@/commands/reminders/save-reminders";
 import { saveLabel } from "@/commands/tags";
 import { completeTask } from "@/commands/tasks/complete-task";
 import { diaryEntries } from "@/db/schema/diary";
@@ -11,6 +12,7 @@ import { labels } from "@/db/schema/tags";
 import { tasks } from "@/db/schema/tasks";
 import { JobCancelledError } from "@/lib/jobs/job";
 
+import { createReminder } from "../support/reminders";
 import { addTask, listTasks } from "../support/tasks";
 import { createTestId, createTestServices } from "../support/test-services";
 
@@ -228,6 +230,16 @@ describe("undo", () => {
     await services.database.write((transaction) =>
       transaction.update(events).set({ notes: "Bring the score" }),
     );
+    expect(await undoLastImport()).toEqual({ removedCount: 0, keptCount: 1 });
+  });
+
+  test("keeps an event that was given a reminder since", async () => {
+    await importFile(services, "calendar.ics", CALENDAR);
+    const [{ id }] = await selectRows(services, events);
+    await saveReminders(services, {
+      target: { targetType: "event", targetId: id },
+      reminders: [createReminder({ offsetMinutes: 45 })],
+    });
     expect(await undoLastImport()).toEqual({ removedCount: 0, keptCount: 1 });
   });
 

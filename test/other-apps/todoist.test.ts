@@ -103,7 +103,7 @@ describe("dates, read on 7 January 2027", () => {
     },
   );
 
-  test("a repeat recurs without ringing", async () => {
+  test("a repeat recurs without firing", async () => {
     const { dataset } = await previewRows({ DATE: "every monday at 4pm" });
     expect(dataset.tasks[0].dueAt).toBe(parseWallClock("2027-01-11T16:00"));
     expect(dataset.reminders).toMatchObject([

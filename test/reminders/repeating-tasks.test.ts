@@ -68,7 +68,7 @@ test("the copy takes the repeating and relative reminders, not a fixed one", asy
   expect(new Set(copy.reminders)).toEqual(new Set([weekly, relative]));
 });
 
-test("nothing rings on the due day of a task completed early", async () => {
+test("nothing fires on the due day of a task completed early", async () => {
   await markDone(
     await addWeeklyTask({ reminders: [weekly, createReminder({ offsetMinutes: 7 * 1440 })] }),
   );
@@ -76,7 +76,7 @@ test("nothing rings on the due day of a task completed early", async () => {
   expect((await listPendingTimes(services))[0]).toBe("2027-01-11T09:00");
 });
 
-test("a copy moved back into its silent days rings on its new due day", async () => {
+test("a copy moved back into its silent days fires on its new due day", async () => {
   await markDone(await addWeeklyTask());
   const [copy] = await readOpenTasks();
   await saveTasks(services, [{ ...copy, ...parseTestDue("2027-01-04T09:00") }]);

@@ -103,7 +103,7 @@ test.each([
   [TORONTO, "2027-01-09T00:30", WINNIPEG, "2027-01-08T23:30"],
   [WINNIPEG, "2027-01-08T23:30", TORONTO, "2027-01-09T00:30"],
 ])(
-  "a one-off task due in %s at %s rings once in %s, at %s",
+  "a one-off task due in %s at %s fires once in %s, at %s",
   async (fromZone, due, toZone, expected) => {
     startIn(fromZone);
     await addTask(services, {

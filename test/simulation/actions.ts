@@ -37,7 +37,10 @@ async function changeTiming(simulation) {
   const reminder = simulation.random.pickOne(item.reminders);
   const kind = ["fireAt", "offsetMinutes", "rule"].find((key) => reminder[key] !== null);
   const timing = drawTiming(simulation, item.type, kind);
+  const { silentThrough } = reminder;
   if (!isEqual(timing[kind], reminder[kind])) Object.assign(reminder, timing, CLEARED_STATE);
+  if (item.type === "task" && kind === "rule" && silentThrough < item.start.date)
+    reminder.silentThrough = silentThrough;
   await saveEditedItem(simulation, item);
 }
 
@@ -61,7 +64,7 @@ async function moveTask(simulation) {
   for (const reminder of task.reminders) {
     if (reminder.offsetMinutes !== null) Object.assign(reminder, CLEARED_STATE);
     if (start.date >= task.start.date) continue;
-    // A task that is moved back rings from its new due day on.
+    // A task that is moved back fires from its new due day on.
     reminder.firedDates = reminder.firedDates.filter((date) => date < start.date);
     if (reminder.silentThrough >= start.date) reminder.silentThrough = addDays(start.date, -1);
   }

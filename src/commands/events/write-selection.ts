@@ -6,7 +6,7 @@ import { selectReminderDrafts } from "@/db/queries/reminder-drafts";
 import { events } from "@/db/schema/events";
 import type { Transaction } from "@/db/transaction";
 import { writeEvent } from "@/db/writes/events";
-import { resetRelativeReminders, writeReminders } from "@/db/writes/reminders";
+import { copySnoozes, resetRelativeReminders, writeReminders } from "@/db/writes/reminders";
 import type { CalendarDate } from "@/lib/date/calendar-date";
 import type { CalendarEvent, EventDraft } from "@/lib/events/event";
 import {
@@ -76,7 +76,16 @@ function splitReminders(
 ) {
   const isSelected = (reminder: ReminderDraft) =>
     isRelativeReminder(reminder) || !stored.some((other) => isEqual(other, reminder));
-  if (scope === "this") return { selected: edited.filter(isSelected), remainder: stored };
+  if (scope === "this") {
+    const selected = edited
+      .filter(isSelected)
+      .flatMap((reminder) => startReminderOn(reminder, date))
+      .map(({ rule, ...reminder }) => ({
+        ...reminder,
+        rule: rule && { ...rule, count: 1, untilDate: null },
+      }));
+    return { selected, remainder: stored };
+  }
   return {
     selected: edited
       .filter((reminder) => reminder.rule || isSelected(reminder))
@@ -120,6 +129,7 @@ export async function writeSelection(
     );
   }
   await writeVersion(transaction, after, ports);
+  if (remainder) await copySnoozes(transaction, id, selected.id, date);
   if (!isEqual(selected.span, after.event.span))
     await resetRelativeReminders(transaction, [selected.id]);
 

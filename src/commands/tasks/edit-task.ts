@@ -3,8 +3,10 @@ import { eq } from "drizzle-orm";
 import { isInList } from "@/db/bulk";
 import { subtasks, tasks } from "@/db/schema/tasks";
 import type { Transaction } from "@/db/transaction";
+import { writeReminders } from "@/db/writes/reminders";
 import { updateTasks, writeTask } from "@/db/writes/tasks";
 import type { TimeContext } from "@/lib/date/time-context";
+import { getDueDate } from "@/lib/tasks/due";
 import { type TaskDraft, taskDraftSchema } from "@/lib/tasks/task";
 import { parseInput } from "@/lib/validation/input-error";
 
@@ -16,13 +18,15 @@ import { endSilenceBeforeDue } from "./task-series";
 export async function validateAndWriteTasks(
   transaction: Transaction,
   inputs: TaskDraft[],
-  timeContext: TimeContext,
+  { now, timeZone }: TimeContext,
 ) {
   const drafts = inputs.map((input) => parseInput(taskDraftSchema, input));
   // Lists show the newest task first, so reversing keeps `inputs` in reading order.
   for (const draft of drafts.toReversed()) {
-    await endSilenceBeforeDue(transaction, draft, timeContext.timeZone);
-    await writeTask(transaction, draft, timeContext.now);
+    await endSilenceBeforeDue(transaction, draft, timeZone);
+    await writeTask(transaction, draft, now);
+    const target = { targetType: "task", targetId: draft.id } as const;
+    await writeReminders(transaction, target, draft.reminders, now, getDueDate(draft, timeZone));
   }
 }
 

@@ -2,8 +2,8 @@ import { eq } from "drizzle-orm";
 
 import { selectTaskDetail } from "@/db/queries/task-detail";
 import { reminders } from "@/db/schema/reminders";
-import { toWallClock } from "@/lib/date/time-zone";
 import { moveCurrentFiring } from "@/lib/tasks/moved-firing";
+import { getSeriesTime } from "@/lib/tasks/next-occurrence";
 import type { TaskDue } from "@/lib/tasks/task";
 
 import type { CommandContext } from "../context";
@@ -24,9 +24,8 @@ export async function rescheduleTask(
     const { timeZone } = timeContext;
     for (const { id: reminderId, rule } of task.reminders) {
       if (!rule) continue;
-      const seriesTime = task.dueAt === null ? null : toWallClock(task.dueAt, timeZone).time;
       const movedRule = {
-        resumeTime: seriesTime,
+        resumeTime: getSeriesTime({ ...task, rule }, timeZone),
         ...moveCurrentFiring(rule, task, { dueAt, dueDate }, timeZone),
       };
       await transaction

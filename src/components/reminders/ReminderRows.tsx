@@ -28,7 +28,10 @@ export function ReminderRows({ reminders, subject, onChange }: ReminderRowsProps
 
   function editReminder(reminder?: ReminderDraft) {
     const otherReminders = reminders.filter((other) => other !== reminder);
-    const canRepeat = otherReminders.every((other) => !other.rule);
+    // On a repeating event, only a relative reminder follows cancelled and moved occurrences.
+    const canRepeat = reminder?.rule
+      ? true
+      : !subject.anchor?.rule && otherReminders.every((other) => !other.rule);
 
     function replaceReminder(result: ReminderDraft | null) {
       if (!result) return onChange(otherReminders);

@@ -5,6 +5,7 @@ import { useTimeContext } from "@/hooks/use-time-context";
 import { describeOffset, type ReminderSubject } from "@/lib/reminders/describe-reminder";
 import { listOffsetPresets, type ReminderForm } from "@/lib/reminders/reminder-form";
 import { omitOccurrenceMove, shiftRule } from "@/lib/repeat/build-rule";
+import type { RepeatRule } from "@/lib/repeat/rule";
 
 import { ChipChoice } from "../forms/ChipChoice";
 import { PickerRow } from "../forms/DateTimeRow";
@@ -58,12 +59,21 @@ export function OneTimeFields({
 
 export function RepeatFields({ form, subject, onChange }: TimingFieldsProps) {
   const rule = omitOccurrenceMove(form.rule);
+
+  /** A moved occurrence stays moved, and takes an edited time. */
+  function changeRule(nextRule: RepeatRule) {
+    const { resumeTime, movedFiring: firing } = form.rule;
+    const { time } = nextRule;
+    const movedFiring = firing && time !== rule.time ? { ...firing, time } : firing;
+    onChange({ rule: { ...nextRule, resumeTime, movedFiring } });
+  }
+
   function changeStartDate(startDate: string) {
     // These rules have no day fields, so the start date decides their day.
     const followsStartDate = rule.freq === "yearly" || rule.afterCompletion;
-    onChange({
-      rule: followsStartDate ? shiftRule(rule, rule.startDate, startDate) : { ...rule, startDate },
-    });
+    changeRule(
+      followsStartDate ? shiftRule(rule, rule.startDate, startDate) : { ...rule, startDate },
+    );
   }
 
   return (
@@ -72,7 +82,7 @@ export function RepeatFields({ form, subject, onChange }: TimingFieldsProps) {
         <>
           <RepeatEditor
             allowsAfterCompletion={subject.type === "task"}
-            onChange={(nextRule) => onChange({ rule: nextRule })}
+            onChange={changeRule}
             rule={rule}
           />
           <PickerRow
@@ -86,7 +96,7 @@ export function RepeatFields({ form, subject, onChange }: TimingFieldsProps) {
       <PickerRow
         label={t`Time`}
         mode="time"
-        onChange={(time) => onChange({ rule: { ...rule, time } })}
+        onChange={(time) => changeRule({ ...rule, time })}
         value={rule.time}
       />
     </>

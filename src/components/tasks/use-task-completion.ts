@@ -37,6 +37,8 @@ export function useTaskCompletion() {
     if (result.ok && result.value.status === "completed") {
       const { tickedSubtaskIds } = result.value;
       showToast({
+        // Completions share one toast, except where unticking the task would not undo everything.
+        key: tickedSubtaskIds.length > 0 ? id : undefined,
         message: t`Task completed`,
         action: { label: t`Undo`, onPress: () => runReopen({ id, tickedSubtaskIds }) },
       });

@@ -8,10 +8,10 @@ import {
 import { addCalendarDays, type DateRange, getLaterDate } from "@/lib/date/calendar-date";
 import type { TimeContext } from "@/lib/date/time-context";
 import { getDayEnd, getDayStart } from "@/lib/date/time-zone";
-import { moveSpanToDate } from "@/lib/events/span";
 import { getTaskAnchor } from "@/lib/reminders/firing-times";
 import { listOccurrences } from "@/lib/repeat/occurrences";
-import { createDue, getDueDate } from "@/lib/tasks/due";
+import { createDue } from "@/lib/tasks/due";
+import { getSeriesDate, getSeriesTime } from "@/lib/tasks/next-occurrence";
 
 import { pickColumns } from "../columns";
 import { goals } from "../schema/goals";
@@ -53,8 +53,9 @@ async function selectTaskItems(
 async function selectProjectedTaskItems(
   reader: Reader,
   range: DateRange,
-  { today, timeZone }: TimeContext,
+  timeContext: TimeContext,
 ): Promise<CalendarTask[]> {
+  const { today, timeZone } = timeContext;
   if (range.lastDate < today) return [];
   const rows = await reader
     .select({ ...pickColumns(tasks, ["id", "title", "dueAt", "dueDate"]), rule: reminders.rule })
@@ -64,25 +65,17 @@ async function selectProjectedTaskItems(
 
   return rows.flatMap(({ id, title, rule, ...due }) => {
     if (!rule || rule.afterCompletion) return [];
-    const dueDate = getDueDate(due, timeZone);
-    const span = getTaskAnchor(
-      dueDate ? due : createDue(today, rule.time, timeZone),
-      timeZone,
-    )?.span;
-    if (!span) return [];
+    const seriesDate = getSeriesDate({ ...due, rule }, timeContext);
+    const time = getSeriesTime({ ...due, rule }, timeZone);
 
-    const firstDate = [range.firstDate, today, addCalendarDays(dueDate ?? today, 1)].reduce(
-      getLaterDate,
-    );
-    return listOccurrences(rule, { ...range, firstDate }).map((date): CalendarTask => ({
-      type: "task",
-      key: `${id} ${date}`,
-      id,
-      title,
-      span: moveSpanToDate(span, date),
-      status: "projected",
-      openSubtaskCount: 0,
-    }));
+    const firstDate = [range.firstDate, today, addCalendarDays(seriesDate, 1)].reduce(getLaterDate);
+    return listOccurrences(rule, { ...range, firstDate }).flatMap((date): CalendarTask | [] => {
+      const span = getTaskAnchor(createDue(date, time, timeZone), timeZone)?.span;
+      const key = `${id} ${date}`;
+      return span
+        ? { type: "task", key, id, title, span, status: "projected", openSubtaskCount: 0 }
+        : [];
+    });
   });
 }
 

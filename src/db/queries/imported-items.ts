@@ -10,6 +10,7 @@ import { diaryEntries } from "../schema/diary";
 import { events } from "../schema/events";
 import { habitChecks, habits } from "../schema/habits";
 import { notes } from "../schema/notes";
+import { reminders } from "../schema/reminders";
 import { tasks } from "../schema/tasks";
 import type { Reader } from "../transaction";
 
@@ -47,8 +48,12 @@ export async function selectItemRevisions(reader: Reader, ids: string[]): Promis
   const revisions: ItemRevision[][] = [];
   for (const { type, state, isHashed } of REVISION_SOURCES) {
     const table = getItemTable(type);
+    const reminderState = sql`(
+      select json_group_array(json_array(${reminders.fireAt}, ${reminders.offsetMinutes}, ${reminders.rule}, ${reminders.enabled}))
+      from ${reminders} where ${reminders.targetId} = ${table.id}
+    )`;
     const rows = await reader
-      .select({ id: table.id, text: sql`${state}`.mapWith(String) })
+      .select({ id: table.id, text: sql<string>`${state} || ${reminderState}` })
       .from(table)
       .where(isInList(table.id, ids));
     revisions.push(

@@ -1,6 +1,7 @@
-import { and, eq, isNotNull, not } from "drizzle-orm";
+import { and, eq, isNotNull, not, sql } from "drizzle-orm";
 import { isEqual, omit } from "es-toolkit";
 
+import type { CalendarDate } from "@/lib/date/calendar-date";
 import type { Instant } from "@/lib/date/time-zone";
 import { findPastTimeError } from "@/lib/reminders/future-time";
 import type { ReminderDraft, ReminderTarget } from "@/lib/reminders/reminder";
@@ -21,12 +22,36 @@ export function resetRelativeReminders(transaction: Transaction, targetIds: stri
     .where(and(isInList(reminders.targetId, targetIds), isNotNull(reminders.offsetMinutes)));
 }
 
-/** Makes the target's reminders equal `drafts`. An unchanged reminder keeps its snooze. */
+/** Call it when the occurrence on `date` becomes part of another event. */
+export async function copySnoozes(
+  transaction: Transaction,
+  fromTargetId: string,
+  toTargetId: string,
+  date: CalendarDate,
+): Promise<void> {
+  const snoozedReminders = await transaction
+    .select()
+    .from(reminders)
+    .where(and(eq(reminders.targetId, fromTargetId), eq(reminders.snoozedDate, date)));
+  for (const { offsetMinutes, snoozedUntil, snoozedDate } of snoozedReminders) {
+    if (offsetMinutes === null) continue;
+    await transaction
+      .update(reminders)
+      .set({ snoozedUntil, snoozedDate })
+      .where(and(eq(reminders.targetId, toTargetId), eq(reminders.offsetMinutes, offsetMinutes)));
+  }
+}
+
+/**
+ * Makes the target's reminders equal `drafts`. An unchanged reminder keeps its snooze. An edited
+ * rule stays silent on the days before `dueDate` that belong to a completed occurrence.
+ */
 export async function writeReminders(
   transaction: Transaction,
   target: ReminderTarget,
   drafts: ReminderDraft[],
   now: Instant,
+  dueDate: CalendarDate | null = null,
 ): Promise<void> {
   const storedDrafts = await selectReminderDrafts(transaction, target.targetId);
   const keptIds = drafts.map((draft) => draft.id);
@@ -50,9 +75,13 @@ export async function writeReminders(
 
     if (stored) {
       const isRescheduled = !isEqual(omit(stored, ["enabled"]), omit(draft, ["enabled"]));
+      const silentThrough =
+        stored.rule &&
+        draft.rule &&
+        sql`iif(${reminders.silentThrough} < ${dueDate}, ${reminders.silentThrough}, null)`;
       await transaction
         .update(reminders)
-        .set({ ...draft, ...NO_SNOOZE, ...(isRescheduled && { silentThrough: null }) })
+        .set({ ...draft, ...NO_SNOOZE, ...(isRescheduled && { silentThrough }) })
         .where(eq(reminders.id, draft.id));
     } else {
       // The id exists if the reminder moved to the task's next occurrence while the form was open.

@@ -9,7 +9,7 @@ import { subtasks, taskLabels, tasks } from "../schema/tasks";
 import type { Transaction } from "../transaction";
 
 import { addTitleColumns } from "./derived-columns";
-import { resetRelativeReminders, writeReminders } from "./reminders";
+import { resetRelativeReminders } from "./reminders";
 
 /** `updatedAt` always increases, so it equals `createdAt` only on a task that was never edited. */
 export function updateTasks(
@@ -24,7 +24,7 @@ export function updateTasks(
     .where(where);
 }
 
-/** Inserts or updates a task with its labels, subtasks and reminders. */
+/** Inserts or updates a task with its labels and subtasks, but not its reminders. */
 export async function writeTask(
   transaction: Transaction,
   draft: TaskDraft,
@@ -61,5 +61,4 @@ export async function writeTask(
     subtasks,
     subtaskDrafts.map((subtask, sortOrder) => addTitleColumns({ ...subtask, taskId, sortOrder })),
   );
-  await writeReminders(transaction, { targetType: "task", targetId: taskId }, reminders, now);
 }

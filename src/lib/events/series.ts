@@ -5,6 +5,7 @@ import {
   addCalendarMonths,
   type CalendarDate,
   countDaysBetween,
+  getLaterDate,
   getMonthRange,
   splitDate,
 } from "../date/calendar-date";
@@ -109,6 +110,7 @@ export function applyOccurrenceEdit(
   const shiftDate = createOccurrenceShift(fields.rule, date, editedDate);
   const isSpanEdited = !isEqual(fields.span, moveSpanToDate(event.span, date));
   const { count, untilDate } = fields.rule;
+  const lastDate = (event.rule.untilDate && findLastOccurrence(event.rule)) ?? date;
   return {
     ...event,
     ...fields,
@@ -122,7 +124,10 @@ export function applyOccurrenceEdit(
       count: count === originalRule?.count ? event.rule.count : count,
       untilDate:
         untilDate && untilDate === originalRule?.untilDate
-          ? addCalendarDays(untilDate, countDaysBetween(date, editedDate))
+          ? getLaterDate(
+              addCalendarDays(untilDate, countDaysBetween(date, editedDate)),
+              shiftDate(lastDate),
+            )
           : untilDate,
     },
   };

@@ -13,6 +13,8 @@ import { getTaskAnchor } from "../reminders/firing-times";
 import type { Reminder } from "../reminders/reminder";
 import { countOccurrencesBefore, findOccurrenceOnOrAfter } from "../repeat/occurrences";
 import type { RepeatRule } from "../repeat/rule";
+import { createDue } from "../tasks/due";
+import { getSeriesTime } from "../tasks/next-occurrence";
 import type { Task } from "../tasks/task";
 
 import { ALL_DAY_ANCHOR_MINUTES, formatUtcValue, toMinuteOfDay } from "./date-value";
@@ -68,15 +70,18 @@ function getEventSchedule({ span, rule }: ExportedEvent): Schedule | null {
   return firstDate ? { span: moveSpanToDate(span, firstDate), rule } : null;
 }
 
-/** The series restarts at the task's due date, with the occurrences that remain. */
+/** The series restarts at its current occurrence, as it was before any move. */
 function getTaskSchedule(
   task: ExportedTask,
   reminders: ExportedReminder[],
   timeZone: string,
 ): Schedule | null {
-  const span = getTaskAnchor(task, timeZone)?.span;
-  if (!span) return null;
   const rule = reminders.find((reminder) => reminder.rule)?.rule;
+  const due = rule?.movedFiring
+    ? createDue(rule.movedFiring.originalDate, getSeriesTime({ ...task, rule }, timeZone), timeZone)
+    : task;
+  const span = getTaskAnchor(due, timeZone)?.span;
+  if (!span) return null;
   if (!rule) return { span, rule: null };
   const count =
     rule.count && Math.max(1, rule.count - countOccurrencesBefore(rule, getSpanStart(span).date));

@@ -46,6 +46,13 @@ function applyOffset(span: EventSpan, offsetMinutes: number, deviceTimeZone: str
   return startAt - (offsetMinutes % MINUTES_PER_DAY) * MINUTE_MS;
 }
 
+/** A moved firing replaces those on its old date, its new date and any that it was postponed past. */
+function isReplacedByMove({ movedFiring }: RepeatRule, date: CalendarDate): boolean {
+  if (!movedFiring) return false;
+  const { originalDate, date: newDate } = movedFiring;
+  return date === originalDate || date === newDate || (date > originalDate && date < newDate);
+}
+
 function* iterateRuleFirings(rule: RepeatRule, firstDate: CalendarDate): Generator<WallClock> {
   const { movedFiring, time } = rule;
   // The date after an "after completion" occurrence is unknown until the task is completed.
@@ -56,7 +63,7 @@ function* iterateRuleFirings(rule: RepeatRule, firstDate: CalendarDate): Generat
       yield pendingFiring;
       pendingFiring = undefined;
     }
-    if (date !== movedFiring?.originalDate && date !== movedFiring?.date) yield { date, time };
+    if (!isReplacedByMove(rule, date)) yield { date, time };
   }
   if (pendingFiring) yield pendingFiring;
 }

@@ -22,7 +22,7 @@ test.each([
   ],
   ["weekday 0 is Sunday", { freq: "weekly", weekdays: [0] }, "2027-01-10 2027-01-17"],
   [
-    "the 31st clamps in each month afresh",
+    "the 31st clamps in each month separately",
     { freq: "monthly", monthDay: 31 },
     "2027-01-31 2027-02-28 2027-03-31 2027-04-30",
   ],

@@ -1,8 +1,18 @@
-import { toInstant, toWallClock } from "../date/time-zone";
+import { type TimeOfDay, toWallClock } from "../date/time-zone";
 import type { RepeatRule } from "../repeat/rule";
 
 import { getDueDate } from "./due";
 import type { TaskDue } from "./task";
+
+function getDueTime({ dueAt }: TaskDue, timeZone: string): TimeOfDay | null {
+  return dueAt === null ? null : toWallClock(dueAt, timeZone).time;
+}
+
+/** A firing at the due time follows it. An earlier one stays, unless it would now be late. */
+function followDueTime(time: TimeOfDay, fromTime: TimeOfDay | null, toTime: TimeOfDay | null) {
+  if (fromTime === null || toTime === null || time > fromTime) return time;
+  return time === fromTime || time > toTime ? toTime : time;
+}
 
 /** Moves the firing of a repeating task's current occurrence along with the task. */
 export function moveCurrentFiring(
@@ -12,14 +22,28 @@ export function moveCurrentFiring(
   timeZone: string,
 ): RepeatRule {
   const fromDate = getDueDate(from, timeZone);
-  const toDate = getDueDate(to, timeZone);
-  if (fromDate === null || toDate === null || (from.dueAt === to.dueAt && fromDate === toDate))
+  const date = getDueDate(to, timeZone);
+  if (fromDate === null || date === null || (from.dueAt === to.dueAt && fromDate === date))
     return rule;
 
-  const firing = rule.movedFiring ?? { originalDate: fromDate, date: fromDate, time: rule.time };
-  const wallClock =
-    from.dueAt !== null && to.dueAt !== null
-      ? toWallClock(toInstant(firing, timeZone) + to.dueAt - from.dueAt, timeZone)
-      : { date: toDate, time: firing.time };
-  return { ...rule, movedFiring: { ...firing, ...wallClock } };
+  const firing = rule.movedFiring ?? { originalDate: fromDate, time: rule.time };
+  const fromTime = getDueTime(from, timeZone) ?? rule.resumeTime ?? null;
+  const time = followDueTime(firing.time, fromTime, getDueTime(to, timeZone));
+  return { ...rule, movedFiring: { ...firing, date, time } };
+}
+
+/** An edited date applies to the current occurrence, and an edited time to the whole series. */
+export function applyDueEdit(
+  rule: RepeatRule,
+  from: TaskDue,
+  to: TaskDue,
+  timeZone: string,
+): RepeatRule {
+  const movedRule = moveCurrentFiring(rule, from, to, timeZone);
+  const fromTime = getDueTime(from, timeZone);
+  const toTime = getDueTime(to, timeZone);
+  if (fromTime === toTime) return movedRule;
+
+  const { resumeTime: seriesTime = fromTime, ...editedRule } = movedRule;
+  return { ...editedRule, time: followDueTime(rule.time, seriesTime, toTime) };
 }

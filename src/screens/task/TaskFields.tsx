@@ -13,7 +13,7 @@ import { listPriorityChoices } from "@/components/tasks/priority-choices";
 import { useTimeContext } from "@/hooks/use-time-context";
 import { getTaskAnchor } from "@/lib/reminders/firing-times";
 import { formatDue } from "@/lib/tasks/due";
-import { moveCurrentFiring } from "@/lib/tasks/moved-firing";
+import { applyDueEdit } from "@/lib/tasks/moved-firing";
 import { getPriorityName, type TaskDue } from "@/lib/tasks/task";
 
 import { AssigneeSheet } from "./AssigneeSheet";
@@ -29,12 +29,10 @@ export function TaskFields({ form: { draft, errors, updateDraft }, isNew }: Task
   const assignee = useTags("member").findTag(draft.assigneeId);
 
   function changeDue(due: TaskDue) {
-    // A time that is set in the form holds for the later occurrences too.
-    const reminders = draft.reminders.map((reminder) => {
-      if (!reminder.rule) return reminder;
-      const { resumeTime, ...rule } = reminder.rule;
-      return { ...reminder, rule: moveCurrentFiring(rule, draft, due, timeContext.timeZone) };
-    });
+    const reminders = draft.reminders.map((reminder) => ({
+      ...reminder,
+      rule: reminder.rule && applyDueEdit(reminder.rule, draft, due, timeContext.timeZone),
+    }));
     updateDraft({ ...due, reminders });
   }
 

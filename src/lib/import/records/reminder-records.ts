@@ -46,7 +46,7 @@ export function buildReminders(
   const warnings = listWarnings({ unsupportedAlarm: converted.includes(undefined) });
   if (!rule) return { reminders, warnings };
 
-  // The repeat rings only in place of an alarm at the due time. Otherwise it recurs silently.
+  // The repeat fires only in place of an alarm at the due time. Otherwise it recurs silently.
   const [atDueTime, atOtherTimes] = partition(
     reminders,
     ({ offsetMinutes }) => offsetMinutes === 0,
