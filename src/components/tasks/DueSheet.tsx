@@ -5,8 +5,7 @@ import { useCloseOverlay } from "@/hooks/use-overlay";
 import { useTimeContext } from "@/hooks/use-time-context";
 import { addCalendarDays, getWeekStart } from "@/lib/date/calendar-date";
 import { getNextFullHour } from "@/lib/date/time-context";
-import { toWallClock } from "@/lib/date/time-zone";
-import { createDue, getDueDate } from "@/lib/tasks/due";
+import { createDue, getDueDate, getDueTime } from "@/lib/tasks/due";
 import type { TaskDue } from "@/lib/tasks/task";
 
 import { Button } from "../basics/Button";
@@ -25,9 +24,7 @@ export function DueSheet({ title, value, onChange }: DueSheetProps) {
   const { today, timeZone } = timeContext;
   const closeOverlay = useCloseOverlay();
   const [date, setDate] = useState(getDueDate(value, timeZone) ?? today);
-  const [time, setTime] = useState(
-    value.dueAt === null ? null : toWallClock(value.dueAt, timeZone).time,
-  );
+  const [time, setTime] = useState(getDueTime(value, timeZone));
 
   const shortcuts = [
     { label: t`Today`, date: today },

@@ -18,6 +18,10 @@ export function getDueDate({ dueAt, dueDate }: TaskDue, timeZone: string): Calen
   return dueAt === null ? dueDate : toWallClock(dueAt, timeZone).date;
 }
 
+export function getDueTime({ dueAt }: TaskDue, timeZone: string): TimeOfDay | null {
+  return dueAt === null ? null : toWallClock(dueAt, timeZone).time;
+}
+
 /** The last instant at which the task is not overdue. */
 export function getDeadline({ dueAt, dueDate }: TaskDue, timeZone: string): number {
   if (dueDate !== null) return getDayEnd(dueDate, timeZone) - 1;

@@ -1,12 +1,8 @@
-import { type TimeOfDay, toWallClock } from "../date/time-zone";
+import type { TimeOfDay } from "../date/time-zone";
 import type { RepeatRule } from "../repeat/rule";
 
-import { getDueDate } from "./due";
+import { getDueDate, getDueTime } from "./due";
 import type { TaskDue } from "./task";
-
-function getDueTime({ dueAt }: TaskDue, timeZone: string): TimeOfDay | null {
-  return dueAt === null ? null : toWallClock(dueAt, timeZone).time;
-}
 
 /** A firing at the due time follows it. An earlier one stays, unless it would now be late. */
 function followDueTime(time: TimeOfDay, fromTime: TimeOfDay | null, toTime: TimeOfDay | null) {
