@@ -18,11 +18,9 @@ import { createStore } from "@/store/create-store";
 
 /** Returns the root component. The store outlives it, as Android remounts it with each activity. */
 export function createRoot(services: Services, viewPorts: ViewPorts) {
-  const getStore = once(() => {
-    // The file opens on another thread during the first render. `StartupGate` reports a failure.
-    services.database.open().catch(noop);
-    return createStore(services);
-  });
+  // The file opens on another thread during the first render. `StartupGate` reports a failure.
+  services.database.open().catch(noop);
+  const getStore = once(() => createStore(services));
 
   return function Root() {
     const { store, persistor } = getStore();

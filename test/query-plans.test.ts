@@ -12,8 +12,8 @@ import { selectUnscheduledTasks } from "@/db/queries/task-choices";
 import { selectTodayProgress } from "@/db/queries/task-counts";
 import { selectTaskPage, selectTodayTaskPage } from "@/db/queries/task-lists";
 import { readTimeContext } from "@/lib/date/time-context";
-import { DEFAULT_NOTE_VIEW } from "@/lib/notes/note";
-import { NO_TASK_FILTERS } from "@/lib/tasks/task";
+import { DEFAULT_NOTE_VIEW } from "@/lib/notes/note-view";
+import { NO_TASK_FILTERS } from "@/lib/tasks/task-filters";
 
 import { addTask } from "./support/tasks";
 import { createTestId, createTestServices } from "./support/test-services";

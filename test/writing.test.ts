@@ -4,7 +4,7 @@ import { discardIfEmpty, saveEntry, saveNote } from "@/commands/writing";
 import { selectDiaryDays } from "@/db/diary/entries";
 import { selectNoteImages, selectNotePage } from "@/db/queries/notes";
 import { MINUTE_MS } from "@/lib/date/calendar-date";
-import { DEFAULT_NOTE_VIEW } from "@/lib/notes/note";
+import { DEFAULT_NOTE_VIEW } from "@/lib/notes/note-view";
 import { createServices } from "@/services";
 
 import { createTestId, createTestServices } from "./support/test-services";

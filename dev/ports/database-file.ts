@@ -4,6 +4,7 @@ import type { DatabaseFile } from "@/ports/sqlite";
 import { deleteDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 import { getDeviceState, updateDeviceState } from "../device-state";
+import { tabLock } from "../tab-lock";
 
 import { previewFileStore } from "./file-store";
 import { createTransactionLock } from "./transaction-lock";
@@ -19,6 +20,7 @@ let database: Awaited<ReturnType<typeof openDatabaseAsync>>;
 // The browser's SQLite storage holds only six files, so copies go to the file store as bytes.
 export const previewDatabaseFile: DatabaseFile = {
   async open() {
+    await tabLock;
     database = await openDatabaseAsync(DATABASE_NAME);
     const connection = wrapDatabase(database);
     return {

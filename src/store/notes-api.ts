@@ -1,6 +1,7 @@
 import type { Page } from "@/db/page";
 import { countNotes, selectNoteDraft, selectNoteImages, selectNotePage } from "@/db/queries/notes";
-import type { NoteDraft, NoteFilters, NotePreview } from "@/lib/notes/note";
+import type { NoteDraft, NotePreview } from "@/lib/notes/note";
+import type { NoteFilters } from "@/lib/notes/note-view";
 
 import { api, definePaging, defineQuery, type FreshReadInput } from "./api";
 
@@ -9,6 +10,7 @@ export const {
   useCountNotesQuery,
   useReadNoteDraftQuery,
   useListNoteImagesQuery,
+  endpoints: noteEndpoints,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     listNotes: build.infiniteQuery<Page<NotePreview>, NoteFilters, number>({

@@ -4,7 +4,7 @@ import { selectSearchHits } from "@/db/queries/search";
 import { api, defineQuery } from "./api";
 import { defineDiaryQuery, diaryApi } from "./diary-base-api";
 
-export const { useSearchQuery } = api.injectEndpoints({
+export const { useSearchQuery, endpoints: searchEndpoints } = api.injectEndpoints({
   endpoints: (build) => ({
     search: build.query({
       ...defineQuery([], selectSearchHits),
@@ -13,7 +13,7 @@ export const { useSearchQuery } = api.injectEndpoints({
   }),
 });
 
-export const { useSearchDiaryQuery } = diaryApi.injectEndpoints({
+export const { useSearchDiaryQuery, endpoints: diarySearchEndpoints } = diaryApi.injectEndpoints({
   endpoints: (build) => ({
     searchDiary: build.query(defineDiaryQuery(["diary"], selectDiaryHits)),
   }),

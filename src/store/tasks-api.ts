@@ -6,7 +6,8 @@ import type { Page } from "@/db/page";
 import { countTasks, selectTodayProgress } from "@/db/queries/task-counts";
 import { selectTaskDetail } from "@/db/queries/task-detail";
 import { selectTaskPage, selectTodayTaskPage, type TaskCursor } from "@/db/queries/task-lists";
-import type { TaskFilters, TaskSummary } from "@/lib/tasks/task";
+import type { TaskSummary } from "@/lib/tasks/task";
+import type { TaskFilters } from "@/lib/tasks/task-filters";
 
 import { api, type CacheTag, defineCommand, definePaging, defineQuery } from "./api";
 

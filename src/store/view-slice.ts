@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { type CalendarView, DEFAULT_CALENDAR_VIEW } from "@/lib/calendar/period";
-import { DEFAULT_NOTE_VIEW, type NoteView } from "@/lib/notes/note";
-import { NO_TASK_FILTERS, type TaskFilters } from "@/lib/tasks/task";
+import { DEFAULT_NOTE_VIEW, type NoteView } from "@/lib/notes/note-view";
+import { NO_TASK_FILTERS, type TaskFilters } from "@/lib/tasks/task-filters";
 
 import { tagCommands } from "./tags-api";
 

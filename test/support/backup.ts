@@ -4,7 +4,7 @@ import { createJobState } from "@/components/jobs/job-state";
 import { readTextFile } from "@/db/files";
 import { updateDeviceState, updateSettings } from "@/db/queries/settings";
 import { insertDataset } from "@/db/writes/dataset";
-import { DEFAULT_SETTINGS } from "@/lib/settings/settings";
+import { DEFAULT_SETTINGS } from "@/lib/settings/default-settings";
 
 import { createReadableFile } from "./memory-files";
 import { createSampleDataset } from "./sample-dataset";

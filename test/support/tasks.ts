@@ -2,7 +2,8 @@ import { saveTasks } from "@/commands/tasks/edit-task";
 import { selectTaskDetail } from "@/db/queries/task-detail";
 import { selectTaskPage } from "@/db/queries/task-lists";
 import { readTimeContext } from "@/lib/date/time-context";
-import { createTaskDraft, NO_TASK_FILTERS } from "@/lib/tasks/task";
+import { createTaskDraft } from "@/lib/tasks/task";
+import { NO_TASK_FILTERS } from "@/lib/tasks/task-filters";
 
 import { createTestId } from "./test-services";
 

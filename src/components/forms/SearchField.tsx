@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
 
 import { defineStyles } from "@/hooks/use-styles";
+import { coalesceRuns } from "@/lib/async/coalesce-runs";
 import { corner, space } from "@/theme/tokens";
 
 import { Icon } from "../basics/Icon";
@@ -17,11 +18,20 @@ type SearchFieldProps = {
   autoFocus?: boolean;
   /** Called with the trimmed text once typing has stopped. */
   onSearch(query: string): void;
+  /** Called during the debounce, one call at a time, to load the results before they are shown. */
+  onPrefetch?(query: string): Promise<unknown>;
 };
 
-export function SearchField({ label, autoFocus, onSearch }: SearchFieldProps) {
+export function SearchField({ label, autoFocus, onSearch, onPrefetch }: SearchFieldProps) {
   const styles = useStyles();
   const [text, setText] = useState("");
+  const [runLatestJob] = useState(() => coalesceRuns((job: () => Promise<unknown>) => job()));
+
+  function changeText(nextText: string) {
+    setText(nextText);
+    const query = nextText.trim();
+    if (onPrefetch && query !== "") void runLatestJob(() => onPrefetch(query));
+  }
 
   const handleTimeout = useEffectEvent(onSearch);
   useEffect(() => {
@@ -38,7 +48,7 @@ export function SearchField({ label, autoFocus, onSearch }: SearchFieldProps) {
         autoFocus={autoFocus}
         enterKeyHint="search"
         label={label}
-        onChangeText={setText}
+        onChangeText={changeText}
         style={styles.input}
         value={text}
       />

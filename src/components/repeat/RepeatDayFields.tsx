@@ -3,7 +3,8 @@ import { upperFirst } from "es-toolkit";
 
 import { buildRule, changeInterval, getInterval } from "@/lib/repeat/build-rule";
 import { describeOrdinal } from "@/lib/repeat/describe-rule";
-import { LAST_ORDINAL, type RepeatRule } from "@/lib/repeat/rule";
+import { LAST_ORDINAL } from "@/lib/repeat/ordinal";
+import type { RepeatRule } from "@/lib/repeat/rule";
 
 import { ChipChoice } from "../forms/ChipChoice";
 import { NumberRow } from "../forms/NumberRow";

@@ -7,7 +7,8 @@ import { View } from "react-native";
 import { defineStyles, joinStyles } from "@/hooks/use-styles";
 import { useTimeContext } from "@/hooks/use-time-context";
 import type { TaskGroup } from "@/lib/tasks/list-rows";
-import { getPriorityName, type TaskSummary } from "@/lib/tasks/task";
+import { getPriorityName } from "@/lib/tasks/priority-name";
+import type { TaskSummary } from "@/lib/tasks/task";
 import { size, space } from "@/theme/tokens";
 
 import { Avatar } from "../basics/Avatar";

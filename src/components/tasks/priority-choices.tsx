@@ -1,5 +1,5 @@
 import { PRIORITIES } from "@/lib/tasks/priority";
-import { getPriorityName } from "@/lib/tasks/task";
+import { getPriorityName } from "@/lib/tasks/priority-name";
 
 import { PriorityFlag } from "./PriorityFlag";
 

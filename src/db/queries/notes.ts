@@ -1,6 +1,7 @@
 import { and, count, desc, eq, isNull } from "drizzle-orm";
 
-import type { NoteDraft, NoteFilters, NotePreview } from "@/lib/notes/note";
+import type { NoteDraft, NotePreview } from "@/lib/notes/note";
+import type { NoteFilters } from "@/lib/notes/note-view";
 
 import { pickColumns } from "../columns";
 import { createOffsetPage, type Page, PAGE_SIZE } from "../page";

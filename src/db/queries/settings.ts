@@ -1,6 +1,7 @@
 import { omit } from "es-toolkit";
 
-import { DEFAULT_SETTINGS, type Settings } from "@/lib/settings/settings";
+import { DEFAULT_SETTINGS } from "@/lib/settings/default-settings";
+import type { Settings } from "@/lib/settings/settings";
 
 import { deviceState, settings, SINGLETON_ID } from "../schema/settings";
 import type { Reader, Transaction } from "../transaction";

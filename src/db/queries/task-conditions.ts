@@ -2,7 +2,7 @@ import { and, eq, gte, isNull, lt, or, sql } from "drizzle-orm";
 
 import type { DateRange } from "@/lib/date/calendar-date";
 import { getDayEnd, getDayStart, type Instant } from "@/lib/date/time-zone";
-import type { TaskFilters } from "@/lib/tasks/task";
+import type { TaskFilters } from "@/lib/tasks/task-filters";
 
 import { subtasks, taskLabels, tasks } from "../schema/tasks";
 

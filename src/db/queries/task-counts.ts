@@ -3,7 +3,7 @@ import { and, lte, type SQL, sql } from "drizzle-orm";
 import { type CalendarDate, getTrailingRange, listDates } from "@/lib/date/calendar-date";
 import type { TimeContext } from "@/lib/date/time-context";
 import { getDayEnd } from "@/lib/date/time-zone";
-import type { TaskFilters } from "@/lib/tasks/task";
+import type { TaskFilters } from "@/lib/tasks/task-filters";
 
 import { tasks } from "../schema/tasks";
 import type { Reader } from "../transaction";

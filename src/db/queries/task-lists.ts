@@ -4,7 +4,8 @@ import type { TimeContext } from "@/lib/date/time-context";
 import { getDayEnd } from "@/lib/date/time-zone";
 import { getDueSortKey, getTodaySortKey, sortTasks, type TaskSortKey } from "@/lib/tasks/order";
 import { PRIORITIES } from "@/lib/tasks/priority";
-import type { TaskFilters, TaskSummary } from "@/lib/tasks/task";
+import type { TaskSummary } from "@/lib/tasks/task";
+import type { TaskFilters } from "@/lib/tasks/task-filters";
 
 import { type Page, PAGE_SIZE } from "../page";
 import { reminders } from "../schema/reminders";

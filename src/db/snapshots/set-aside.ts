@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from "@/lib/settings/settings";
+import { DEFAULT_SETTINGS } from "@/lib/settings/default-settings";
 import type { Ports } from "@/ports";
 
 import type { Database } from "../database";

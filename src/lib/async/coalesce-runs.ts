@@ -1,13 +1,18 @@
 import { createSerialQueue } from "./serial-queue";
 
-/** Returns a function that runs `job` one at a time. Calls made while a run is queued share it. */
-export function coalesceRuns(job: () => Promise<void>): () => Promise<void> {
+/**
+ * Returns a function that runs `job` one at a time. Calls made while a run is queued share it, with
+ * the arguments of the latest call.
+ */
+export function coalesceRuns<Args extends unknown[]>(job: (...args: Args) => Promise<unknown>) {
   const enqueueJob = createSerialQueue();
   let queuedRun: Promise<void> | null = null;
-  return function requestRun() {
-    queuedRun ??= enqueueJob(() => {
+  let latestArgs: Args;
+  return function requestRun(...args: Args): Promise<void> {
+    latestArgs = args;
+    queuedRun ??= enqueueJob(async () => {
       queuedRun = null;
-      return job();
+      await job(...latestArgs);
     });
     return queuedRun;
   };

@@ -37,12 +37,3 @@ export type NotePreview = Pick<Note, "id" | "title" | "colour" | "pinned"> & {
   categoryName: string | null;
   coverFileName: string | null;
 };
-
-export type NoteView = {
-  colour: Note["colour"] | null;
-  categoryId: string | null;
-  sortBy: "updatedAt" | "createdAt";
-};
-export type NoteFilters = NoteView & { searchQuery: string };
-
-export const DEFAULT_NOTE_VIEW: NoteView = { colour: null, categoryId: null, sortBy: "updatedAt" };

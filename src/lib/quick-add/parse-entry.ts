@@ -6,7 +6,7 @@ import type { TimeContext } from "../date/time-context";
 import { describeRule, describeRuleWithTime } from "../repeat/describe-rule";
 import { getNameKey } from "../tags/tag";
 import { formatDue } from "../tasks/due";
-import { getPriorityName } from "../tasks/task";
+import { getPriorityName } from "../tasks/priority-name";
 
 import { dropFalsePhrases } from "./disambiguate";
 import type { Entry, EntryChip } from "./entry";

@@ -1,4 +1,5 @@
-import { type Frequency, LAST_ORDINAL, type Series } from "../repeat/rule";
+import { LAST_ORDINAL } from "../repeat/ordinal";
+import type { Frequency, Series } from "../repeat/rule";
 
 import { parseStatedFields } from "./chrono";
 import { matchBareDate, matchDate } from "./date-phrase";

@@ -1,7 +1,8 @@
 import { type CalendarDate, getWeekday, splitDate } from "../date/calendar-date";
 import type { WallClock } from "../date/time-zone";
 
-import { type Frequency, LAST_ORDINAL, type RepeatRule, type Series } from "./rule";
+import { LAST_ORDINAL } from "./ordinal";
+import type { Frequency, RepeatRule, Series } from "./rule";
 
 const ORDINALS = [1, 2, 3, 4] as const;
 

@@ -6,7 +6,8 @@ import { addCalendarMonths, listWeekdays } from "../date/calendar-date";
 import { formatDate, formatTime, formatWeekday } from "../date/format";
 
 import { getInterval } from "./build-rule";
-import { LAST_ORDINAL, type RepeatRule, type RuleOf } from "./rule";
+import { LAST_ORDINAL } from "./ordinal";
+import type { RepeatRule, RuleOf } from "./rule";
 
 export function describeWeekdays(weekdays: number[], region: Region): string {
   if (weekdays.length === 7) return t`Every day`;

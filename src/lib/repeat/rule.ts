@@ -8,9 +8,10 @@ import {
   weekdaySchema,
 } from "../validation/fields";
 
+import { LAST_ORDINAL } from "./ordinal";
+
 export const MAX_INTERVAL = 999;
 export const MAX_OCCURRENCE_COUNT = 9999;
-export const LAST_ORDINAL = -1;
 
 function createCountSchema(maximum: number) {
   const error = () => t`Enter a number from 1 to ${maximum}.`;

@@ -1,6 +1,7 @@
 import { DAY_MS, getWeekStart, toEpochDay } from "../date/calendar-date";
 
-import { LAST_ORDINAL, type RepeatRule, type RuleOf } from "./rule";
+import { LAST_ORDINAL } from "./ordinal";
+import type { RepeatRule, RuleOf } from "./rule";
 
 /**
  * A rule's pattern as an ascending, randomly accessible sequence of epoch days. It ignores the

@@ -2,7 +2,9 @@ import type { CalendarDate } from "../date/calendar-date";
 import type { ItemRef } from "../items/item";
 import { findSnippet, type Snippet } from "../text/snippet";
 
-export type SearchKind = "task" | "subtask" | "event" | "goal" | "habit" | "note";
+export const SEARCH_KINDS = ["task", "subtask", "event", "goal", "habit", "note"] as const;
+
+export type SearchKind = (typeof SEARCH_KINDS)[number];
 export type SearchRequest = { query: string; limit: number };
 
 /** `item` is what a press opens: for a subtask, its task. */

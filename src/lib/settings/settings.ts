@@ -12,10 +12,3 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = z.output<typeof settingsSchema>;
-
-export const DEFAULT_SETTINGS: Settings = {
-  theme: "forest",
-  mode: "system",
-  diaryLock: false,
-  crashReports: true,
-};

@@ -11,7 +11,7 @@ import {
   titleSchema,
 } from "../validation/fields";
 
-import { PRIORITIES, type Priority } from "./priority";
+import { PRIORITIES } from "./priority";
 
 export const MAX_NOTES_LENGTH = 100_000;
 
@@ -79,20 +79,6 @@ export type TaskSummary = Pick<
 /** What a task picker shows. */
 export type TaskChoice = Pick<Task, "id" | "title" | "dueAt" | "dueDate" | "completedAt">;
 
-export type TaskFilters = {
-  labelId: string | null;
-  priority: Priority | null;
-  memberId: string | null;
-  completed: boolean;
-};
-
-export const NO_TASK_FILTERS: TaskFilters = {
-  labelId: null,
-  priority: null,
-  memberId: null,
-  completed: false,
-};
-
 export function createTaskDraft(id: string, fields: Partial<TaskDraft> = {}): TaskDraft {
   return {
     id,
@@ -109,8 +95,4 @@ export function createTaskDraft(id: string, fields: Partial<TaskDraft> = {}): Ta
     reminders: [],
     ...fields,
   };
-}
-
-export function getPriorityName(priority: Priority): string {
-  return { none: t`None`, low: t`Low`, medium: t`Medium`, high: t`High` }[priority];
 }

@@ -8,7 +8,7 @@ import { ChoiceSheet } from "@/components/overlays/ChoiceSheet";
 import { SheetChip } from "@/components/overlays/SheetChip";
 import { useTags } from "@/components/tags/use-tags";
 import { usePalette } from "@/hooks/use-styles";
-import type { NoteView } from "@/lib/notes/note";
+import type { NoteView } from "@/lib/notes/note-view";
 
 import { getNoteColourName, listNoteSwatches } from "./note-colours";
 

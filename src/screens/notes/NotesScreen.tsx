@@ -16,8 +16,9 @@ import { TabHeader } from "@/components/layout/TabHeader";
 import { ChoiceSheet } from "@/components/overlays/ChoiceSheet";
 import { useOverlay } from "@/hooks/use-overlay";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
-import type { NotePreview, NoteView } from "@/lib/notes/note";
-import { useCountNotesQuery, useListNotesInfiniteQuery } from "@/store/notes-api";
+import type { NotePreview } from "@/lib/notes/note";
+import type { NoteView } from "@/lib/notes/note-view";
+import { noteEndpoints, useCountNotesQuery, useListNotesInfiniteQuery } from "@/store/notes-api";
 import { noteViewChanged } from "@/store/view-slice";
 import { space } from "@/theme/tokens";
 
@@ -34,6 +35,11 @@ export function NotesScreen() {
   const listRef = useRef<FlashListRef<NotePreview>>(null);
   const isFiltered = searchQuery !== "" || view.colour !== null || view.categoryId !== null;
   const changeView = (changes: Partial<NoteView>) => dispatch(noteViewChanged(changes));
+
+  function prefetchNotes(nextQuery: string) {
+    const filters = { ...view, searchQuery: nextQuery };
+    return dispatch(noteEndpoints.listNotes.initiate(filters, { subscribe: false }));
+  }
 
   useEffect(() => listRef.current?.scrollToTop(), [view, searchQuery]);
 
@@ -69,7 +75,7 @@ export function NotesScreen() {
         />
       </TabHeader>
       <Gutter>
-        <SearchField label={t`Search notes`} onSearch={setSearchQuery} />
+        <SearchField label={t`Search notes`} onPrefetch={prefetchNotes} onSearch={setSearchQuery} />
       </Gutter>
       <NoteFilterBar onChange={changeView} view={view} />
       <FloatingButtonArea label={t`New note`} onPress={() => router.navigate("/note/new")}>

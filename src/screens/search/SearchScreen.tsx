@@ -14,7 +14,7 @@ import { SectionHeading } from "@/components/layout/SectionHeading";
 import { TopBar } from "@/components/layout/TopBar";
 
 import { SearchHitRow } from "./SearchHitRow";
-import { useSearchGroups } from "./use-search-groups";
+import { usePrefetchSearchGroups, useSearchGroups } from "./use-search-groups";
 
 function SearchResults({ query }: { query: string }) {
   const groups = useSearchGroups(query);
@@ -36,11 +36,17 @@ function SearchResults({ query }: { query: string }) {
 export function SearchScreen() {
   const [query, setQuery] = useState("");
   const isDiaryOpen = useIsDiaryOpen();
+  const prefetchGroups = usePrefetchSearchGroups();
   return (
     <Screen>
       <TopBar title={t`Search`} />
       <Gutter>
-        <SearchField autoFocus label={t`Search everything`} onSearch={setQuery} />
+        <SearchField
+          autoFocus
+          label={t`Search everything`}
+          onPrefetch={prefetchGroups}
+          onSearch={setQuery}
+        />
       </Gutter>
       <ScrollBody>
         {query === "" ? (

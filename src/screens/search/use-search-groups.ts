@@ -2,13 +2,43 @@ import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { useIsDiaryOpen } from "@/components/diary-lock/use-diary-lock";
-import type { SearchKind } from "@/lib/search/search-hit";
-import { useSearchDiaryQuery, useSearchQuery } from "@/store/search-api";
+import { useAppDispatch } from "@/hooks/use-store";
+import { SEARCH_KINDS, type SearchKind } from "@/lib/search/search-hit";
+import {
+  diarySearchEndpoints,
+  searchEndpoints,
+  useSearchDiaryQuery,
+  useSearchQuery,
+} from "@/store/search-api";
 
 const INITIAL_HIT_COUNT = 4;
 const HIT_COUNT_STEP = 20;
 
 type GroupKind = SearchKind | "diary";
+
+/** One extra hit shows whether there are more. */
+function buildRequest<Kind extends GroupKind>(
+  kind: Kind,
+  query: string,
+  shownCount = INITIAL_HIT_COUNT,
+) {
+  return { kind, query, limit: shownCount + 1 };
+}
+
+/** Returns a function that loads the first hits of `useSearchGroups` into the cache. */
+export function usePrefetchSearchGroups() {
+  const dispatch = useAppDispatch();
+  const isDiaryOpen = useIsDiaryOpen();
+  const options = { subscribe: false };
+  return (query: string) =>
+    Promise.all([
+      ...SEARCH_KINDS.map((kind) =>
+        dispatch(searchEndpoints.search.initiate(buildRequest(kind, query), options)),
+      ),
+      isDiaryOpen &&
+        dispatch(diarySearchEndpoints.searchDiary.initiate(buildRequest("diary", query), options)),
+    ]);
+}
 
 /** Searches each kind separately, so that the first results do not wait for the last. */
 export function useSearchGroups(query: string) {
@@ -16,12 +46,8 @@ export function useSearchGroups(query: string) {
   const [shownCounts, setShownCounts] = useState(new Map<string, number>());
   const getShownCount = (kind: GroupKind) =>
     shownCounts.get(`${kind} ${query}`) ?? INITIAL_HIT_COUNT;
-  // One extra hit shows whether there are more.
-  const getRequest = <Kind extends GroupKind>(kind: Kind) => ({
-    kind,
-    query,
-    limit: getShownCount(kind) + 1,
-  });
+  const getRequest = <Kind extends GroupKind>(kind: Kind) =>
+    buildRequest(kind, query, getShownCount(kind));
 
   const groups = [
     { kind: "task", title: t`Tasks`, result: useSearchQuery(getRequest("task")) },

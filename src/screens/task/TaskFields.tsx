@@ -14,7 +14,8 @@ import { useTimeContext } from "@/hooks/use-time-context";
 import { getTaskAnchor } from "@/lib/reminders/firing-times";
 import { formatDue } from "@/lib/tasks/due";
 import { applyDueEdit } from "@/lib/tasks/moved-firing";
-import { getPriorityName, type TaskDue } from "@/lib/tasks/task";
+import { getPriorityName } from "@/lib/tasks/priority-name";
+import type { TaskDue } from "@/lib/tasks/task";
 
 import { AssigneeSheet } from "./AssigneeSheet";
 import { GoalRow } from "./GoalRow";

@@ -7,7 +7,8 @@ import { SheetChip } from "@/components/overlays/SheetChip";
 import { TagChoiceSheet } from "@/components/tags/TagChoiceSheet";
 import { useTags } from "@/components/tags/use-tags";
 import { listPriorityChoices } from "@/components/tasks/priority-choices";
-import { getPriorityName, type TaskFilters } from "@/lib/tasks/task";
+import { getPriorityName } from "@/lib/tasks/priority-name";
+import type { TaskFilters } from "@/lib/tasks/task-filters";
 
 type TaskFilterBarProps = { filters: TaskFilters; onChange(changes: Partial<TaskFilters>): void };
 

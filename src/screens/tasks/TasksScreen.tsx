@@ -8,7 +8,8 @@ import { TabHeader } from "@/components/layout/TabHeader";
 import { TaskBoard } from "@/components/tasks/TaskBoard";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { getDueSortKey } from "@/lib/tasks/order";
-import { NO_TASK_FILTERS, type TaskDraft } from "@/lib/tasks/task";
+import type { TaskDraft } from "@/lib/tasks/task";
+import { NO_TASK_FILTERS } from "@/lib/tasks/task-filters";
 import { useCountTasksQuery, useListTasksInfiniteQuery } from "@/store/tasks-api";
 import { taskFiltersChanged } from "@/store/view-slice";
 

@@ -3,7 +3,7 @@ import { compact, difference, pick, uniq } from "es-toolkit";
 
 import type { TimeContext } from "../../date/time-context";
 import { describeRule } from "../../repeat/describe-rule";
-import { getPriorityName } from "../../tasks/task";
+import { getPriorityName } from "../../tasks/priority-name";
 import { formatDetail, formatFixedDue, joinLines, joinParagraphs } from "../details";
 import type { ImportedTask } from "../imported-item";
 import { type Descendant, listDescendants } from "../task-tree";

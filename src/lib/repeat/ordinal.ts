@@ -1,0 +1,2 @@
+/** The `ordinal` of "the last Friday of the month". */
+export const LAST_ORDINAL = -1;
