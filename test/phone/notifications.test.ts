@@ -94,10 +94,10 @@ describe("scheduling", () => {
     expect(await scheduler.pending()).toEqual([]);
   });
 
-  test("creates a high-importance channel once, on Android only", async () => {
+  test("creates a vibrating, high-importance channel once, on Android only", async () => {
     await Promise.all([scheduler.schedule(REMINDER), scheduler.schedule(REMINDER)]);
 
-    const channel = { name: "Reminders", importance: AndroidImportance.HIGH };
+    const channel = { name: "Reminders", importance: AndroidImportance.HIGH, enableVibrate: true };
     expect(native.channels.setNotificationChannelAsync.mock.calls).toEqual(
       IS_ANDROID ? [["reminders", channel]] : [],
     );

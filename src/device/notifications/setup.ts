@@ -24,6 +24,8 @@ async function registerChannelAndCategories() {
     await setNotificationChannelAsync(CHANNEL_ID, {
       name: t`Reminders`,
       importance: AndroidImportance.HIGH,
+      // The default is false, and Android ignores a change once the channel exists.
+      enableVibrate: true,
     });
   }
   const snooze = createAction("snooze", t`Snooze`);
