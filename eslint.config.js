@@ -32,14 +32,43 @@ const DIARY_TABLE_OUTSIDERS = [
 
 const HERMES_MESSAGE = "Hermes does not implement this API.";
 const MISSING_FROM_HERMES = [
+  { property: "getOrInsert" },
+  { property: "getOrInsertComputed" },
   { property: "toSorted" },
-  { object: "Object", property: "groupBy" },
-  { object: "Map", property: "groupBy" },
+  // Iterator helpers. This rule cannot tell the others, such as `map`, from array methods.
+  { property: "drop" },
+  { property: "take" },
+  { property: "toArray" },
+  // Uint8Array and ArrayBuffer
+  { property: "fromBase64" },
+  { property: "fromHex" },
+  { property: "setFromBase64" },
+  { property: "setFromHex" },
+  { property: "toBase64" },
+  { property: "toHex" },
+  { property: "transfer" },
+  { property: "transferToFixedLength" },
+  // Intl formatters
+  { property: "formatRange" },
+  { property: "formatRangeToParts" },
+  // Globals and static members
+  { object: "Atomics" },
+  { object: "Buffer" },
+  { object: "crypto" },
+  { object: "Iterator" },
+  { object: "Temporal" },
   { object: "Array", property: "fromAsync" },
-  { object: "crypto", property: "randomUUID" },
+  { object: "Map", property: "groupBy" },
+  { object: "Object", property: "groupBy" },
+  { object: "RegExp", property: "escape" },
+  { object: "Symbol", property: "asyncDispose" },
+  { object: "Symbol", property: "dispose" },
+  { object: "Intl", property: "DisplayNames" },
+  { object: "Intl", property: "DurationFormat" },
   { object: "Intl", property: "ListFormat" },
   { object: "Intl", property: "RelativeTimeFormat" },
   { object: "Intl", property: "Segmenter" },
+  { object: "Intl", property: "supportedValuesOf" },
 ];
 
 module.exports = defineConfig([
