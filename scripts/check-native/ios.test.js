@@ -37,10 +37,12 @@ describe("the iOS project", () => {
     assert.equal(info.CFBundleURLTypes[0].CFBundleURLSchemes[0], "dolistdiary");
   });
 
-  test("explains Face ID and photo access, and asks for nothing else", () => {
+  test("has a usage description for each protected API that it links", () => {
     const descriptions = Object.entries(info).filter(([key]) => key.endsWith("UsageDescription"));
 
     assert.deepEqual(Object.fromEntries(descriptions), {
+      NSCameraUsageDescription:
+        "Do List Diary would use the camera only to take a photo for a note or diary entry.",
       NSFaceIDUsageDescription: "Do List Diary uses Face ID to unlock your diary.",
       NSPhotoLibraryUsageDescription:
         "Do List Diary adds the photos you choose to your notes and diary entries.",
