@@ -119,6 +119,22 @@ describe("the Android project", () => {
     });
   }
 
+  describe("a restored MainActivity", () => {
+    const readSource = () =>
+      fs.readFileSync(
+        path.join(sourceDirectory, "main/java/app/dolistdiary/MainActivity.kt"),
+        "utf8",
+      );
+
+    test("stores a new link for the router to read", () => {
+      assert.match(readSource(), /fun onNewIntent\(intent: Intent\) {\s+setIntent\(intent\)/);
+    });
+
+    test("clears its original link before React Native starts", () => {
+      assert.match(readSource(), /fun onCreate\([^}]+intent\.data = null[^}]+super\.onCreate\(/);
+    });
+  });
+
   describe("launcher shortcuts", () => {
     let shortcuts;
 
