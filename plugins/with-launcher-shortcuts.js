@@ -1,6 +1,7 @@
 const {
   AndroidConfig,
   withAndroidManifest,
+  withAppDelegate,
   withDangerousMod,
   withPlugins,
   withStringsXml,
@@ -8,6 +9,7 @@ const {
 } = require("expo/config-plugins");
 const { join } = require("node:path");
 
+const { insertCode } = require("./insert-code");
 const shortcuts = require("./launcher-shortcuts.json");
 const { setManifestElement } = require("./manifest-element");
 
@@ -25,6 +27,33 @@ function withIosActionsAndAndroidIcons(config) {
     params: { path },
   }));
   return withPlugins(config, [["expo-quick-actions", { androidIcons, iosActions }]]);
+}
+
+/**
+ * In the scene life cycle, expo-quick-actions emits the shortcut that launches the app before
+ * JavaScript listens. That shortcut becomes a link, which expo-linking stores for the router.
+ */
+function withIosLaunchLink(config) {
+  const code = `
+  public override func application(
+    _ application: UIApplication,
+    performActionFor shortcutItem: UIApplicationShortcutItem,
+    completionHandler: @escaping (Bool) -> Void
+  ) {
+    let isSceneConnecting = window?.windowScene?.activationState == .unattached
+    guard isSceneConnecting,
+      let path = shortcutItem.userInfo?["path"] as? String,
+      let url = URL(string: "${config.scheme}://" + path)
+    else {
+      super.application(application, performActionFor: shortcutItem, completionHandler: completionHandler)
+      return
+    }
+    completionHandler(self.application(application, open: url, options: [:]))
+  }`;
+  return withAppDelegate(config, (modConfig) => {
+    insertCode(modConfig.modResults, { tag: "launch-shortcut", anchor: /\/\/ Linking API/, code });
+    return modConfig;
+  });
 }
 
 function withAndroidLabels(config) {
@@ -89,6 +118,7 @@ function withAndroidManifestEntries(config) {
 module.exports = function withLauncherShortcuts(config) {
   return withPlugins(config, [
     withIosActionsAndAndroidIcons,
+    withIosLaunchLink,
     withAndroidLabels,
     withAndroidShortcutList,
     withAndroidManifestEntries,

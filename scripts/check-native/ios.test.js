@@ -76,6 +76,20 @@ describe("the iOS project", () => {
     );
   });
 
+  test("opens the shortcut that launches the app as a link", () => {
+    assert.match(
+      readText("DoListDiary/AppDelegate.swift"),
+      /performActionFor shortcutItem[^}]+URL\(string: "dolistdiary:\/\/" \+ path\)/,
+    );
+  });
+
+  test("uses the scene life cycle, which the iOS 27 SDK requires", () => {
+    const { UISceneConfigurations: configurationsByRole } = info.UIApplicationSceneManifest;
+    const [configuration] = configurationsByRole.UIWindowSceneSessionRoleApplication;
+
+    assert.equal(configuration.UISceneDelegateClassName, "EXExpoAppSceneDelegate");
+  });
+
   test("has an icon and a dark splash screen", () => {
     assert.equal(readAsset("AppIcon.appiconset").images[0].filename, "App-Icon-1024x1024@1x.png");
     assert.equal(readAsset("SplashScreenLogo.imageset").images.at(-1).appearances[0].value, "dark");

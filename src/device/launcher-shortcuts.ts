@@ -1,17 +1,14 @@
-import { type Action, addListener, initial } from "expo-quick-actions";
+import { addListener } from "expo-quick-actions";
 
 import type { LauncherShortcuts } from "@/ports/home-screen";
 
-let launchAction = initial;
-
-/** Only iOS reports shortcuts here. Android's are deep links, which the router handles. */
+/**
+ * Only iOS reports shortcuts here, and only while the app is running. The others are deep links,
+ * which the router handles; see plugins/with-launcher-shortcuts.js.
+ */
 export const deviceLauncherShortcuts: LauncherShortcuts = {
   subscribe(listener) {
-    const deliverAction = (action: Action) => listener(String(action.params?.path));
-    if (launchAction) deliverAction(launchAction);
-    launchAction = undefined;
-
-    const subscription = addListener(deliverAction);
+    const subscription = addListener((action) => listener(String(action.params?.path)));
     return () => subscription.remove();
   },
 };
