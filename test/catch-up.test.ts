@@ -1,6 +1,7 @@
-import { catchUpTasks, undoCatchUp } from "@/commands/tasks/catch-up";
+import { catchUpTasks } from "@/commands/tasks/catch-up";
 import { completeTask, reopenTask } from "@/commands/tasks/complete-task";
 import { saveTasks } from "@/commands/tasks/edit-task";
+import { undoTaskMove } from "@/commands/tasks/task-move-undo";
 import { deleteItem } from "@/commands/trash";
 
 import { formatTestDue, parseTestDue } from "./support/format-due";
@@ -68,7 +69,7 @@ describe("a snoozed reminder at the due time", () => {
   });
 
   test("gets its snooze back on undo", async () => {
-    await undoCatchUp(services, await catchUpTasks(services, "tomorrow"));
+    await undoTaskMove(services, await catchUpTasks(services, "tomorrow"));
 
     expect(await listPendingTimes(services)).toEqual(["2027-01-07T10:41"]);
   });
@@ -115,7 +116,7 @@ test("undo restores every row", async () => {
   await settleReminders(services);
   const tablesBefore = services.ports.databaseFile.dumpTables();
 
-  await undoCatchUp(services, await catchUpTasks(services, "today"));
+  await undoTaskMove(services, await catchUpTasks(services, "today"));
   await settleReminders(services);
 
   expect(services.ports.databaseFile.dumpTables()).toEqual(tablesBefore);
@@ -126,7 +127,7 @@ test("undo leaves a task that was edited after the catch-up", async () => {
   await addTaskDue("2027-01-03");
   const result = await catchUpTasks(services, "today");
   await saveTasks(services, [{ ...edited, dueDate: "2027-02-01" }]);
-  await undoCatchUp(services, result);
+  await undoTaskMove(services, result);
 
   expect(await listOpenDues()).toEqual(["2027-01-03", "2027-02-01"]);
 });
@@ -142,7 +143,7 @@ test("each update seeks its rows instead of scanning the table", async () => {
     planSteps.push(...plan.map((row) => row.at(-1)));
   };
 
-  await undoCatchUp(services, await catchUpTasks(services, "today"));
+  await undoTaskMove(services, await catchUpTasks(services, "today"));
 
   expect(planSteps).toContainEqual(expect.stringMatching(/^SEARCH tasks/));
   expect(planSteps).not.toContainEqual(expect.stringMatching(/^SCAN (tasks|reminders)/));

@@ -57,6 +57,15 @@ describe("with the lock on and the diary unlocked", () => {
     expect(gate.getState()).toBe(expected);
   });
 
+  test("setting the clock back during a long absence does not keep it unlocked", () => {
+    ports.lifecycle.emit("background");
+    ports.clock.advanceBy(600_000);
+    ports.clock.advanceBy(-570_000);
+    ports.lifecycle.emit("active");
+
+    expect(gate.getState()).toBe("locked");
+  });
+
   test("leaving the app as the prompt succeeds still locks it after a minute", async () => {
     gate.lockDiary();
     ports.deviceLock.authenticate.mockImplementation(async () => {

@@ -1,3 +1,4 @@
+import { setCrashReports } from "@/commands/settings";
 import { createServices } from "@/services";
 
 import { addTask } from "./support/tasks";
@@ -41,7 +42,7 @@ test("the log keeps 50 errors at most", async () => {
 
 test("switching crash reports off deletes the log and keeps nothing more", async () => {
   await services.errorLog.recordError(new Error());
-  await services.errorLog.setEnabled(false);
+  await setCrashReports(services, false);
   await services.syncSettings();
   await services.errorLog.recordError(new Error());
 
@@ -52,7 +53,7 @@ test.each([
   [true, 1],
   [false, 0],
 ])("the setting %p holds while the database will not open", async (isEnabled, expectedCount) => {
-  await services.errorLog.setEnabled(isEnabled);
+  await setCrashReports(services, isEnabled);
   await services.syncSettings();
   await services.refreshSystem();
   failStatements(/./);

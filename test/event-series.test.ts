@@ -1,4 +1,5 @@
 import { deleteEvent, moveEvent, saveEvent } from "@/commands/events/edit-event";
+import { undoEventChange } from "@/commands/events/event-undo";
 import { selectCalendarItems } from "@/db/queries/calendar";
 import { selectEventOccurrence } from "@/db/queries/events";
 import { readTimeContext } from "@/lib/date/time-context";
@@ -125,4 +126,12 @@ test("a snooze survives an edit of its occurrence", async () => {
   await editOccurrence("2027-03-16", "this", { notes: "Bring a calculator" });
 
   expect((await listPendingTimes(services))[0]).toBe("2027-03-16T08:11");
+});
+
+test("removing the repeat of a series can be undone", async () => {
+  await addSeries();
+  const undo = await addSeries({ rule: null });
+  await undoEventChange(services, undo);
+
+  expect(await listStarts()).toHaveLength(4);
 });

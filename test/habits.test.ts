@@ -163,3 +163,11 @@ describe("a habit's reminder", () => {
     expect(await listFiringDates()).toEqual([]);
   });
 });
+
+test("weekdays corrected before the first check apply to the past too", async () => {
+  await addHabit("2027-01-11T12:00", [0, 1, 2, 3, 4, 5, 6]);
+  await saveHabit(services, { ...habit, weekdays: MONDAY_TO_FRIDAY });
+  await markDays(["2027-01-07", "2027-01-08", "2027-01-11"]);
+
+  expect((await readHabit()).streak).toBe(3);
+});

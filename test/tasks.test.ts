@@ -43,7 +43,11 @@ describe("saving", () => {
       subtasks: [createSubtask("007"), createSubtask('"[Milk]"', { done: true, assigneeId })],
     });
 
-    expect(await readTask(services, draft.id)).toEqual({ draft, completedAt: null });
+    expect(await readTask(services, draft.id)).toEqual({
+      draft,
+      completedAt: null,
+      previousTaskId: null,
+    });
   });
 
   test.each([
@@ -157,7 +161,11 @@ describe("completing a task that has an unticked subtask", () => {
     const { status } = await completeTask(services, { id: task.id, openSubtasks: "ask" });
 
     expect(status).toBe("needsConfirmation");
-    expect(await readTask(services, task.id)).toEqual({ draft: task, completedAt: null });
+    expect(await readTask(services, task.id)).toEqual({
+      draft: task,
+      completedAt: null,
+      previousTaskId: null,
+    });
   });
 
   test("is undone together with the ticks that it made", async () => {
@@ -167,7 +175,11 @@ describe("completing a task that has an unticked subtask", () => {
     });
     await reopenTask(services, { id: task.id, tickedSubtaskIds });
 
-    expect(await readTask(services, task.id)).toEqual({ draft: task, completedAt: null });
+    expect(await readTask(services, task.id)).toEqual({
+      draft: task,
+      completedAt: null,
+      previousTaskId: null,
+    });
   });
 
   test("does not happen when the last subtask is ticked", async () => {

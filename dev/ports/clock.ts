@@ -10,6 +10,7 @@ const firstWeekday = (new Intl.Locale(locale).getWeekInfo?.().firstDay ?? 1) % 7
 
 export const previewClock: Clock = {
   now: () => Date.now() + getDeviceState().clockOffsetMs,
+  getMonotonicTime: () => performance.now(),
 
   getRegion: () => ({
     locale,

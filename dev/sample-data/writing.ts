@@ -88,7 +88,7 @@ export async function addSampleWriting(services: Services) {
 
   await services.runFileJob(async () => {
     for (const owner of [dataset.notes[1], dataset.diaryEntries[0]]) {
-      const image = await storeImage(services.ports, LANDSCAPE_URI);
+      const image = await storeImage(services, LANDSCAPE_URI);
       if (!image) continue;
       dataset.images.push(image);
       owner?.imageIds.push(image.id);

@@ -1,6 +1,6 @@
 import type { Database } from "@/db/database";
 import { readTextFile, writeTextFile } from "@/db/files";
-import { selectSettings, updateSettings } from "@/db/queries/settings";
+import { selectSettings } from "@/db/queries/settings";
 import { readSettingsMirror } from "@/db/settings-mirror";
 import { createSerialQueue } from "@/lib/async/serial-queue";
 import { redactError } from "@/lib/errors/redact-error";
@@ -41,9 +41,5 @@ export function createErrorLog({ files, clock, documents }: Ports, database: Dat
     shareLog: () => documents.shareFile(LOG_FILE, "text/plain"),
 
     clearLog: () => enqueueJob(() => files.remove(LOG_FILE)),
-
-    async setEnabled(crashReports: boolean) {
-      await database.write((transaction) => updateSettings(transaction, { crashReports }));
-    },
   };
 }

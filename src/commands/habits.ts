@@ -5,7 +5,7 @@ import { sortBy } from "es-toolkit";
 import { insertRows } from "@/db/bulk";
 import { selectLiveHabit } from "@/db/queries/habits";
 import { habitChecks, habits } from "@/db/schema/habits";
-import type { Transaction } from "@/db/transaction";
+import type { Reader, Transaction } from "@/db/transaction";
 import { addHabitColumns } from "@/db/writes/derived-columns";
 import { writeReminders } from "@/db/writes/reminders";
 import type { CalendarDate } from "@/lib/date/calendar-date";
@@ -17,19 +17,22 @@ import { InputError, parseInput } from "@/lib/validation/input-error";
 
 import type { CommandContext } from "./context";
 
-/** Rewrites the running streak of each check from `firstDate` on. */
-async function updateStreaks(transaction: Transaction, habit: Habit, firstDate: CalendarDate) {
-  const isOfHabit = eq(habitChecks.habitId, habit.id);
-  const previousCheck = await transaction
+function selectCheckBefore(reader: Reader, habitId: string, date: CalendarDate) {
+  return reader
     .select()
     .from(habitChecks)
-    .where(and(isOfHabit, lt(habitChecks.date, firstDate)))
+    .where(and(eq(habitChecks.habitId, habitId), lt(habitChecks.date, date)))
     .orderBy(desc(habitChecks.date))
     .limit(1)
     .get();
+}
+
+/** Rewrites the running streak of each check from `firstDate` on. */
+async function updateStreaks(transaction: Transaction, habit: Habit, firstDate: CalendarDate) {
+  const previousCheck = await selectCheckBefore(transaction, habit.id, firstDate);
   const laterChecks = await transaction
     .delete(habitChecks)
-    .where(and(isOfHabit, gte(habitChecks.date, firstDate)))
+    .where(and(eq(habitChecks.habitId, habit.id), gte(habitChecks.date, firstDate)))
     .returning();
   await insertRows(
     transaction,
@@ -43,7 +46,9 @@ export async function saveHabit({ database, ports }: CommandContext, input: Habi
   const { now, today } = readTimeContext(ports.clock);
   await database.write(async (transaction) => {
     const stored = await selectLiveHabit(transaction, fields.id);
-    const pastSchedules = stored ? getPastSchedules(stored, fields.weekdays, today) : [];
+    // Without an earlier check there is no history to preserve, so the change is a correction.
+    const hasHistory = stored && (await selectCheckBefore(transaction, fields.id, today));
+    const pastSchedules = hasHistory ? getPastSchedules(stored, fields.weekdays, today) : [];
     const habit = addHabitColumns({
       archived: false,
       createdAt: now,

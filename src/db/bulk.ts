@@ -4,7 +4,7 @@ import { chunk } from "es-toolkit";
 
 import type { Transaction } from "./transaction";
 
-// Both helpers bind a list as one JSON parameter. That avoids SQLite's parameter limit and is much
+// A list is bound as one JSON parameter. That avoids SQLite's parameter limit and is much
 // faster than binding each value across the native bridge.
 
 export const INSERT_BATCH_SIZE = 500;
@@ -29,6 +29,11 @@ export async function insertRows<Table extends SQLiteTable>(
       .insert(table)
       .select(sql`select ${selection} from json_each(${JSON.stringify(values)})`);
   }
+}
+
+/** Call it before inserting rows that can refer to a row of a later batch. It lasts until the commit. */
+export async function deferForeignKeys(transaction: Transaction): Promise<void> {
+  await transaction.values(sql`PRAGMA defer_foreign_keys = ON`);
 }
 
 export function isInList(column: SQLWrapper, values: readonly string[]): SQL {

@@ -63,6 +63,10 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>) {
       return result;
     },
 
+    /** Like `write`, for columns that no screen or subscriber reads. It announces nothing. */
+    writeSilently: (job: (transaction: Transaction) => Promise<void>) =>
+      runJob(({ connection, builder }) => runInTransaction(connection, () => job(builder))),
+
     /** Closes the connection and runs `job`, which may move the file. The next job reopens it. */
     runClosed: (job: () => Promise<void>) =>
       enqueueJob(async () => {

@@ -1,11 +1,11 @@
 import type { Ports } from "@/ports";
 import type { SqlConnection } from "@/ports/sqlite";
 
-import { MIGRATION_SCRIPTS, migrateSchema, NewerDatabaseError, readSchemaVersion } from "./migrate";
-import { updateSettings } from "./queries/settings";
+import { migrateSchema, MIGRATION_SCRIPTS, NewerDatabaseError, readSchemaVersion } from "./migrate";
 import { readSettingsMirror } from "./settings-mirror";
 import { runAfterSnapshot } from "./snapshots/snapshot-store";
 import { createQueryBuilder } from "./transaction";
+import { updateSettings } from "./writes/settings";
 
 async function prepareSchema(ports: Ports, connection: SqlConnection, scripts: string[]) {
   const builder = createQueryBuilder(connection);

@@ -41,6 +41,7 @@ export function subscribeToMinutes(getNow: () => number, listener: () => void): 
 
 export const deviceClock: Clock = {
   now: () => Date.now(),
+  getMonotonicTime: () => performance.now(),
   getRegion,
   subscribe: (listener) => subscribeToMinutes(deviceClock.now, listener),
 };

@@ -11,6 +11,8 @@ export type Region = {
 export type Clock = {
   /** Milliseconds since the Unix epoch. */
   now(): number;
+  /** Milliseconds since an arbitrary origin. Setting the clock does not change it, but sleep can pause it. */
+  getMonotonicTime(): number;
   getRegion(): Region;
   /** Calls `listener` at the start of each minute. Returns the unsubscribe function. */
   subscribe(listener: () => void): () => void;

@@ -5,8 +5,8 @@ export type Widgets = {
 
 export type LauncherShortcuts = {
   /**
-   * Calls `listener` with the route of each chosen shortcut. Also delivers the shortcut that
-   * launched the app, once. Returns the unsubscribe function.
+   * Calls `listener` with the route of each shortcut that does not arrive as a deep link. Returns
+   * the unsubscribe function.
    */
   subscribe(listener: (path: string) => void): () => void;
 };

@@ -1,3 +1,5 @@
+import { setCrashReports } from "@/commands/settings";
+
 import { api, defineCommand } from "./api";
 
 export const { useCountLoggedErrorsQuery } = api.injectEndpoints({
@@ -10,9 +12,7 @@ export const { useCountLoggedErrorsQuery } = api.injectEndpoints({
 
 export const errorLogCommands = api.injectEndpoints({
   endpoints: (build) => ({
-    setCrashReports: build.mutation(
-      defineCommand(({ errorLog }, isEnabled: boolean) => errorLog.setEnabled(isEnabled)),
-    ),
+    setCrashReports: build.mutation(defineCommand(setCrashReports)),
     shareErrorLog: build.mutation<void, void>(defineCommand(({ errorLog }) => errorLog.shareLog())),
   }),
 }).endpoints;

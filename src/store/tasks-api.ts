@@ -1,7 +1,8 @@
 import { addTasks } from "@/commands/tasks/add-tasks";
-import { catchUpTasks, undoCatchUp } from "@/commands/tasks/catch-up";
+import { catchUpTasks } from "@/commands/tasks/catch-up";
 import { completeTask, reopenTask } from "@/commands/tasks/complete-task";
 import { saveTasks, setSubtasksDone } from "@/commands/tasks/edit-task";
+import { undoTaskMove } from "@/commands/tasks/task-move-undo";
 import type { Page } from "@/db/page";
 import { countTasks, selectTodayProgress } from "@/db/queries/task-counts";
 import { selectTaskDetail } from "@/db/queries/task-detail";
@@ -52,7 +53,7 @@ export const taskCommands = api.injectEndpoints({
     saveTasks: build.mutation(defineCommand(saveTasks)),
     addTasks: build.mutation(defineCommand(addTasks)),
     catchUpTasks: build.mutation(defineCommand(catchUpTasks)),
-    undoCatchUp: build.mutation(defineCommand(undoCatchUp)),
+    undoTaskMove: build.mutation(defineCommand(undoTaskMove)),
     completeTask: build.mutation(defineCommand(completeTask)),
     reopenTask: build.mutation(defineCommand(reopenTask)),
     setSubtasksDone: build.mutation({

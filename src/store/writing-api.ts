@@ -14,6 +14,7 @@ export const {
       queryFn: createQueryFn(({ ports }, name: string) =>
         ports.files.getUri({ directory: "images", name }),
       ),
+      providesTags: ["image"],
     }),
     canAuthenticate: build.query<boolean, void>({
       queryFn: createQueryFn(({ ports }) => ports.deviceLock.isAvailable()),

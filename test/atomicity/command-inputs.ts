@@ -153,6 +153,7 @@ export const PREPARE_BY_COMMAND = {
     const edited = { ...draft, labelIds: [], subtasks: [NEW_SUBTASK], reminders: [NEW_REMINDER] };
     return [[edited, createTaskDraft(NEW_ID, { title: "Mow" })]];
   },
+  setCrashReports: () => [false],
   setDiaryLock: () => [true],
   setHabitArchived: () => [{ id: SAMPLE_IDS.habit, archived: true }],
   setHabitDay: () => [{ habitId: SAMPLE_IDS.habit, date: "2027-01-04", mark: "checked" }],
@@ -160,7 +161,7 @@ export const PREPARE_BY_COMMAND = {
     { taskId: SAMPLE_IDS.task, subtaskIds: [SAMPLE_IDS.subtask], done: true },
   ],
   shareExport: async (services) => [await exportData(services, IDLE_CONTROL)],
-  async undoCatchUp(services) {
+  async undoTaskMove(services) {
     services.ports.clock.advanceBy(5 * DAY_MS);
     return [await catchUpTasks(services, "today")];
   },

@@ -26,6 +26,7 @@ const EXEMPT_NAMES = [
   "exportMarkdown",
   "findLastGoodSnapshot",
   "previewImport",
+  "storeImage",
   // start-up.test.ts covers this one.
   "recoverDatabase",
   // These are steps of `importData` and `restoreSnapshot`.

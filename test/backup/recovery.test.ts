@@ -1,17 +1,23 @@
+import { range } from "es-toolkit";
+
 import { findLastGoodSnapshot, recoverDatabase } from "@/commands/backup/recovery";
 import { restoreSnapshot } from "@/commands/backup/snapshots";
 import { runMaintenance } from "@/commands/maintenance";
+import { INSERT_BATCH_SIZE } from "@/db/bulk";
 import { readBytesFile, writeTextFile } from "@/db/files";
 import { MIGRATION_SCRIPTS, NewerDatabaseError } from "@/db/migrate";
 import { openConnection } from "@/db/open-connection";
-import { selectSettings, updateSettings } from "@/db/queries/settings";
-import { getSnapshotFile, listSnapshots } from "@/db/snapshots/snapshot-store";
+import { selectSettings } from "@/db/queries/settings";
+import { createSnapshot, getSnapshotFile, listSnapshots } from "@/db/snapshots/snapshot-store";
+import { updateSettings } from "@/db/writes/settings";
 import { DAY_MS } from "@/lib/date/calendar-date";
 import { isCorruptionError } from "@/lib/errors/corruption";
 import { createServices } from "@/services";
 
-import { CONFIRMED, createSeededServices, readState } from "../support/backup";
+import { CONFIRMED, createSeededServices, exportText, readState } from "../support/backup";
+import { createSampleDataset } from "../support/sample-dataset";
 import { addTask } from "../support/tasks";
+import { createTestId } from "../support/test-services";
 
 const HEADER_SIZE = 100;
 const PAGE_SIZE = 4096;
@@ -154,4 +160,17 @@ test("a snapshot is taken before a migration", async () => {
   await openConnection(ports, [...MIGRATION_SCRIPTS, "delete from subtasks"]);
 
   expect((await readSnapshotBytes("migration")).equals(bytes)).toBe(true);
+});
+
+test("a snapshot is restored although a row refers to one in a later batch", async () => {
+  const dataset = createSampleDataset();
+  const detached = dataset.events.find((event) => event.seriesId);
+  const earlierEvents = range(INSERT_BATCH_SIZE).map(() => ({ ...detached, id: createTestId() }));
+  dataset.events.unshift(...earlierEvents);
+  const seeded = await createSeededServices({ dataset });
+  const snapshot = await createSnapshot(seeded.ports, seeded.database.read, "daily");
+
+  await restoreSnapshot(seeded, snapshot, CONFIRMED);
+
+  expect(JSON.parse(await exportText(seeded)).events).toHaveLength(dataset.events.length);
 });

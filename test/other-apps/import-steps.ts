@@ -1,5 +1,5 @@
 import { commitImport, previewImport } from "@/commands/other-apps";
-import { updateSettings } from "@/db/queries/settings";
+import { updateSettings } from "@/db/writes/settings";
 
 import { createReadableFile } from "../support/memory-files";
 import { createTestServices } from "../support/test-services";

@@ -2,6 +2,7 @@ import { catchUpTasks } from "@/commands/tasks/catch-up";
 import { completeTask } from "@/commands/tasks/complete-task";
 import { saveTasks } from "@/commands/tasks/edit-task";
 import { rescheduleTask } from "@/commands/tasks/reschedule-task";
+import { undoTaskMove } from "@/commands/tasks/task-move-undo";
 import { applyDueEdit } from "@/lib/tasks/moved-firing";
 
 import { formatTestDue, parseTestDue } from "../support/format-due";
@@ -98,6 +99,21 @@ test("editing the copy of a task completed early leaves the completed day silent
   await editDue("2027-01-12T10:00");
 
   expect(await listNextTwoTimes()).toEqual(["2027-01-12T10:00", "2027-01-18T10:00"]);
+});
+
+test("undoing a move restores a firing that the move brought forward", async () => {
+  await saveTasks(services, [{ ...task, ...parseTestDue("2027-01-04T18:00") }]);
+  const move = await rescheduleTask(services, { id: task.id, ...parseTestDue("2027-01-04T07:00") });
+  await undoTaskMove(services, move);
+
+  expect(await listNextTwoTimes()).toEqual(["2027-01-04T09:00", "2027-01-11T09:00"]);
+});
+
+test("clearing the date of a postponed task ends its silence", async () => {
+  await editDue("2027-02-01T09:00");
+  await editDue(null);
+
+  expect(await listNextTwoTimes()).toEqual(["2027-01-04T09:00", "2027-01-11T09:00"]);
 });
 
 describe("a task that catching up made all-day", () => {

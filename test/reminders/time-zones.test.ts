@@ -1,6 +1,8 @@
 import { catchUpTasks } from "@/commands/tasks/catch-up";
 import { completeTask, reopenTask } from "@/commands/tasks/complete-task";
+import { updateDeviceState } from "@/db/writes/settings";
 
+import { exportText, importText } from "../support/backup";
 import { formatTestDue, parseTestDue } from "../support/format-due";
 import {
   advanceTo,
@@ -162,4 +164,27 @@ describe("before the app has noticed the new zone", () => {
 
     expect(await listOpenDues()).toEqual(["2027-01-06T09:00"]);
   });
+});
+
+test("importing an export from a zone further east skips no firing", async () => {
+  startIn("Asia/Tokyo");
+  await addTask(services, { reminders: [createRepeatReminder()] });
+  await settleReminders(services);
+  const text = await exportText(services);
+
+  startIn("Europe/London");
+  await importText(services, text);
+
+  expect((await listPendingTimes(services))[0]).toBe("2027-01-04T09:00");
+});
+
+test("scheduling works after a move from a zone that the device does not know", async () => {
+  startIn("Europe/London");
+  await addTask(services, { reminders: [createRepeatReminder()] });
+  await services.database.write((transaction) =>
+    updateDeviceState(transaction, { timeZone: "Asia/Unknown" }),
+  );
+  await settleReminders(services);
+
+  expect(services.reminderReconciler.getStatus().hasError).toBe(false);
 });

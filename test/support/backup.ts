@@ -2,8 +2,8 @@ import { exportData } from "@/commands/backup/export-data";
 import { importData } from "@/commands/backup/import-data";
 import { createJobState } from "@/components/jobs/job-state";
 import { readTextFile } from "@/db/files";
-import { updateDeviceState, updateSettings } from "@/db/queries/settings";
 import { insertDataset } from "@/db/writes/dataset";
+import { updateDeviceState, updateSettings } from "@/db/writes/settings";
 import { DEFAULT_SETTINGS } from "@/lib/settings/default-settings";
 
 import { createReadableFile } from "./memory-files";

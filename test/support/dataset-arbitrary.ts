@@ -99,7 +99,16 @@ const images = createRecordList({
 const reminders = createRecordList({
   enabled: fc.boolean(),
   silentThrough: fc.option(date),
-  undoState: fc.option(fc.record({ rule: fc.option(rule), silentThrough: fc.option(date) })),
+  undoStates: fc.option(
+    fc.array(
+      fc.record({
+        rule: fc.option(rule),
+        silentThrough: fc.option(date),
+        due: fc.option(fc.record({ date, time: fc.constant("09:00") })),
+      }),
+      { maxLength: 2 },
+    ),
+  ),
   timing: fc.oneof(
     fc.record({ fireAt: instant }),
     fc.record({ offsetMinutes: fc.nat(9999) }),

@@ -22,13 +22,16 @@ export function createTestClock({ now = DEFAULT_WALL_CLOCK, ...regionOptions } =
     ...regionOptions,
   };
   let instant = parseWallClock(now, region.timeZone);
+  let monotonicTime = 0;
 
   const clock = {
     now: () => instant,
+    getMonotonicTime: () => monotonicTime,
     getRegion: () => ({ ...region }),
     subscribe: ticks.subscribe,
     advanceBy(durationMs) {
       instant += durationMs;
+      monotonicTime += Math.max(0, durationMs);
       ticks.emit();
     },
     setWallClock: (wallClock) =>

@@ -2,17 +2,20 @@ import { noop } from "es-toolkit";
 
 import { DATA_TABLES } from "@/db/data-tables";
 import { selectDataSummary } from "@/db/queries/data-summary";
-import { selectSettings, updateDeviceState, updateSettings } from "@/db/queries/settings";
+import { selectSettings } from "@/db/queries/settings";
 import { setDatabaseAside } from "@/db/snapshots/set-aside";
 import { pruneSnapshots, runAfterSnapshot } from "@/db/snapshots/snapshot-store";
 import type { Transaction } from "@/db/transaction";
+import { updateDeviceState, updateSettings } from "@/db/writes/settings";
 import type { DataComparison, DataSummary } from "@/lib/backup/data-summary";
 import type { Snapshot } from "@/lib/backup/snapshot";
+import { isKnownTimeZone } from "@/lib/date/time-zone";
 import { ignoreCorruption } from "@/lib/errors/corruption";
 import { JobCancelledError, type JobControl } from "@/lib/jobs/job";
 import type { Settings } from "@/lib/settings/settings";
 
 import type { CommandContext } from "../context";
+import { moveRepeatingTasks } from "../reminders/time-zone-change";
 
 /** Validated data from an export or a snapshot. */
 export type Replacement = {
@@ -40,8 +43,11 @@ export async function writeReplacement(
     for (const table of DATA_TABLES.toReversed()) await transaction.delete(table);
     await insertRows(transaction, control);
     await updateSettings(transaction, { ...settings, diaryLock: diaryLock || enablesLock });
-    // The reminder reconciler moves repeating tasks from this zone to the device's.
-    await updateDeviceState(transaction, { timeZone });
+    // Unlike after travel, no reminder has fired on this device in the other zone.
+    const deviceZone = ports.clock.getRegion().timeZone;
+    if (timeZone !== null && timeZone !== deviceZone && isKnownTimeZone(timeZone))
+      await moveRepeatingTasks(transaction, timeZone, deviceZone);
+    await updateDeviceState(transaction, { timeZone: deviceZone });
     control.throwIfCancelled();
   });
 }

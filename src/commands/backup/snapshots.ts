@@ -1,4 +1,4 @@
-import { insertRows } from "@/db/bulk";
+import { deferForeignKeys, insertRows } from "@/db/bulk";
 import { DATA_TABLES, scanTable } from "@/db/data-tables";
 import { countRows, selectDataSummary } from "@/db/queries/data-summary";
 import { selectDeviceState, selectSettings } from "@/db/queries/settings";
@@ -20,6 +20,7 @@ export async function selectReplacement(source: Reader): Promise<Replacement> {
     summary: await selectDataSummary(source),
     async insertRows(transaction, control) {
       const addProgress = createProgressCounter(control, await countRows(source, DATA_TABLES));
+      await deferForeignKeys(transaction);
       for (const table of DATA_TABLES) {
         await scanTable(source, table, async (rows) => {
           await insertRows(transaction, table, rows);

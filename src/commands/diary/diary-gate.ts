@@ -27,7 +27,9 @@ export function createDiaryGate(
   const changes = createEmitter<DiaryLockState>();
   let state: DiaryLockState = "unknown";
   let activePrompt: Promise<UnlockResult> | null = null;
-  let backgroundedAt: number | null = null;
+  let backgroundedAt: ReturnType<typeof readClocks> | null = null;
+
+  const readClocks = () => ({ wall: clock.now(), monotonic: clock.getMonotonicTime() });
 
   function setState(nextState: DiaryLockState) {
     if (nextState === state) return;
@@ -54,7 +56,7 @@ export function createDiaryGate(
     if (!(await deviceLock.isAvailable())) return "noPasscode";
     if (!(await deviceLock.authenticate(t`Unlock your diary`))) return "refused";
     // Android's prompt sends the app to the background too, which must not count as an absence.
-    backgroundedAt &&= clock.now();
+    backgroundedAt &&= readClocks();
     setState("unlocked");
     return "open";
   }
@@ -77,12 +79,14 @@ export function createDiaryGate(
   });
 
   lifecycle.subscribe((lifecycleState) => {
-    if (lifecycleState === "background") backgroundedAt ??= clock.now();
+    if (lifecycleState === "background") backgroundedAt ??= readClocks();
     if (lifecycleState !== "active" || backgroundedAt === null) return;
 
-    const elapsedMs = clock.now() - backgroundedAt;
+    // The wall clock can be set back, and the monotonic one can pause while the device sleeps.
+    const wallMs = clock.now() - backgroundedAt.wall;
+    const monotonicMs = clock.getMonotonicTime() - backgroundedAt.monotonic;
     backgroundedAt = null;
-    if (elapsedMs >= BACKGROUND_TIMEOUT_MS || elapsedMs < 0) lockDiary();
+    if (wallMs < 0 || Math.max(wallMs, monotonicMs) >= BACKGROUND_TIMEOUT_MS) lockDiary();
   });
 
   return {

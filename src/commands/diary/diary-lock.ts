@@ -1,7 +1,8 @@
 import { t } from "@lingui/core/macro";
 
 import { countEntries } from "@/db/diary/entries";
-import { selectDeviceState, updateDeviceState, updateSettings } from "@/db/queries/settings";
+import { selectDeviceState } from "@/db/queries/settings";
+import { updateDeviceState, updateSettings } from "@/db/writes/settings";
 import { InputError } from "@/lib/validation/input-error";
 
 import type { CommandContext } from "../context";

@@ -15,6 +15,7 @@ import type { CommandContext } from "../context";
 import { captureEventUndo, type EventUndo } from "./event-undo";
 import { type Selection, writeSelection } from "./write-selection";
 
+/** The result is the argument of `undoEventChange`. */
 export async function saveEvent(
   { database, ports }: CommandContext,
   input: Selection & { draft: EventDraft },
@@ -22,9 +23,11 @@ export async function saveEvent(
   // A detached occurrence may leave the dates of its series.
   const rule = input.scope === "this" ? null : input.draft.rule;
   const draft = parseInput(eventDraftSchema, { ...input.draft, rule });
-  await database.write((transaction) =>
-    writeSelection(transaction, draft, input, ports.createId(), ports),
-  );
+  return database.write(async (transaction) => {
+    const undo = await captureEventUndo(transaction, draft.id, ports.createId());
+    await writeSelection(transaction, draft, input, undo.splitId, ports);
+    return undo;
+  });
 }
 
 /** Runs `change` on an occurrence's current values, and returns what `undoEventChange` needs. */

@@ -27,10 +27,11 @@ function touchOwner(transaction: Transaction, { type, id }: ImageOwner, updatedA
   return transaction.update(table).set({ updatedAt }).where(eq(table.id, id));
 }
 
-async function addImages({ database, ports }: CommandContext, owner: ImageOwner, uris: string[]) {
+async function addImages(context: CommandContext, owner: ImageOwner, uris: string[]) {
+  const { database, ports } = context;
   const storedImages: StoredImage[] = [];
   for (const uri of uris) {
-    const image = await storeImage(ports, uri);
+    const image = await storeImage(context, uri);
     if (image) storedImages.push(image);
     await ports.files.removeCacheCopy(uri);
   }

@@ -1,5 +1,6 @@
 import type { StoredImage } from "@/lib/images/image";
-import type { Ports } from "@/ports";
+
+import type { CommandContext } from "../context";
 
 const MAX_IMAGE_EDGE = 2048;
 
@@ -8,10 +9,10 @@ const MAX_IMAGE_EDGE = 2048;
  * Call it inside `runFileJob`, together with the write of the image's row.
  */
 export async function storeImage(
-  { photos, files, clock, createId }: Ports,
+  { ports: { photos, files, clock, createId }, errorLog }: CommandContext,
   sourceUri: string,
 ): Promise<StoredImage | null> {
-  const encoded = await photos.encodeJpeg(sourceUri, MAX_IMAGE_EDGE).catch(() => null);
+  const encoded = await photos.encodeJpeg(sourceUri, MAX_IMAGE_EDGE).catch(errorLog.recordError);
   if (!encoded) return null;
 
   const id = createId();

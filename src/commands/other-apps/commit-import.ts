@@ -15,7 +15,6 @@ import {
   type JobControl,
   yieldProgress,
 } from "@/lib/jobs/job";
-import type { Ports } from "@/ports";
 
 import type { CommandContext } from "../context";
 import { storeImage } from "../images/store-image";
@@ -32,13 +31,17 @@ type OwnedImage = { ownerId: string; image: StoredImage };
 /** Storing an image takes about as long as inserting this many records. */
 const RECORDS_PER_IMAGE = 500;
 
-async function importImage(ports: Ports, source: SourceFile): Promise<StoredImage | null> {
+async function importImage(
+  context: CommandContext,
+  source: SourceFile,
+): Promise<StoredImage | null> {
+  const { ports } = context;
   // The platform's image loader caches by URI, so each image needs a name of its own.
   const file = { directory: "temporary", name: `import-${ports.createId()}` } as const;
   await writeBytesFile(ports.files, file, await source.readBytes());
   try {
     const uri = await ports.files.getUri(file);
-    return uri === null ? null : await storeImage(ports, uri);
+    return uri === null ? null : await storeImage(context, uri);
   } finally {
     await ports.files.remove(file);
   }
@@ -125,7 +128,7 @@ export async function commitImport(
     try {
       for (const [index, { ownerId, ownerTitle, file }] of plan.images.entries()) {
         await yieldProgress(control, index / stepCount);
-        const image = await importImage(ports, file);
+        const image = await importImage(context, file);
         if (image) images.push({ ownerId, image });
         else warnings.push({ code: "missingImage", title: ownerTitle });
       }

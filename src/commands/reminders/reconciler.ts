@@ -12,9 +12,9 @@ import type { NotificationPermission } from "@/ports/notifications";
 import type { ScheduledReminder } from "@/ports/reminder-scheduler";
 
 import type { CommandContext } from "../context";
+import { applyTimeZoneChange } from "../current-zone";
 
 import { recordSchedule, selectScheduleRecords } from "./record-schedule";
-import { applyTimeZoneChange } from "./time-zone-change";
 
 /** The kinds of data that firings depend on. */
 export const REMINDER_SOURCE_KINDS: DataKind[] = [

@@ -33,17 +33,22 @@ export async function recordSchedule(
   const changedIds = [...expectedIds].filter(
     ([id, osNotificationId]) => storedIds.get(id) !== osNotificationId,
   );
+  if (changedIds.length > 0) {
+    const idRows = changedIds.map(([id, osNotificationId]) => ({ id, osNotificationId }));
+    // An announcement would run the reconciler again.
+    await database.writeSilently((transaction) =>
+      updateRows(transaction, reminders, ["osNotificationId"], idRows),
+    );
+  }
 
   const staleSnoozes = records.filter(({ id, snoozedDate }) => {
     if (snoozedDate === null) return false;
     const reminder = activeReminders.find((active) => active.id === id);
     return !reminder || isOccurrenceClosed(reminder, snoozedDate);
   });
-  if (changedIds.length === 0 && staleSnoozes.length === 0) return;
+  if (staleSnoozes.length === 0) return;
 
   await database.write(async (transaction) => {
-    const idRows = changedIds.map(([id, osNotificationId]) => ({ id, osNotificationId }));
-    await updateRows(transaction, reminders, ["osNotificationId"], idRows);
     for (const { id, snoozedUntil } of staleSnoozes) {
       // The reminder can have been snoozed again since `records` was read.
       await transaction

@@ -1,16 +1,15 @@
 import { and, eq, isNotNull } from "drizzle-orm";
 
 import { selectActiveReminders } from "@/db/queries/active-reminders";
-import { selectDeviceState, updateDeviceState } from "@/db/queries/settings";
+import { selectDeviceState } from "@/db/queries/settings";
 import { reminders } from "@/db/schema/reminders";
 import { tasks } from "@/db/schema/tasks";
 import type { Transaction } from "@/db/transaction";
+import { updateDeviceState } from "@/db/writes/settings";
 import { type CalendarDate, MINUTE_MS } from "@/lib/date/calendar-date";
-import { readTimeContext, type TimeContext } from "@/lib/date/time-context";
-import { toInstant, toWallClock } from "@/lib/date/time-zone";
+import type { TimeContext } from "@/lib/date/time-context";
+import { isKnownTimeZone, toInstant, toWallClock } from "@/lib/date/time-zone";
 import { findRegularFiring, type Firing } from "@/lib/reminders/firings";
-
-import type { CommandContext } from "../context";
 
 async function selectNextFirings(transaction: Transaction, timeContext: TimeContext) {
   const activeReminders = await selectActiveReminders(transaction, timeContext);
@@ -24,7 +23,12 @@ async function selectNextFirings(transaction: Transaction, timeContext: TimeCont
   );
 }
 
-async function moveRepeatingTasks(transaction: Transaction, fromZone: string, toZone: string) {
+/** Gives each repeating task the wall-clock time in `toZone` that it had in `fromZone`. */
+export async function moveRepeatingTasks(
+  transaction: Transaction,
+  fromZone: string,
+  toZone: string,
+) {
   const repeatingTasks = await transaction
     .select({ id: tasks.id, dueAt: tasks.dueAt })
     .from(reminders)
@@ -39,7 +43,7 @@ async function moveRepeatingTasks(transaction: Transaction, fromZone: string, to
 }
 
 /** Compares a reminder's next firing in the two zones, so that each occurrence fires once. */
-function getTravelCorrection(
+function getTimeZoneCorrection(
   before: Firing | null,
   after: Firing | null,
   { now, timeZone }: TimeContext,
@@ -61,10 +65,16 @@ function getTravelCorrection(
 }
 
 /** Keeps repeating tasks and reminders on the wall clock after the device's zone has changed. */
-async function followTimeZone(transaction: Transaction, timeContext: TimeContext): Promise<void> {
+export async function followTimeZone(
+  transaction: Transaction,
+  timeContext: TimeContext,
+): Promise<void> {
   const { timeZone } = timeContext;
   const previousZone = (await selectDeviceState(transaction)).timeZone;
   if (previousZone === null || previousZone === timeZone) return;
+  await updateDeviceState(transaction, { timeZone });
+  // A database restored from another phone can name a zone that this one lacks.
+  if (!isKnownTimeZone(previousZone)) return;
 
   const firingsBefore = await selectNextFirings(transaction, {
     ...timeContext,
@@ -73,33 +83,7 @@ async function followTimeZone(transaction: Transaction, timeContext: TimeContext
   await moveRepeatingTasks(transaction, previousZone, timeZone);
   const firingsAfter = await selectNextFirings(transaction, timeContext);
   for (const [id, before] of firingsBefore) {
-    const correction = getTravelCorrection(before, firingsAfter.get(id) ?? null, timeContext);
+    const correction = getTimeZoneCorrection(before, firingsAfter.get(id) ?? null, timeContext);
     if (correction) await transaction.update(reminders).set(correction).where(eq(reminders.id, id));
   }
-  await updateDeviceState(transaction, { timeZone });
-}
-
-/**
- * A write that reads or sets the due time of a repeating task. It can run before the reconciler has
- * seen a new zone, as Done on a notification does, so it applies the change first.
- */
-export function writeInCurrentZone<Result>(
-  { database, ports }: CommandContext,
-  job: (transaction: Transaction, timeContext: TimeContext) => Promise<Result>,
-): Promise<Result> {
-  return database.write(async (transaction) => {
-    const timeContext = readTimeContext(ports.clock);
-    await followTimeZone(transaction, timeContext);
-    return job(transaction, timeContext);
-  });
-}
-
-/** Applies a zone change, or records the zone on the first launch. */
-export async function applyTimeZoneChange(context: CommandContext): Promise<void> {
-  const stored = await context.database.read(selectDeviceState);
-  if (stored.timeZone === context.ports.clock.getRegion().timeZone) return;
-
-  await writeInCurrentZone(context, async (transaction, { timeZone }) => {
-    if (stored.timeZone === null) await updateDeviceState(transaction, { timeZone });
-  });
 }

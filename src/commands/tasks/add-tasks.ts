@@ -8,7 +8,7 @@ import { parseInput } from "@/lib/validation/input-error";
 import { getSwatchAt } from "@/theme/palette";
 
 import type { CommandContext } from "../context";
-import { writeInCurrentZone } from "../reminders/time-zone-change";
+import { writeInCurrentZone } from "../current-zone";
 
 import { validateAndWriteTasks } from "./edit-task";
 

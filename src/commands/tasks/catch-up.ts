@@ -1,53 +1,29 @@
-import { and, lt, type SQL } from "drizzle-orm";
+import { lt } from "drizzle-orm";
 
 import { isInList } from "@/db/bulk";
 import { updateRows } from "@/db/bulk-update";
 import { pickColumns } from "@/db/columns";
-import { IS_OPEN_TASK, isTimedBefore } from "@/db/queries/task-conditions";
+import { isTimedBefore } from "@/db/queries/task-conditions";
 import { reminders } from "@/db/schema/reminders";
 import { tasks } from "@/db/schema/tasks";
-import type { Reader } from "@/db/transaction";
 import { resetRelativeReminders } from "@/db/writes/reminders";
 import { updateTasks } from "@/db/writes/tasks";
 import { addCalendarDays } from "@/lib/date/calendar-date";
 import { moveDue } from "@/lib/tasks/catch-up";
 import { moveCurrentFiring } from "@/lib/tasks/moved-firing";
-import type { Task } from "@/lib/tasks/task";
 
 import type { CommandContext } from "../context";
-import { writeInCurrentZone } from "../reminders/time-zone-change";
+import { writeInCurrentZone } from "../current-zone";
 
-// The columns that a catch-up changes.
-const TASK_KEYS = ["dueAt", "dueDate", "updatedAt"] as const;
-const REMINDER_KEYS = ["rule", "silentThrough", "snoozedUntil", "snoozedDate"] as const;
+import { selectOpenTasks, selectTaskReminders, type TaskMoveUndo } from "./task-move-undo";
 
 export type CatchUpTarget = "today" | "tomorrow";
 
-type CatchUpResult = {
-  movedTasks: Pick<Task, "id" | "updatedAt">[];
-  previousTasks: Awaited<ReturnType<typeof selectOpenTasks>>;
-  previousReminders: Awaited<ReturnType<typeof selectTaskReminders>>;
-};
-
-function selectOpenTasks(reader: Reader, where: SQL | undefined) {
-  return reader
-    .select(pickColumns(tasks, ["id", ...TASK_KEYS]))
-    .from(tasks)
-    .where(and(IS_OPEN_TASK, where));
-}
-
-function selectTaskReminders(reader: Reader, taskIds: string[]) {
-  return reader
-    .select(pickColumns(reminders, ["id", "targetId", ...REMINDER_KEYS]))
-    .from(reminders)
-    .where(isInList(reminders.targetId, taskIds));
-}
-
-/** Moves every overdue task to `target`. The result is the argument of `undoCatchUp`. */
+/** Moves every overdue task to `target`. The result is the argument of `undoTaskMove`. */
 export function catchUpTasks(
   context: CommandContext,
   target: CatchUpTarget,
-): Promise<CatchUpResult> {
+): Promise<TaskMoveUndo> {
   return writeInCurrentZone(context, async (transaction, timeContext) => {
     const { now, today } = timeContext;
     const date = target === "today" ? today : addCalendarDays(today, 1);
@@ -81,28 +57,5 @@ export function catchUpTasks(
       now,
     ).returning(pickColumns(tasks, ["id", "updatedAt"]));
     return { movedTasks, previousTasks, previousReminders };
-  });
-}
-
-/** A task that has been edited, completed or deleted since the catch-up stays as it is. */
-export async function undoCatchUp(
-  { database }: CommandContext,
-  { movedTasks, previousTasks, previousReminders }: CatchUpResult,
-) {
-  await database.write(async (transaction) => {
-    const movedAtById = new Map(movedTasks.map(({ id, updatedAt }) => [id, updatedAt]));
-    const openTasks = await selectOpenTasks(
-      transaction,
-      isInList(tasks.id, [...movedAtById.keys()]),
-    );
-    const unchangedIds = new Set(
-      openTasks
-        .filter(({ id, updatedAt }) => updatedAt === movedAtById.get(id))
-        .map(({ id }) => id),
-    );
-    const taskRows = previousTasks.filter(({ id }) => unchangedIds.has(id));
-    const reminderRows = previousReminders.filter(({ targetId }) => unchangedIds.has(targetId));
-    await updateRows(transaction, tasks, TASK_KEYS, taskRows);
-    await updateRows(transaction, reminders, REMINDER_KEYS, reminderRows);
   });
 }

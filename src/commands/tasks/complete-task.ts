@@ -5,7 +5,7 @@ import { selectLiveTask } from "@/db/queries/task-detail";
 import { subtasks, tasks } from "@/db/schema/tasks";
 
 import type { CommandContext } from "../context";
-import { writeInCurrentZone } from "../reminders/time-zone-change";
+import { writeInCurrentZone } from "../current-zone";
 
 import { createNextOccurrence, removeNextOccurrence } from "./task-series";
 

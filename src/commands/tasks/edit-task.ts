@@ -11,7 +11,7 @@ import { type TaskDraft, taskDraftSchema } from "@/lib/tasks/task";
 import { parseInput } from "@/lib/validation/input-error";
 
 import type { CommandContext } from "../context";
-import { writeInCurrentZone } from "../reminders/time-zone-change";
+import { writeInCurrentZone } from "../current-zone";
 
 import { endSilenceBeforeDue } from "./task-series";
 
@@ -26,6 +26,7 @@ export async function validateAndWriteTasks(
     await endSilenceBeforeDue(transaction, draft, timeZone);
     await writeTask(transaction, draft, now);
     const target = { targetType: "task", targetId: draft.id } as const;
+    // The silent days before the due date belong to a completed occurrence.
     await writeReminders(transaction, target, draft.reminders, now, getDueDate(draft, timeZone));
   }
 }

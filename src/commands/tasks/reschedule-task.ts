@@ -1,24 +1,33 @@
+import { t } from "@lingui/core/macro";
 import { eq } from "drizzle-orm";
 
 import { selectTaskDetail } from "@/db/queries/task-detail";
 import { reminders } from "@/db/schema/reminders";
+import { tasks } from "@/db/schema/tasks";
 import { moveCurrentFiring } from "@/lib/tasks/moved-firing";
 import { getSeriesTime } from "@/lib/tasks/next-occurrence";
 import type { TaskDue } from "@/lib/tasks/task";
+import { InputError } from "@/lib/validation/input-error";
 
 import type { CommandContext } from "../context";
-import { writeInCurrentZone } from "../reminders/time-zone-change";
+import { writeInCurrentZone } from "../current-zone";
 
 import { validateAndWriteTasks } from "./edit-task";
+import { selectOpenTasks, selectTaskReminders, type TaskMoveUndo } from "./task-move-undo";
 
-/** Moves a task with its reminders. Of a repeating task, only the current occurrence moves. */
-export async function rescheduleTask(
+/**
+ * Moves an open task with its reminders. Of a repeating task, only the current occurrence moves.
+ * The result is the argument of `undoTaskMove`.
+ */
+export function rescheduleTask(
   context: CommandContext,
   { id, dueAt, dueDate }: TaskDue & { id: string },
-) {
-  await writeInCurrentZone(context, async (transaction, timeContext) => {
+): Promise<TaskMoveUndo> {
+  return writeInCurrentZone(context, async (transaction, timeContext) => {
     const task = (await selectTaskDetail(transaction, id))?.draft;
-    if (!task) return;
+    if (!task) throw new InputError({ id: t`This task is no longer here.` });
+    const previousTasks = await selectOpenTasks(transaction, eq(tasks.id, id));
+    const previousReminders = await selectTaskReminders(transaction, [id]);
     await validateAndWriteTasks(transaction, [{ ...task, dueAt, dueDate }], timeContext);
 
     const { timeZone } = timeContext;
@@ -33,5 +42,7 @@ export async function rescheduleTask(
         .set({ rule: movedRule })
         .where(eq(reminders.id, reminderId));
     }
+    const movedTasks = await selectOpenTasks(transaction, eq(tasks.id, id));
+    return { movedTasks, previousTasks, previousReminders };
   });
 }

@@ -9,7 +9,6 @@ import { writeTask } from "@/db/writes/tasks";
 import { addCalendarDays } from "@/lib/date/calendar-date";
 import { readTimeContext } from "@/lib/date/time-context";
 import { toInstant, toWallClock } from "@/lib/date/time-zone";
-import type { ReminderUndoState } from "@/lib/reminders/reminder";
 import { copyTaskDraft } from "@/lib/tasks/copy";
 import { getDueDate } from "@/lib/tasks/due";
 import { findNextOccurrence } from "@/lib/tasks/next-occurrence";
@@ -20,17 +19,6 @@ type TaskRecord = typeof tasks.$inferSelect;
 
 /** How many completions of one series can be undone in turn with their reminders' state. */
 const MAX_UNDO_DEPTH = 10;
-
-function listUndoStates(undoState: ReminderUndoState | null): ReminderUndoState[] {
-  if (!undoState) return [];
-  const { earlierStates = [], ...latestState } = undoState;
-  return [latestState, ...earlierStates];
-}
-
-function joinUndoStates(states: ReminderUndoState[]): ReminderUndoState | null {
-  const [latestState, ...earlierStates] = states.slice(0, MAX_UNDO_DEPTH);
-  return latestState ? { ...latestState, earlierStates } : null;
-}
 
 /** Repeating and relative reminders belong to the series. Fixed-time ones stay with their task. */
 function isSeriesReminderOf(taskId: string) {
@@ -65,7 +53,7 @@ export async function createNextOccurrence(
   const copy = { ...copyTaskDraft(detail.draft, ports.createId), ...next.due };
   await writeTask(transaction, copy, timeContext.now);
   await transaction.update(tasks).set({ previousTaskId: task.id }).where(eq(tasks.id, copy.id));
-  const due = task.dueAt === null ? undefined : toWallClock(task.dueAt, timeContext.timeZone);
+  const due = task.dueAt === null ? null : toWallClock(task.dueAt, timeContext.timeZone);
   for (const reminder of seriesReminders) {
     const state = { rule: reminder.rule, silentThrough: reminder.silentThrough, due };
     await transaction
@@ -75,7 +63,7 @@ export async function createNextOccurrence(
         targetId: copy.id,
         rule: reminder.rule && next.rule,
         silentThrough: next.silentThrough,
-        undoState: joinUndoStates([state, ...listUndoStates(reminder.undoState)]),
+        undoStates: [state, ...(reminder.undoStates ?? [])].slice(0, MAX_UNDO_DEPTH),
       })
       .where(eq(reminders.id, reminder.id));
   }
@@ -101,12 +89,12 @@ export async function removeNextOccurrence(
     .select()
     .from(reminders)
     .where(isSeriesReminderOf(copy.id));
-  for (const { id, undoState } of copyReminders) {
-    const [state, ...earlierStates] = listUndoStates(undoState);
+  for (const { id, undoStates } of copyReminders) {
+    const [state, ...earlierStates] = undoStates ?? [];
     const { rule, silentThrough = null, due } = state ?? {};
     await transaction
       .update(reminders)
-      .set({ rule, silentThrough, targetId: taskId, undoState: joinUndoStates(earlierStates) })
+      .set({ rule, silentThrough, targetId: taskId, undoStates: earlierStates })
       .where(eq(reminders.id, id));
     // A completed task does not follow a time zone change, but a repeating one does.
     if (rule && due)

@@ -30,7 +30,7 @@ export function DateSheet({ title, value, onChange, onClear }: DateSheetProps) {
   }
 
   return (
-    <Sheet onConfirm={confirmDate} title={title}>
+    <Sheet isDirty={date !== value} onConfirm={confirmDate} title={title}>
       <PickerRow label={t`Date`} mode="date" onChange={setDate} value={date} />
       {onClear && <Button label={t`No date`} onPress={clearDate} />}
     </Sheet>

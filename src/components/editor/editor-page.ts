@@ -37,11 +37,12 @@ export const EDITOR_PAGE = editorHtml.replace(
 export function buildEditorCss(palette: Palette): string {
   // Android's web view applies the system font scale itself.
   const fontScale = Platform.OS === "ios" ? PixelRatio.getFontScale() : 1;
+  // The padding overrides the inline style that TenTap sets on Android.
   return `
     .ProseMirror {
       box-sizing: border-box; caret-color: ${palette.accent}; color: ${palette.text};
       font: ${textStyles.body.fontSize * fontScale}px/1.5 Inter, system-ui, sans-serif;
-      padding: ${space.sm}px ${space.lg}px ${space.xl}px;
+      padding: ${space.sm}px ${space.lg}px ${space.xl}px !important;
     }
     p, h1, h2 { margin: 0 0 0.4em; unicode-bidi: plaintext; }
     h1 { font-size: 1.5em; line-height: 1.3; }

@@ -29,9 +29,7 @@ export function ReminderRows({ reminders, subject, onChange }: ReminderRowsProps
   function editReminder(reminder?: ReminderDraft) {
     const otherReminders = reminders.filter((other) => other !== reminder);
     // On a repeating event, only a relative reminder follows cancelled and moved occurrences.
-    const canRepeat = reminder?.rule
-      ? true
-      : !subject.anchor?.rule && otherReminders.every((other) => !other.rule);
+    const canAddRule = !subject.anchor?.rule && otherReminders.every((other) => !other.rule);
 
     function replaceReminder(result: ReminderDraft | null) {
       if (!result) return onChange(otherReminders);
@@ -40,7 +38,7 @@ export function ReminderRows({ reminders, subject, onChange }: ReminderRowsProps
     }
     openOverlay(
       <ReminderSheet
-        canRepeat={canRepeat}
+        canRepeat={Boolean(reminder?.rule) || canAddRule}
         onChange={replaceReminder}
         reminder={reminder}
         subject={subject}

@@ -6,6 +6,7 @@ import { describeOffset, type ReminderSubject } from "@/lib/reminders/describe-r
 import { listOffsetPresets, type ReminderForm } from "@/lib/reminders/reminder-form";
 import { omitOccurrenceMove, shiftRule } from "@/lib/repeat/build-rule";
 import type { RepeatRule } from "@/lib/repeat/rule";
+import { applyRuleEdit } from "@/lib/tasks/moved-firing";
 
 import { ChipChoice } from "../forms/ChipChoice";
 import { PickerRow } from "../forms/DateTimeRow";
@@ -59,14 +60,8 @@ export function OneTimeFields({
 
 export function RepeatFields({ form, subject, onChange }: TimingFieldsProps) {
   const rule = omitOccurrenceMove(form.rule);
-
-  /** A moved occurrence stays moved, and takes an edited time. */
-  function changeRule(nextRule: RepeatRule) {
-    const { resumeTime, movedFiring: firing } = form.rule;
-    const { time } = nextRule;
-    const movedFiring = firing && time !== rule.time ? { ...firing, time } : firing;
-    onChange({ rule: { ...nextRule, resumeTime, movedFiring } });
-  }
+  const changeRule = (editedRule: RepeatRule) =>
+    onChange({ rule: applyRuleEdit(form.rule, editedRule) });
 
   function changeStartDate(startDate: string) {
     // These rules have no day fields, so the start date decides their day.

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { upperFirst } from "es-toolkit";
 
-import { buildRule, changeInterval, getInterval } from "@/lib/repeat/build-rule";
+import { rebuildRule } from "@/lib/repeat/build-rule";
 import { describeOrdinal } from "@/lib/repeat/describe-rule";
 import { LAST_ORDINAL } from "@/lib/repeat/ordinal";
 import type { RepeatRule } from "@/lib/repeat/rule";
@@ -37,7 +37,7 @@ export function RepeatDayFields({ rule, isCustom, onChange }: RepeatDayFieldsPro
       {isCustom && (
         <ChipChoice
           label={t`Day in the month`}
-          onChange={(freq) => onChange(changeInterval(buildRule(freq, rule), getInterval(rule)))}
+          onChange={(freq) => onChange(rebuildRule(freq, rule))}
           options={[
             { value: "monthly", label: t`On a date` },
             { value: "monthlyWeekday", label: t`On a weekday` },

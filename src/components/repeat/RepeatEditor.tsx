@@ -7,6 +7,7 @@ import {
   changeInterval,
   createEndlessSeries,
   getInterval,
+  rebuildRule,
 } from "@/lib/repeat/build-rule";
 import { type Frequency, MAX_INTERVAL, type RepeatRule } from "@/lib/repeat/rule";
 
@@ -78,9 +79,7 @@ export function RepeatEditor({ rule, allowsAfterCompletion, onChange }: RepeatEd
       {isCustom && (
         <SegmentedControl
           label={t`Unit`}
-          onChange={(freq) =>
-            onChange(changeInterval(buildRule(freq, rule, firstWeekday), getInterval(rule)))
-          }
+          onChange={(freq) => onChange(rebuildRule(freq, rule, firstWeekday))}
           options={[
             { value: "interval", label: t`Days` },
             { value: "weekly", label: t`Weeks` },
@@ -107,12 +106,7 @@ export function RepeatEditor({ rule, allowsAfterCompletion, onChange }: RepeatEd
           description={t`Counts from the day you complete the task.`}
           label={t`After completion`}
           onChange={(afterCompletion) =>
-            onChange(
-              changeInterval(
-                buildRule(unit, { ...rule, afterCompletion }, firstWeekday),
-                getInterval(rule),
-              ),
-            )
+            onChange(rebuildRule(unit, { ...rule, afterCompletion }, firstWeekday))
           }
           value={rule.afterCompletion}
         />

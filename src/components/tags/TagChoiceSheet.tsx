@@ -4,7 +4,7 @@ import type { TagKind } from "@/lib/tags/tag";
 import { ButtonRow } from "../forms/ButtonRow";
 import { ChoiceSheet } from "../overlays/ChoiceSheet";
 
-import { getTagWording } from "./tag-wording";
+import { getTagMessages } from "./tag-messages";
 import { renderTagMark, useTags } from "./use-tags";
 
 type TagChoiceSheetProps = {
@@ -46,7 +46,7 @@ export function TagChoiceSheet({
       {canCreate && (
         <ButtonRow
           icon="add"
-          label={getTagWording(kind).create}
+          label={getTagMessages(kind).create}
           onPress={() => createTag(selectCreatedTag)}
         />
       )}

@@ -3,7 +3,7 @@ import { t } from "@lingui/core/macro";
 import { useCommand } from "@/hooks/use-command";
 import { useDraft } from "@/hooks/use-draft";
 import { useCloseOverlay } from "@/hooks/use-overlay";
-import type { TagKind, Label } from "@/lib/tags/tag";
+import type { Label, TagKind } from "@/lib/tags/tag";
 import { tagCommands } from "@/store/tags-api";
 
 import { Button } from "../basics/Button";
@@ -13,7 +13,7 @@ import { TextField } from "../forms/TextField";
 import { Sheet } from "../overlays/Sheet";
 import { useDialog } from "../overlays/use-dialog";
 
-import { getTagWording } from "./tag-wording";
+import { getTagMessages } from "./tag-messages";
 
 const SAVE_COMMANDS = {
   label: tagCommands.saveLabel,
@@ -30,7 +30,7 @@ export function TagSheet({ kind, tag, onSaved }: TagSheetProps) {
   const { draft, updateDraft, errors, setErrors, isDirty } = useDraft(tag);
   const saveTag = useCommand<Label, void>(SAVE_COMMANDS[kind], setErrors);
   const deleteTag = useCommand(tagCommands.deleteTag);
-  const wording = getTagWording(kind);
+  const messages = getTagMessages(kind);
   const { id, name } = tag;
   const isNew = name === "";
 
@@ -43,14 +43,14 @@ export function TagSheet({ kind, tag, onSaved }: TagSheetProps) {
   async function handleDelete() {
     const choice = await showDialog({
       title: t`Delete “${name}”?`,
-      message: wording.deleteEffect,
+      message: messages.deleteEffect,
       choices: [{ value: "delete", label: t`Delete`, variant: "danger" }],
     });
     if (choice && (await deleteTag({ kind, id })).ok) closeOverlay();
   }
 
   return (
-    <Sheet isDirty={isDirty} onConfirm={handleSave} title={isNew ? wording.create : wording.edit}>
+    <Sheet isDirty={isDirty} onConfirm={handleSave} title={isNew ? messages.create : messages.edit}>
       <TextField
         autoFocus={isNew}
         enterKeyHint="done"
@@ -67,7 +67,7 @@ export function TagSheet({ kind, tag, onSaved }: TagSheetProps) {
       {!isNew && (
         <Button
           icon="trash-outline"
-          label={wording.delete}
+          label={messages.delete}
           onPress={handleDelete}
           variant="danger"
         />

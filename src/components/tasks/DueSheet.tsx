@@ -23,8 +23,10 @@ export function DueSheet({ title, value, onChange }: DueSheetProps) {
   const timeContext = useTimeContext();
   const { today, timeZone } = timeContext;
   const closeOverlay = useCloseOverlay();
-  const [date, setDate] = useState(getDueDate(value, timeZone) ?? today);
-  const [time, setTime] = useState(getDueTime(value, timeZone));
+  const initialDate = getDueDate(value, timeZone) ?? today;
+  const initialTime = getDueTime(value, timeZone);
+  const [date, setDate] = useState(initialDate);
+  const [time, setTime] = useState(initialTime);
 
   const shortcuts = [
     { label: t`Today`, date: today },
@@ -38,7 +40,11 @@ export function DueSheet({ title, value, onChange }: DueSheetProps) {
   }
 
   return (
-    <Sheet onConfirm={() => confirmDue(createDue(date, time, timeZone))} title={title}>
+    <Sheet
+      isDirty={date !== initialDate || time !== initialTime}
+      onConfirm={() => confirmDue(createDue(date, time, timeZone))}
+      title={title}
+    >
       <ChipGroup>
         {shortcuts.map((shortcut) => (
           <Chip

@@ -17,7 +17,7 @@ function describeMove(target: CatchUpTarget, taskCount: number): string {
 /** Returns a function that offers to move every overdue task to today or tomorrow. */
 export function useCatchUp() {
   const runCatchUp = useCommand(taskCommands.catchUpTasks);
-  const runUndo = useCommand(taskCommands.undoCatchUp);
+  const runUndo = useCommand(taskCommands.undoTaskMove);
   const openOverlay = useOverlay();
   const showToast = useToast();
 

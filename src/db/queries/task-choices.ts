@@ -1,10 +1,11 @@
-import { and, desc, isNull, lt, type SQL } from "drizzle-orm";
+import { and, desc, eq, isNull, lt, type SQL } from "drizzle-orm";
 
 import type { TimeContext } from "@/lib/date/time-context";
 import type { TaskChoice } from "@/lib/tasks/task";
 
 import { pickColumns } from "../columns";
 import { PAGE_SIZE } from "../page";
+import { goals } from "../schema/goals";
 import { tasks } from "../schema/tasks";
 import { matchesSearch } from "../search";
 import type { Reader } from "../transaction";
@@ -13,8 +14,12 @@ import { IS_OPEN_TASK, isTimedBefore } from "./task-conditions";
 
 function selectChoices(reader: Reader, where: SQL | undefined, searchQuery: string) {
   return reader
-    .select(pickColumns(tasks, ["id", "title", "dueAt", "dueDate", "completedAt"]))
+    .select({
+      ...pickColumns(tasks, ["id", "title", "dueAt", "dueDate", "completedAt"]),
+      goalTitle: goals.title,
+    })
     .from(tasks)
+    .leftJoin(goals, and(eq(goals.id, tasks.goalId), isNull(goals.deletedAt)))
     .where(and(where, matchesSearch(tasks.searchText, searchQuery)));
 }
 

@@ -10,7 +10,11 @@ import type { Reader } from "../transaction";
 
 import { selectReminderDrafts } from "./reminder-drafts";
 
-export type TaskDetail = { draft: TaskDraft; completedAt: Instant | null };
+export type TaskDetail = {
+  draft: TaskDraft;
+  completedAt: Instant | null;
+  previousTaskId: string | null;
+};
 
 export function selectLiveTask(reader: Reader, id: string) {
   return reader
@@ -49,5 +53,5 @@ export async function selectTaskDetail(reader: Reader, id: string): Promise<Task
     subtasks: subtaskRows,
     reminders,
   };
-  return { draft, completedAt: task.completedAt };
+  return { draft, completedAt: task.completedAt, previousTaskId: task.previousTaskId };
 }

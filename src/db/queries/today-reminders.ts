@@ -1,5 +1,5 @@
 import type { TimeContext } from "@/lib/date/time-context";
-import { getDayEnd } from "@/lib/date/time-zone";
+import { getDayEnd, getDayStart, type Instant } from "@/lib/date/time-zone";
 import { listEarliestFirings } from "@/lib/reminders/firings";
 import { getFiringPayload, getReminderTitle } from "@/lib/reminders/notification";
 
@@ -9,19 +9,22 @@ import { selectActiveReminders } from "./active-reminders";
 
 const MAX_LISTED_COUNT = 20;
 
-/** The next firings that fall on today. */
+/** Today's past and coming firings. `hasMore` says whether coming ones were left out. */
 export async function selectTodayReminders(reader: Reader, timeContext: TimeContext) {
   const { now, today, timeZone } = timeContext;
   const reminders = await selectActiveReminders(reader, timeContext);
-  const firings = listEarliestFirings(reminders, now, timeZone, MAX_LISTED_COUNT + 1)
-    .filter((firing) => firing.fireAt < getDayEnd(today, timeZone))
-    .map((firing) => ({
+  const listFirings = (after: Instant, through: Instant, limit: number) =>
+    listEarliestFirings(reminders, after, timeZone, limit).filter(
+      ({ fireAt }) => fireAt <= through,
+    );
+  const pastFirings = listFirings(getDayStart(today, timeZone) - 1, now, MAX_LISTED_COUNT);
+  const comingFirings = listFirings(now, getDayEnd(today, timeZone) - 1, MAX_LISTED_COUNT + 1);
+  return {
+    firings: [...pastFirings, ...comingFirings.slice(0, MAX_LISTED_COUNT)].map((firing) => ({
       fireAt: firing.fireAt,
       title: getReminderTitle(firing.reminder),
       payload: getFiringPayload(firing),
-    }));
-  return {
-    firings: firings.slice(0, MAX_LISTED_COUNT),
-    hasMore: firings.length > MAX_LISTED_COUNT,
+    })),
+    hasMore: comingFirings.length > MAX_LISTED_COUNT,
   };
 }

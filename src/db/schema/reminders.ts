@@ -18,8 +18,8 @@ export const reminders = sqliteTable(
     rule: text({ mode: "json" }).$type<RepeatRule>(),
     enabled: integer({ mode: "boolean" }).notNull(),
     silentThrough: text(),
-    /** The values from before the reminder moved to its task's next occurrence. */
-    undoState: text({ mode: "json" }).$type<ReminderUndoState>(),
+    /** One state for each recent completion of the series, newest first. */
+    undoStates: text({ mode: "json" }).$type<ReminderUndoState[]>(),
     snoozedUntil: integer(),
     /** The occurrence that the snoozed firing belongs to. */
     snoozedDate: text(),

@@ -1,4 +1,3 @@
-import { sql } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import { chunk, groupBy, identity, keyBy, sortBy } from "es-toolkit";
 
@@ -6,7 +5,7 @@ import type { Dataset } from "@/lib/dataset/dataset";
 import { computeRunningStreaks } from "@/lib/habits/streak";
 import { getNameKey } from "@/lib/tags/tag";
 
-import { INSERT_BATCH_SIZE, insertRows } from "../bulk";
+import { deferForeignKeys, INSERT_BATCH_SIZE, insertRows } from "../bulk";
 import { diaryEntries } from "../schema/diary";
 import { events } from "../schema/events";
 import { goals } from "../schema/goals";
@@ -72,8 +71,7 @@ export async function insertDataset(
     }
   }
 
-  // A task or event can refer to one in a later batch.
-  await transaction.values(sql`PRAGMA defer_foreign_keys = ON`);
+  await deferForeignKeys(transaction);
   await insertRecords(labels, dataset.labels, addNameKey);
   await insertRecords(members, dataset.members, identity);
   await insertRecords(categories, dataset.categories, addNameKey);

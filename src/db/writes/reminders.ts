@@ -44,14 +44,14 @@ export async function copySnoozes(
 
 /**
  * Makes the target's reminders equal `drafts`. An unchanged reminder keeps its snooze. An edited
- * rule stays silent on the days before `dueDate` that belong to a completed occurrence.
+ * rule keeps its `silentThrough` only if that is earlier than `silenceLimit`.
  */
 export async function writeReminders(
   transaction: Transaction,
   target: ReminderTarget,
   drafts: ReminderDraft[],
   now: Instant,
-  dueDate: CalendarDate | null = null,
+  silenceLimit: CalendarDate | null = null,
 ): Promise<void> {
   const storedDrafts = await selectReminderDrafts(transaction, target.targetId);
   const keptIds = drafts.map((draft) => draft.id);
@@ -78,7 +78,7 @@ export async function writeReminders(
       const silentThrough =
         stored.rule &&
         draft.rule &&
-        sql`iif(${reminders.silentThrough} < ${dueDate}, ${reminders.silentThrough}, null)`;
+        sql`iif(${reminders.silentThrough} < ${silenceLimit}, ${reminders.silentThrough}, null)`;
       await transaction
         .update(reminders)
         .set({ ...draft, ...NO_SNOOZE, ...(isRescheduled && { silentThrough }) })

@@ -8,15 +8,14 @@ import {
   type JsonProblem,
   JsonSplitError,
 } from "../json/object-splitter";
+import { createFileError, MEGABYTE } from "../validation/file-input";
 
 import {
-  createFileError,
   getForeignFileMessage,
   MAX_NESTING_DEPTH,
   MAX_RECORD_MEGABYTES,
   MAX_RECORD_VALUE_COUNT,
   MAX_TEXT_MEGABYTES,
-  MEGABYTE,
 } from "./format";
 
 const HEADER_KEYS = ["app", "version", "timeZone", "settings"];

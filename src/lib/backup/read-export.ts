@@ -4,10 +4,11 @@ import type { ReadableFile } from "@/ports/files";
 
 import { COLLECTION_NAMES, createEmptyDataset, type Dataset } from "../dataset/dataset";
 import { type JobControl, yieldProgress } from "../jobs/job";
+import { createFileError, GIGABYTE } from "../validation/file-input";
 import { InputError } from "../validation/input-error";
 
 import { createExportParser, type ParsedRecord } from "./export-parser";
-import { createFileError, GIGABYTE, MAX_FILE_GIGABYTES } from "./format";
+import { MAX_FILE_GIGABYTES } from "./format";
 import type { Fields } from "./record-format";
 import {
   assertKnownFormat,

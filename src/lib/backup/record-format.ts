@@ -4,7 +4,7 @@ import * as z from "zod";
 
 import { type CollectionName, RECORD_SCHEMAS } from "../dataset/dataset";
 import type { EventSpan } from "../events/event";
-import { repeatRuleSchema } from "../repeat/rule";
+import { undoStateSchema } from "../reminders/reminder";
 import { calendarDateSchema, instantSchema } from "../validation/fields";
 
 // Converts between stored records and their form in an export file.
@@ -23,10 +23,7 @@ export const EXPORTED_RECORD_SCHEMAS = {
     .safeExtend({
       snoozedUntil: instantSchema.nullable().default(null),
       snoozedDate: calendarDateSchema.nullable().default(null),
-      undoState: z
-        .object({ rule: repeatRuleSchema.nullable(), silentThrough: calendarDateSchema.nullable() })
-        .nullable()
-        .default(null),
+      undoStates: z.array(undoStateSchema).nullable().default(null),
     })
     .refine(({ snoozedUntil, snoozedDate }) => (snoozedUntil === null) === (snoozedDate === null), {
       error: () => t`A snooze needs both a time and a date.`,

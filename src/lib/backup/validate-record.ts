@@ -5,9 +5,10 @@ import * as z from "zod";
 import type { CollectionName, Dataset } from "../dataset/dataset";
 import { isKnownTimeZone } from "../date/time-zone";
 import { settingsSchema } from "../settings/settings";
+import { createFileError } from "../validation/file-input";
 
 import { decodeBase64 } from "./base64";
-import { createFileError, EXPORT_APP_ID, EXPORT_VERSION, getForeignFileMessage } from "./format";
+import { EXPORT_APP_ID, EXPORT_VERSION, getForeignFileMessage } from "./format";
 import {
   decodeRecord,
   EXPORTED_RECORD_SCHEMAS,

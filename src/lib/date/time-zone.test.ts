@@ -47,3 +47,14 @@ test("toWallClock agrees with the platform's formatter", () => {
     }),
   );
 });
+
+test("a zone that the device knows only by its other name is converted", () => {
+  const spy = jest.spyOn(Intl, "DateTimeFormat").mockImplementationOnce(() => {
+    throw new RangeError("Incorrect timeZone information provided");
+  });
+  const wallClock = toWallClock(Date.parse("2027-06-01T00:00Z"), "Asia/Kathmandu");
+  const [, { timeZone }] = spy.mock.lastCall;
+  spy.mockRestore();
+
+  expect([timeZone, wallClock.time]).toEqual(["Asia/Katmandu", "05:45"]);
+});

@@ -1,4 +1,5 @@
 import { addCalendarDays, type CalendarDate, DAY_MS, MINUTE_MS } from "./calendar-date";
+import { getZoneAlias } from "./zone-aliases";
 
 // Hermes caches Date's UTC offset for the life of the process, so it is stale after a time zone
 // change. Every conversion therefore goes through Intl with an explicit zone.
@@ -13,19 +14,27 @@ type ZoneCache = { formatter: Intl.DateTimeFormat; offsetByEpochDay: Map<number,
 
 const cacheByZone = new Map<string, ZoneCache>();
 
+/** Throws a `RangeError` if the device knows the zone by neither of its names. */
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  const options: Intl.DateTimeFormatOptions = {
+    hour12: false,
+    year: "numeric",
+    month: "numeric",
+    day: "numeric",
+    hour: "numeric",
+    minute: "numeric",
+  };
+  try {
+    return new Intl.DateTimeFormat("en-US", { ...options, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat("en-US", { ...options, timeZone: getZoneAlias(timeZone) });
+  }
+}
+
 function getZoneCache(timeZone: string): ZoneCache {
   let cache = cacheByZone.get(timeZone);
   if (!cache) {
-    const formatter = new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      hour12: false,
-      year: "numeric",
-      month: "numeric",
-      day: "numeric",
-      hour: "numeric",
-      minute: "numeric",
-    });
-    cache = { formatter, offsetByEpochDay: new Map() };
+    cache = { formatter: createFormatter(timeZone), offsetByEpochDay: new Map() };
     cacheByZone.set(timeZone, cache);
   }
   return cache;

@@ -2,7 +2,7 @@ import { isEqual } from "es-toolkit";
 
 import { addCalendarDays, type CalendarDate } from "../date/calendar-date";
 import type { ReminderDraft } from "../reminders/reminder";
-import { countOccurrencesBefore, findOccurrenceOnOrAfter } from "../repeat/occurrences";
+import { findOccurrenceOnOrAfter, startRuleOn } from "../repeat/occurrences";
 
 import type { CalendarEvent } from "./event";
 import { getSpanStart, moveSpanToDate } from "./span";
@@ -53,9 +53,7 @@ export function endReminderBefore(reminder: ReminderDraft, date: CalendarDate): 
 
 /** A repeating reminder keeps only its firings from `date` on. Without any, it is dropped. */
 export function startReminderOn(reminder: ReminderDraft, date: CalendarDate): ReminderDraft[] {
-  const { rule } = reminder;
-  if (!rule) return [reminder];
-  const startDate = findOccurrenceOnOrAfter(rule, date);
-  const count = rule.count && rule.count - countOccurrencesBefore(rule, date);
-  return startDate ? [{ ...reminder, rule: { ...rule, startDate, count } }] : [];
+  if (!reminder.rule) return [reminder];
+  const rule = startRuleOn(reminder.rule, date);
+  return rule ? [{ ...reminder, rule }] : [];
 }

@@ -1,7 +1,8 @@
 import { t } from "@lingui/core/macro";
 import { attempt, isPlainObject } from "es-toolkit";
 
-import { createFileError, EXPORT_APP_ID } from "../backup/format";
+import { EXPORT_APP_ID } from "../backup/format";
+import { createFileError } from "../validation/file-input";
 
 import { parseCsvTable } from "./files/csv";
 import { createDamagedFileError } from "./files/source-file";

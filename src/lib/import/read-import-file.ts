@@ -3,9 +3,9 @@ import { sumBy } from "es-toolkit";
 
 import type { ReadableFile } from "@/ports/files";
 
-import { createFileError, GIGABYTE, MEGABYTE } from "../backup/format";
 import type { TimeContext } from "../date/time-context";
 import { createPhaseControl, type JobControl } from "../jobs/job";
+import { createFileError, GIGABYTE, MEGABYTE } from "../validation/file-input";
 
 import { readSourceText, type SourceFile } from "./files/source-file";
 import { isZipFile, listZipFiles } from "./files/zip";

@@ -13,6 +13,8 @@ export type ReminderSubject = {
   type: ReminderTarget["targetType"];
   anchor?: ReminderAnchor | null;
   habitWeekdays?: number[];
+  /** The target is a task that follows a completed occurrence. */
+  continuesSeries?: boolean;
 };
 
 function describeDuration(minutes: number): string {

@@ -1,7 +1,9 @@
+import { getEarlierDate } from "../date/calendar-date";
 import { getNextFullHour, type TimeContext } from "../date/time-context";
 import { type Instant, toInstant, toWallClock, type WallClock } from "../date/time-zone";
 import { followHabitWeekdays } from "../habits/schedule";
 import { buildRule, createEndlessSeries } from "../repeat/build-rule";
+import { startRuleOn } from "../repeat/occurrences";
 import type { RepeatRule } from "../repeat/rule";
 
 import type { ReminderSubject } from "./describe-reminder";
@@ -55,6 +57,14 @@ function getDefaultRuleStart(
     : toWallClock(span.startAt, timeZone);
 }
 
+/** An edited pattern counts from the start date, so that must be the task's current occurrence. */
+function getEditableRule(rule: RepeatRule, subject: ReminderSubject, timeContext: TimeContext) {
+  if (!subject.continuesSeries) return rule;
+  const dueDate = getDefaultRuleStart(subject, timeContext).date;
+  const date = getEarlierDate(dueDate, rule.movedFiring?.originalDate ?? dueDate);
+  return startRuleOn(rule, date) ?? rule;
+}
+
 export function createReminderForm(
   reminder: ReminderDraft | undefined,
   subject: ReminderSubject,
@@ -69,7 +79,7 @@ export function createReminderForm(
       offsetMinutes: reminder.offsetMinutes,
       wallClock:
         reminder.fireAt === null ? wallClock : toWallClock(reminder.fireAt, timeContext.timeZone),
-      rule: reminder.rule ?? rule,
+      rule: reminder.rule ? getEditableRule(reminder.rule, subject, timeContext) : rule,
       enabled: reminder.enabled,
     };
   }

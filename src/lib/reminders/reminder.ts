@@ -3,9 +3,8 @@ import * as z from "zod";
 
 import { REMINDER_TARGET_TYPES } from "@/ports/reminder-scheduler";
 
-import type { WallClock } from "../date/time-zone";
 import { repeatRuleSchema } from "../repeat/rule";
-import { calendarDateSchema, idSchema, instantSchema } from "../validation/fields";
+import { calendarDateSchema, idSchema, instantSchema, timeOfDaySchema } from "../validation/fields";
 
 /** The target of the evening reminder, which is the diary as a whole and not one entry. */
 export const DIARY_PROMPT_ID = "00000000-0000-0000-0000-000000000000";
@@ -47,15 +46,19 @@ export const reminderListSchema = z
     error: () => t`Only one reminder can repeat.`,
   });
 
+/** A reminder's values from before it moved to its task's next occurrence. */
+export const undoStateSchema = z.object({
+  rule: repeatRuleSchema.nullable(),
+  silentThrough: calendarDateSchema.nullable(),
+  /** The wall-clock due time of the completed task, if it has one. */
+  due: z.object({ date: calendarDateSchema, time: timeOfDaySchema }).nullable(),
+});
+
+export type ReminderUndoState = z.output<typeof undoStateSchema>;
 export type ReminderDraft = z.output<typeof reminderDraftSchema>;
 export type Reminder = z.output<typeof reminderSchema>;
 export type ReminderTarget = Pick<Reminder, "targetType" | "targetId">;
 export type ReminderTiming = Pick<ReminderDraft, "fireAt" | "offsetMinutes" | "rule">;
-
-/** `due` is the completed task's due time, or absent if it has none. */
-type CompletionState = Pick<Reminder, "rule" | "silentThrough"> & { due?: WallClock };
-/** The state before the series' latest completion, and before earlier ones, newest first. */
-export type ReminderUndoState = CompletionState & { earlierStates?: CompletionState[] };
 
 export function createReminderDraft(id: string, timing: Partial<ReminderTiming>): ReminderDraft {
   return { id, fireAt: null, offsetMinutes: null, rule: null, enabled: true, ...timing };

@@ -72,6 +72,11 @@ export function changeInterval(rule: RepeatRule, interval: number): RepeatRule {
   }
 }
 
+/** Like `buildRule`, but keeps the interval of `rule`. */
+export function rebuildRule(freq: Frequency, rule: RepeatRule, weekStart?: number): RepeatRule {
+  return changeInterval(buildRule(freq, rule, weekStart), getInterval(rule));
+}
+
 /** Returns the rule that starts on `toDate`, shifted so that `fromDate`'s occurrence lands there. */
 export function shiftRule(
   rule: RepeatRule,
@@ -80,9 +85,7 @@ export function shiftRule(
 ): RepeatRule {
   const restarted = { ...rule, startDate: toDate };
   if (fromDate === toDate) return restarted;
-  if (restarted.freq !== "weekly") {
-    return changeInterval(buildRule(rule.freq, restarted), getInterval(rule));
-  }
+  if (restarted.freq !== "weekly") return rebuildRule(rule.freq, restarted);
   const shiftWeekday = (weekday: number) =>
     (weekday + getWeekday(toDate) - getWeekday(fromDate) + 7) % 7;
   return {

@@ -59,6 +59,13 @@ export function findLastOccurrence(rule: RepeatRule): CalendarDate | null {
   return endIndex > startIndex ? fromEpochDay(sequence.getDay(endIndex - 1)) : null;
 }
 
+/** The rule without its occurrences before `date`, or null if none remain. */
+export function startRuleOn(rule: RepeatRule, date: CalendarDate): RepeatRule | null {
+  const startDate = findOccurrenceOnOrAfter(rule, date);
+  const count = rule.count && rule.count - countOccurrencesBefore(rule, date);
+  return startDate ? { ...rule, startDate, count } : null;
+}
+
 export function countOccurrencesBefore(rule: RepeatRule, date: CalendarDate): number {
   const { sequence, startIndex, endIndex } = resolveBounds(rule);
   const index = Math.min(endIndex, findIndexOnOrAfter(sequence, toEpochDay(date)));

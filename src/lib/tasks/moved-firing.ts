@@ -1,4 +1,5 @@
 import type { TimeOfDay } from "../date/time-zone";
+import { omitOccurrenceMove } from "../repeat/build-rule";
 import type { RepeatRule } from "../repeat/rule";
 
 import { getDueDate, getDueTime } from "./due";
@@ -28,6 +29,17 @@ export function moveCurrentFiring(
   return { ...rule, movedFiring: { ...firing, date, time } };
 }
 
+/** A moved occurrence stays moved when its rule is edited, and takes an edited time. */
+export function applyRuleEdit(rule: RepeatRule, editedRule: RepeatRule): RepeatRule {
+  const { resumeTime, movedFiring } = rule;
+  const { time } = editedRule;
+  return {
+    ...editedRule,
+    resumeTime,
+    movedFiring: movedFiring && time !== rule.time ? { ...movedFiring, time } : movedFiring,
+  };
+}
+
 /** An edited date applies to the current occurrence, and an edited time to the whole series. */
 export function applyDueEdit(
   rule: RepeatRule,
@@ -35,6 +47,8 @@ export function applyDueEdit(
   to: TaskDue,
   timeZone: string,
 ): RepeatRule {
+  if (getDueDate(to, timeZone) === null) return omitOccurrenceMove(rule);
+
   const movedRule = moveCurrentFiring(rule, from, to, timeZone);
   const fromTime = getDueTime(from, timeZone);
   const toTime = getDueTime(to, timeZone);

@@ -1,7 +1,7 @@
 import { addCalendarDays, type CalendarDate, getLaterDate } from "../date/calendar-date";
 import type { TimeContext } from "../date/time-context";
 import { type Instant, type TimeOfDay, toInstant, toWallClock } from "../date/time-zone";
-import { buildRule, changeInterval, getInterval, omitOccurrenceMove } from "../repeat/build-rule";
+import { omitOccurrenceMove, rebuildRule } from "../repeat/build-rule";
 import { findOccurrenceOnOrAfter, iterateOccurrences } from "../repeat/occurrences";
 import type { RepeatRule } from "../repeat/rule";
 
@@ -33,11 +33,6 @@ export function getSeriesDate(task: RepeatingTask, { today, timeZone }: TimeCont
   return getLaterDate(dueDate, rule.movedFiring.originalDate);
 }
 
-/** Makes the completion day the rule's first occurrence. */
-function restartRule(rule: RepeatRule, startDate: CalendarDate): RepeatRule {
-  return changeInterval(buildRule(rule.freq, { ...rule, startDate }), getInterval(rule));
-}
-
 /** Returns the occurrence that follows the completed `task`, or null if the series is over. */
 export function findNextOccurrence(
   task: RepeatingTask,
@@ -46,7 +41,9 @@ export function findNextOccurrence(
   const { now, today, timeZone } = timeContext;
   const seriesRule = omitOccurrenceMove(task.rule);
   const { afterCompletion, count } = seriesRule;
-  const rule = afterCompletion ? restartRule(seriesRule, today) : seriesRule;
+  const rule = afterCompletion
+    ? rebuildRule(seriesRule.freq, { ...seriesRule, startDate: today })
+    : seriesRule;
   const currentDate = afterCompletion ? today : getSeriesDate(task, timeContext);
   const time = getSeriesTime(task, timeZone);
 

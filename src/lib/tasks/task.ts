@@ -77,7 +77,9 @@ export type TaskSummary = Pick<
 };
 
 /** What a task picker shows. */
-export type TaskChoice = Pick<Task, "id" | "title" | "dueAt" | "dueDate" | "completedAt">;
+export type TaskChoice = Pick<Task, "id" | "title" | "dueAt" | "dueDate" | "completedAt"> & {
+  goalTitle: string | null;
+};
 
 export function createTaskDraft(id: string, fields: Partial<TaskDraft> = {}): TaskDraft {
   return {

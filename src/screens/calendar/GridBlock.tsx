@@ -13,7 +13,7 @@ import { formatDate } from "@/lib/date/format";
 import { size } from "@/theme/tokens";
 
 import { CalendarTaskCheckbox } from "./CalendarTaskCheckbox";
-import { ItemTitle, useItemFrameStyle } from "./ItemFace";
+import { ItemTitle, useItemFrameStyle } from "./ItemAppearance";
 
 type BlockProps = { date: CalendarDate; height: number; isCompact: boolean };
 

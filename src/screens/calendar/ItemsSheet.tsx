@@ -12,17 +12,26 @@ import { useTimeContext } from "@/hooks/use-time-context";
 import { type CalendarItem, getCalendarItemPath } from "@/lib/calendar/calendar-item";
 import type { CalendarDate } from "@/lib/date/calendar-date";
 import { formatDayHeading } from "@/lib/date/format";
+import { useListCalendarItemsQuery } from "@/store/calendar-api";
 
 import { CalendarTaskCheckbox } from "./CalendarTaskCheckbox";
-import { getItemIcon } from "./ItemFace";
+import { getItemIcon } from "./ItemAppearance";
 
 /** Lists the items behind a "+N more" block. */
 export function ItemsSheet({ date, items }: { date: CalendarDate; items: CalendarItem[] }) {
   const timeContext = useTimeContext();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  // `items` is fixed when the sheet opens, so each task's status comes from a query.
+  const { data: currentItems } = useListCalendarItemsQuery({
+    range: { firstDate: date, lastDate: date },
+    includesCompleted: true,
+  });
+  const shownItems = items
+    .slice(0, shownCount)
+    .map((item) => currentItems?.find(({ key }) => key === item.key) ?? item);
   return (
     <Sheet title={formatDayHeading(date, timeContext)}>
-      {items.slice(0, shownCount).map((item) => (
+      {shownItems.map((item) => (
         <View key={item.key} style={styles.row}>
           <CalendarTaskCheckbox item={item} />
           <View style={styles.link}>

@@ -13,7 +13,7 @@ import { type CalendarItem, groupItemsByDate } from "@/lib/calendar/calendar-ite
 import type { CalendarDate, DateRange } from "@/lib/date/calendar-date";
 import { formatDayHeading } from "@/lib/date/format";
 
-import { ItemTitle, useItemFrameStyle } from "./ItemFace";
+import { ItemTitle, useItemFrameStyle } from "./ItemAppearance";
 
 const MAX_LINE_COUNT = 3;
 

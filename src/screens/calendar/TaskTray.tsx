@@ -52,7 +52,7 @@ export function TaskTray({ date }: { date: CalendarDate }) {
   function scheduleTask(task: TaskChoice) {
     openOverlay(
       <DueSheet
-        onChange={(due) => moveTask(task.id, task, due)}
+        onChange={(due) => moveTask(task.id, due)}
         title={task.title}
         value={{ dueAt: suggestStart(date, timeContext), dueDate: null }}
       />,

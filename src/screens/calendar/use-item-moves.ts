@@ -10,6 +10,7 @@ import type { EventSpan } from "@/lib/events/event";
 import { formatDue } from "@/lib/tasks/due";
 import type { TaskDue } from "@/lib/tasks/task";
 import { calendarCommands } from "@/store/calendar-api";
+import { taskCommands } from "@/store/tasks-api";
 
 function getStartAsDue(span: EventSpan): TaskDue {
   return span.allDay
@@ -22,6 +23,7 @@ export function useItemMoves() {
   const showToast = useToast();
   const askForScope = useSeriesScope();
   const rescheduleTask = useCommand(calendarCommands.rescheduleTask);
+  const undoTaskMove = useCommand(taskCommands.undoTaskMove);
   const moveEvent = useCommand(calendarCommands.moveEvent);
   const undoEventChange = useCommand(calendarCommands.undoEventChange);
 
@@ -34,15 +36,15 @@ export function useItemMoves() {
     });
   }
 
-  async function moveTask(id: string, from: TaskDue, to: TaskDue) {
-    if ((await rescheduleTask({ ...to, id })).ok)
-      offerUndo(to, () => rescheduleTask({ ...from, id }));
+  async function moveTask(id: string, due: TaskDue) {
+    const result = await rescheduleTask({ ...due, id });
+    if (result.ok) offerUndo(due, () => undoTaskMove(result.value));
   }
 
   async function handleDrop({ item, span }: GridDrop) {
     const start = getStartAsDue(span);
     if (!item) return router.navigate(`/event/new?startAt=${start.dueAt}`);
-    if (item.type !== "event") return moveTask(item.id, getStartAsDue(item.span), start);
+    if (item.type !== "event") return moveTask(item.id, start);
 
     const scope = item.isRepeating ? await askForScope(t`Move which events?`) : "all";
     const result = scope && (await moveEvent({ id: item.id, date: item.date, scope, span }));

@@ -1,6 +1,6 @@
 import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { IconButton } from "@/components/basics/IconButton";
 import { DiaryGuard } from "@/components/diary-lock/DiaryGuard";
@@ -71,6 +71,14 @@ export function DiaryScreen() {
   const focusCount = useFocusCount();
   // After the user locks the diary, the prompt waits for their next visit to the tab.
   const [lockedAtFocusCount, setLockedAtFocusCount] = useState<number | null>(null);
+
+  useEffect(
+    () =>
+      diaryGate.subscribe((state) => {
+        if (state === "unlocked") setLockedAtFocusCount(null);
+      }),
+    [diaryGate],
+  );
 
   function lockDiary() {
     setLockedAtFocusCount(focusCount);

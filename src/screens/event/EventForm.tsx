@@ -18,6 +18,7 @@ import { useCommand } from "@/hooks/use-command";
 import { useDeletionToast } from "@/hooks/use-delete-item";
 import { useDraft } from "@/hooks/use-draft";
 import { useTimeContext } from "@/hooks/use-time-context";
+import { useToast } from "@/hooks/use-toast";
 import type { CalendarDate } from "@/lib/date/calendar-date";
 import { rescheduleDraft } from "@/lib/events/edit-event";
 import type { EventDraft } from "@/lib/events/event";
@@ -34,6 +35,7 @@ export function EventForm({ saved, date, isNew }: EventFormProps) {
   const { draft, updateDraft, errors, setErrors, isDirty } = useDraft(saved);
   const leaveScreen = useDiscardGuard(isDirty);
   const askForScope = useSeriesScope();
+  const showToast = useToast();
   const showDeletionToast = useDeletionToast();
   const saveEvent = useCommand(calendarCommands.saveEvent, setErrors);
   const deleteEvent = useCommand(calendarCommands.deleteEvent);
@@ -43,14 +45,22 @@ export function EventForm({ saved, date, isNew }: EventFormProps) {
     if (!isNew && !isDirty) return leaveScreen();
     const allowsSingle = isEqual(draft.rule, rescheduleDraft(saved, draft.span).rule);
     const scope = saved.rule ? await askForScope(t`Change which events?`, { allowsSingle }) : "all";
-    if (scope && (await saveEvent({ draft, date, scope })).ok) leaveScreen();
+    const result = scope && (await saveEvent({ draft, date, scope }));
+    if (!result?.ok) return;
+    if (saved.rule && !draft.rule) {
+      const action = { label: t`Undo`, onPress: () => undoEventChange(result.value) };
+      showToast({ message: t`The event no longer repeats`, action });
+    }
+    leaveScreen();
   }
 
   async function handleDelete() {
     const scope = saved.rule ? await askForScope(t`Delete which events?`) : "all";
     const result = scope && (await deleteEvent({ id: saved.id, date, scope }));
     if (!result?.ok) return;
-    showDeletionToast(saved, () => undoEventChange(result.value));
+    showDeletionToast({ id: `${saved.id} ${date}`, title: saved.title }, () =>
+      undoEventChange(result.value),
+    );
     leaveScreen();
   }
 

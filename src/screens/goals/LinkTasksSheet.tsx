@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { xorBy } from "es-toolkit";
+import { compact, xorBy } from "es-toolkit";
 import { useState } from "react";
 
 import { OptionRow } from "@/components/forms/OptionRow";
@@ -8,9 +8,21 @@ import { EmptyState } from "@/components/layout/EmptyState";
 import { Sheet } from "@/components/overlays/Sheet";
 import { useCloseOverlay } from "@/hooks/use-overlay";
 import { useTimeContext } from "@/hooks/use-time-context";
+import type { TimeContext } from "@/lib/date/time-context";
 import type { LinkedTask } from "@/lib/goals/goal";
 import { formatDue } from "@/lib/tasks/due";
+import type { TaskChoice } from "@/lib/tasks/task";
 import { useListTaskChoicesQuery } from "@/store/goals-api";
+
+/** Names the task's goal, because linking the task takes it out of that one. */
+function describeTask(task: TaskChoice, timeContext: TimeContext): string | undefined {
+  const { completedAt, goalTitle } = task;
+  const details = compact([
+    completedAt === null ? formatDue(task, timeContext) : t`Completed`,
+    goalTitle && t`Goal: ${goalTitle}`,
+  ]);
+  return details.length > 0 ? details.join(" · ") : undefined;
+}
 
 export function LinkTasksSheet({
   value,
@@ -35,9 +47,7 @@ export function LinkTasksSheet({
       <SearchField label={t`Search tasks`} onSearch={setSearchQuery} />
       {tasks?.map((task) => (
         <OptionRow
-          description={
-            task.completedAt === null ? (formatDue(task, timeContext) ?? undefined) : t`Completed`
-          }
+          description={describeTask(task, timeContext)}
           isSelected={selectedTasks.some(({ id }) => id === task.id)}
           key={task.id}
           label={task.title}

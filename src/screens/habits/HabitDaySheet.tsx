@@ -14,7 +14,7 @@ import { habitCommands } from "@/store/habits-api";
 export function HabitDaySheet({ habitId }: { habitId: string }) {
   const { today } = useTimeContext();
   const closeOverlay = useCloseOverlay();
-  const { draft, updateDraft, errors, setErrors } = useDraft<HabitDayChange>({
+  const { draft, updateDraft, errors, setErrors, isDirty } = useDraft<HabitDayChange>({
     habitId,
     date: today,
     mark: "skipped",
@@ -26,7 +26,7 @@ export function HabitDaySheet({ habitId }: { habitId: string }) {
   }
 
   return (
-    <Sheet onConfirm={handleSave} title={t`Skip or check a day`}>
+    <Sheet isDirty={isDirty} onConfirm={handleSave} title={t`Skip or check a day`}>
       <ChipChoice
         label={t`Mark`}
         onChange={(mark) => updateDraft({ mark })}

@@ -11,7 +11,7 @@ import type { Mood } from "@/lib/diary/entry";
 import type { ImportPlan } from "@/lib/import/plan";
 
 import { ImportStepLayout } from "./ImportStepLayout";
-import { MoodPlacement } from "./MoodPlacement";
+import { MoodMapping } from "./MoodMapping";
 import { RecordCounts } from "./RecordCounts";
 import { WarningSections } from "./WarningSections";
 
@@ -76,7 +76,7 @@ export function PreviewStep({ plan, fileName, onConfirm, onChooseFile }: Preview
           </ThemedText>
         </>
       )}
-      <MoodPlacement
+      <MoodMapping
         moodByName={moodByName}
         moodNames={[...plan.customMoodByEntryId.values()]}
         onChange={setMoodByName}

@@ -20,6 +20,7 @@ export function EveningReminderRows() {
   const reminder = useListRemindersQuery(DIARY_PROMPT_ID).data?.[0];
   // The picker must not snap back to the stored time while a change is being saved.
   const [pickedTime, setPickedTime] = useState<TimeOfDay | null>(null);
+  if (pickedTime === reminder?.rule?.time) setPickedTime(null);
   const shownTime = pickedTime ?? reminder?.rule?.time ?? DEFAULT_TIME;
 
   async function saveReminder(enabled: boolean, time: TimeOfDay) {

@@ -1,14 +1,18 @@
 import { useNavigationContainerRef } from "expo-router";
 import type { NavigationState } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
-import { View } from "react-native";
+import Animated, { FadeOut } from "react-native-reanimated";
 
 import { useDiaryLockState } from "@/components/diary-lock/use-diary-lock";
 import { useServices } from "@/hooks/use-services";
 import { defineStyles } from "@/hooks/use-styles";
 import { isWithinUnlockScope, type StackScreen } from "@/lib/diary/unlock-scope";
+import { motion } from "@/theme/tokens";
 
 type NestedState = NonNullable<NavigationState["routes"][number]["state"]>;
+
+// Outlasts the exit of a photo or dialog that locking has closed.
+const COVER_EXIT = FadeOut.delay(motion.exitMs).duration(motion.exitMs);
 
 function listOpenScreens({ type, routes, index = 0 }: NestedState): StackScreen[] {
   const openRoutes = type === "tab" ? routes.slice(index, index + 1) : routes;
@@ -42,7 +46,7 @@ function UnlockedDiaryWatcher() {
   );
 
   // On resume, the last frame is visible until JavaScript has checked the timeout.
-  return isInBackground ? <View style={styles.cover} /> : null;
+  return isInBackground ? <Animated.View exiting={COVER_EXIT} style={styles.cover} /> : null;
 }
 
 /** Locks the diary when the user leaves the screen that unlocked it. */

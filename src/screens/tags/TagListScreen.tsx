@@ -1,6 +1,6 @@
 import { ButtonRow } from "@/components/forms/ButtonRow";
 import { ListScreen } from "@/components/layout/ListScreen";
-import { getTagWording } from "@/components/tags/tag-wording";
+import { getTagMessages } from "@/components/tags/tag-messages";
 import { renderTagMark, useTags } from "@/components/tags/use-tags";
 import type { TagKind } from "@/lib/tags/tag";
 
@@ -12,12 +12,12 @@ const EMPTY_ICONS = {
 
 export function TagListScreen({ kind }: { kind: TagKind }) {
   const { query, tags, createTag, editTag } = useTags(kind);
-  const wording = getTagWording(kind);
+  const messages = getTagMessages(kind);
   return (
     <ListScreen
-      addLabel={wording.create}
+      addLabel={messages.create}
       emptyIcon={EMPTY_ICONS[kind]}
-      emptyMessage={wording.empty}
+      emptyMessage={messages.empty}
       items={tags}
       onAdd={createTag}
       query={query}
@@ -28,7 +28,7 @@ export function TagListScreen({ kind }: { kind: TagKind }) {
           onPress={() => editTag(tag)}
         />
       )}
-      title={wording.title}
+      title={messages.title}
     />
   );
 }

@@ -22,9 +22,13 @@ import { GoalRow } from "./GoalRow";
 import { LabelsSheet } from "./LabelsSheet";
 import type { TaskFormState } from "./use-task-form";
 
-type TaskFieldsProps = { form: TaskFormState; isNew: boolean };
+type TaskFieldsProps = { form: TaskFormState; isNew: boolean; continuesSeries?: boolean };
 
-export function TaskFields({ form: { draft, errors, updateDraft }, isNew }: TaskFieldsProps) {
+export function TaskFields({
+  form: { draft, errors, updateDraft },
+  isNew,
+  continuesSeries,
+}: TaskFieldsProps) {
   const timeContext = useTimeContext();
   const labels = useTags("label").tags.filter((label) => draft.labelIds.includes(label.id));
   const assignee = useTags("member").findTag(draft.assigneeId);
@@ -57,7 +61,11 @@ export function TaskFields({ form: { draft, errors, updateDraft }, isNew }: Task
       <ReminderRows
         onChange={(reminders) => updateDraft({ reminders })}
         reminders={draft.reminders}
-        subject={{ type: "task", anchor: getTaskAnchor(draft, timeContext.timeZone) }}
+        subject={{
+          type: "task",
+          anchor: getTaskAnchor(draft, timeContext.timeZone),
+          continuesSeries,
+        }}
       />
       <FieldError message={errors.reminders} />
       <SheetRow

@@ -20,11 +20,13 @@ import { useTaskFormActions } from "./use-task-form-actions";
 type TaskFormProps = {
   saved: TaskDraft;
   status: "new" | "open" | "completed";
+  /** The task follows a completed occurrence. */
+  continuesSeries?: boolean;
   /** Opens at the prompt about unticked subtasks, for Done on a notification or widget. */
   startsCompletion?: boolean;
 };
 
-export function TaskForm({ saved, status, startsCompletion }: TaskFormProps) {
+export function TaskForm({ saved, status, continuesSeries, startsCompletion }: TaskFormProps) {
   const isNew = status === "new";
   const form = useTaskForm(saved);
   const actions = useTaskFormActions(form, isNew);
@@ -79,7 +81,11 @@ export function TaskForm({ saved, status, startsCompletion }: TaskFormProps) {
           />
         )}
       </TopBar>
-      <SubtaskList footer={footer} form={form} header={<TaskFields form={form} isNew={isNew} />} />
+      <SubtaskList
+        footer={footer}
+        form={form}
+        header={<TaskFields continuesSeries={continuesSeries} form={form} isNew={isNew} />}
+      />
     </Screen>
   );
 }

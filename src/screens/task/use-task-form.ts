@@ -5,6 +5,7 @@ import { useCommand } from "@/hooks/use-command";
 import { useDraft } from "@/hooks/use-draft";
 import { usePorts } from "@/hooks/use-services";
 import type { SubtaskDraft, TaskDraft } from "@/lib/tasks/task";
+import { splitLines } from "@/lib/text/lines";
 import { taskCommands } from "@/store/tasks-api";
 
 export type TaskFormState = ReturnType<typeof useTaskForm>;
@@ -26,10 +27,7 @@ export function useTaskForm(saved: TaskDraft) {
 
   /** Appends a subtask for each line of `text`, and returns all the subtasks. */
   function addSubtasks(text: string): SubtaskDraft[] {
-    const titles = text
-      .split("\n")
-      .map((line) => line.trim())
-      .filter(Boolean);
+    const titles = splitLines(text);
     if (titles.length === 0) return subtasks;
     const nextSubtasks = [
       ...subtasks,

@@ -40,7 +40,7 @@ export function TodayAgenda() {
         <ThemedText
           tone="quietText"
           variant="detail"
-        >{t`No events or reminders ahead today.`}</ThemedText>
+        >{t`No events or reminders today.`}</ThemedText>
       )}
       {reminderQuery.data.hasMore && (
         <ThemedText

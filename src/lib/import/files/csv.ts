@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { isEqual, memoize } from "es-toolkit";
 import Papa from "papaparse";
 
-import { createFileError } from "../../backup/format";
+import { createFileError } from "../../validation/file-input";
 import { formatDetail } from "../details";
 
 import { getFileName } from "./source-file";

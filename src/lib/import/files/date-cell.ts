@@ -1,9 +1,9 @@
 import { t } from "@lingui/core/macro";
 
-import { createFileError } from "../../backup/format";
 import { type CalendarDate, DAY_MS, MINUTE_MS } from "../../date/calendar-date";
 import { type Instant, type TimeOfDay, toInstant, toWallClock } from "../../date/time-zone";
 import { calendarDateSchema } from "../../validation/fields";
+import { createFileError } from "../../validation/file-input";
 
 // Exports use ISO dates, but a spreadsheet saves them again in its own region's spelling.
 

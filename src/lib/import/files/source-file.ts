@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 
-import { createFileError, MEGABYTE } from "../../backup/format";
+import { createFileError, MEGABYTE } from "../../validation/file-input";
 import type { InputError } from "../../validation/input-error";
 
 const MAX_IMAGE_BYTES = 64 * MEGABYTE;

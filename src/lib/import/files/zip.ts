@@ -4,9 +4,9 @@ import { Inflate, strFromU8, ZipPassThrough } from "fflate";
 
 import type { ReadableFile } from "@/ports/files";
 
-import { createFileError, MEGABYTE } from "../../backup/format";
+import { createFileError, MEGABYTE } from "../../validation/file-input";
 
-import { type SourceFile } from "./source-file";
+import type { SourceFile } from "./source-file";
 
 // fflate unzips either a whole archive in memory or a stream from its start. Reading the central
 // directory here gives every size before anything is unpacked, and one entry at a time after that.

@@ -1,8 +1,8 @@
 import { t } from "@lingui/core/macro";
 import { compact, uniqBy } from "es-toolkit";
 
-import { createFileError } from "../../backup/format";
 import type { CalendarDate } from "../../date/calendar-date";
+import { createFileError } from "../../validation/file-input";
 import { formatDetail, joinLines } from "../details";
 import { type CsvRow, describeRow, parseCsvTable } from "../files/csv";
 import { createDateCellParser } from "../files/date-cell";

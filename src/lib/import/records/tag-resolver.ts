@@ -1,6 +1,6 @@
 import { mapValues } from "es-toolkit";
 
-import { SWATCHES } from "@/theme/palette";
+import { getSwatchAt } from "@/theme/palette";
 
 import {
   getNameKey,
@@ -11,8 +11,6 @@ import {
 } from "../../tags/tag";
 
 import { fitTitle } from "./fit-text";
-
-const COLOURS = Object.values(SWATCHES);
 
 export function fitTagName(name: string) {
   return fitTitle(name, { maxLength: MAX_TAG_NAME_LENGTH, isRequired: false });
@@ -37,7 +35,7 @@ export function createTagResolver(existingTags: Record<TagKind, Tag[]>, createId
     newTags[kind].push({
       id,
       name,
-      colour: COLOURS[idByNameKey.size % COLOURS.length] ?? SWATCHES.grey,
+      colour: getSwatchAt(idByNameKey.size),
     });
     idByNameKey.set(getNameKey(name), id);
     return id;

@@ -8,7 +8,7 @@ import { space } from "@/theme/tokens";
 
 import { MoodPicker } from "../entry/MoodPicker";
 
-type MoodPlacementProps = {
+type MoodMappingProps = {
   /** One for each entry that has a custom mood. */
   moodNames: string[];
   moodByName: Map<string, Mood | null>;
@@ -21,7 +21,7 @@ function countByFrequency(names: string[]) {
   return [...countByName].sort(([, firstCount], [, secondCount]) => secondCount - firstCount);
 }
 
-export function MoodPlacement({ moodNames, moodByName, onChange }: MoodPlacementProps) {
+export function MoodMapping({ moodNames, moodByName, onChange }: MoodMappingProps) {
   if (moodNames.length === 0) return null;
   return (
     <>

@@ -117,7 +117,7 @@ CREATE TABLE `reminders` (
 	`rule` text,
 	`enabled` integer NOT NULL,
 	`silent_through` text,
-	`undo_state` text,
+	`undo_states` text,
 	`snoozed_until` integer,
 	`snoozed_date` text,
 	`os_notification_id` text,

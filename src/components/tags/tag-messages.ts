@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 
 import type { TagKind } from "@/lib/tags/tag";
 
-export function getTagWording(kind: TagKind) {
+export function getTagMessages(kind: TagKind) {
   switch (kind) {
     case "label":
       return {
