@@ -27,6 +27,16 @@ test("without a passcode, the lock switch is disabled and says why", async ({
   ).toBeVisible();
 });
 
+test("accepting the offer on the Diary tab prompts once", async ({ app, page }) => {
+  await page.goto("/diary");
+  await app.pressButton("New entry");
+  await getEditor(page).fill(MARKER);
+  for (const button of ["Save", "Turn on the lock", "Authenticate"]) await app.pressButton(button);
+
+  await expect(app.getByRole("button", "Lock diary")).toBeVisible();
+  await expect(getPrompt(app)).toBeHidden();
+});
+
 test.describe("with an entry, the lock on and the diary unlocked", () => {
   test.beforeEach(async ({ app, page }) => {
     await page.goto("/");
@@ -48,6 +58,14 @@ test.describe("with an entry, the lock on and the diary unlocked", () => {
 
     await expect(getPrompt(app)).toBeVisible();
     expect(await page.content()).not.toContain(MARKER);
+  });
+
+  test("the timeout still prompts after a manual lock and unlock", async ({ app, device }) => {
+    for (const button of ["Lock diary", "Unlock diary", "Authenticate"])
+      await app.pressButton(button);
+    await returnFromBackground({ app, device }, "+90 s");
+
+    await expect(getPrompt(app)).toBeVisible();
   });
 
   test("a moment in the background does not lock", async ({ app, device }) => {

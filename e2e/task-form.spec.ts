@@ -52,6 +52,45 @@ test("a link to a task that does not exist shows a message", async ({ app, page 
   ).toBeVisible();
 });
 
+test("the duplicate of an overdue task has no date", async ({ app }) => {
+  await app.submitText("Add a task", "Shop yesterday");
+  await app.pressRow("Shop");
+  await app.pressButton("Duplicate");
+
+  await expect(app.getRow("Due")).toContainText("None");
+});
+
+test.describe("a task that repeats on Thursdays, due today", () => {
+  test.beforeEach(({ app }) => app.submitText("Add a task", "Swim every thursday 6pm"));
+
+  test("is skipped to next week", async ({ app }) => {
+    await app.pressRow("Swim");
+    await app.pressButton("Skip this time");
+
+    await expect(app.getByText("Skipped. Next: Thu 14 Jan 18:00")).toBeVisible();
+    await expect(app.getByText("0 / 0 done")).toBeVisible();
+  });
+
+  test("is due on its new weekday when that changes", async ({ app }) => {
+    await app.pressRow("Swim");
+    await app.pressRow("Reminder");
+    for (const weekday of ["Saturday", "Thursday"]) await app.getCheckbox(weekday).click();
+    await app.pressButton("Done");
+
+    await expect(app.getRow("Due")).toContainText("Sat 9 Jan 18:00");
+  });
+
+  test("counts an edited repeat from its next occurrence once completed", async ({ app }) => {
+    await app.getCheckbox("Swim").click();
+    await app.getByText("Task completed").waitFor();
+    await app.openTab("Tasks");
+    await app.pressRow("Swim");
+    await app.pressRow("Reminder");
+
+    await expect(app.getField("Starts")).toHaveValue("2027-01-14");
+  });
+});
+
 test.describe("a saved checklist", () => {
   test.beforeEach(async ({ app }) => {
     await app.startTask({ title: "Shop", subtasks: ["Milk", "Bread", "Eggs"] });

@@ -135,3 +135,33 @@ test("removing the repeat of a series can be undone", async () => {
 
   expect(await listStarts()).toHaveLength(4);
 });
+
+describe("in a Tuesday and Thursday series", () => {
+  beforeEach(() => addSeries({ rule: { ...FOUR_TUESDAYS, weekdays: [2, 4] } }));
+
+  test.each([
+    ["following", "2027-03-18", "2027-03-19", ["03-16", "03-19", "03-23", "03-26"]],
+    ["following", "2027-03-23", "2027-03-26", ["03-16", "03-18", "03-25", "03-26"]],
+    ["all", "2027-03-23", "2027-03-26", ["03-18", "03-19", "03-25", "03-26"]],
+    ["all", "2027-03-25", "2027-03-22", ["03-15", "03-16", "03-22", "03-23"]],
+  ])(
+    "moving %s from %s to %s leaves the other weekday alone",
+    async (scope, date, toDate, expected) => {
+      await moveEvent(services, { id, date, scope, span: createSpan(`${toDate}T09:00`) });
+
+      expect(await listStarts()).toEqual(expected.map((day) => `${day} 09:00`));
+    },
+  );
+
+  test("a cancelled Thursday stays cancelled when the Tuesdays move", async () => {
+    await deleteEvent(services, { id, date: "2027-03-25", scope: "this" });
+    await moveEvent(services, {
+      id,
+      date: "2027-03-16",
+      scope: "all",
+      span: createSpan("2027-03-17T09:00"),
+    });
+
+    expect(await listStarts()).toEqual(["03-17 09:00", "03-18 09:00", "03-24 09:00"]);
+  });
+});

@@ -2,6 +2,7 @@ import { addTasks } from "@/commands/tasks/add-tasks";
 import { catchUpTasks } from "@/commands/tasks/catch-up";
 import { completeTask, reopenTask } from "@/commands/tasks/complete-task";
 import { saveTasks, setSubtasksDone } from "@/commands/tasks/edit-task";
+import { skipOccurrence } from "@/commands/tasks/skip-occurrence";
 import { undoTaskMove } from "@/commands/tasks/task-move-undo";
 import type { Page } from "@/db/page";
 import { countTasks, selectTodayProgress } from "@/db/queries/task-counts";
@@ -53,6 +54,7 @@ export const taskCommands = api.injectEndpoints({
     saveTasks: build.mutation(defineCommand(saveTasks)),
     addTasks: build.mutation(defineCommand(addTasks)),
     catchUpTasks: build.mutation(defineCommand(catchUpTasks)),
+    skipOccurrence: build.mutation(defineCommand(skipOccurrence)),
     undoTaskMove: build.mutation(defineCommand(undoTaskMove)),
     completeTask: build.mutation(defineCommand(completeTask)),
     reopenTask: build.mutation(defineCommand(reopenTask)),

@@ -161,6 +161,7 @@ export const PREPARE_BY_COMMAND = {
     { taskId: SAMPLE_IDS.task, subtaskIds: [SAMPLE_IDS.subtask], done: true },
   ],
   shareExport: async (services) => [await exportData(services, IDLE_CONTROL)],
+  skipOccurrence: () => [SAMPLE_IDS.task],
   async undoTaskMove(services) {
     services.ports.clock.advanceBy(5 * DAY_MS);
     return [await catchUpTasks(services, "today")];

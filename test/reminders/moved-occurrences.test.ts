@@ -2,6 +2,7 @@ import { catchUpTasks } from "@/commands/tasks/catch-up";
 import { completeTask } from "@/commands/tasks/complete-task";
 import { saveTasks } from "@/commands/tasks/edit-task";
 import { rescheduleTask } from "@/commands/tasks/reschedule-task";
+import { skipOccurrence } from "@/commands/tasks/skip-occurrence";
 import { undoTaskMove } from "@/commands/tasks/task-move-undo";
 import { applyDueEdit } from "@/lib/tasks/moved-firing";
 
@@ -114,6 +115,33 @@ test("clearing the date of a postponed task ends its silence", async () => {
   await editDue(null);
 
   expect(await listNextTwoTimes()).toEqual(["2027-01-04T09:00", "2027-01-11T09:00"]);
+});
+
+describe("skipping an occurrence", () => {
+  test("moves the task to its next date", async () => {
+    await skipOccurrence(services, task.id);
+
+    expect(formatTestDue((await readTask(services, task.id)).draft)).toBe("2027-01-11T09:00");
+  });
+
+  test("silences the skipped date", async () => {
+    await skipOccurrence(services, task.id);
+
+    expect(await listNextTwoTimes()).toEqual(["2027-01-11T09:00", "2027-01-18T09:00"]);
+  });
+
+  test("is undone with its firing", async () => {
+    await undoTaskMove(services, await skipOccurrence(services, task.id));
+
+    expect(await listNextTwoTimes()).toEqual(["2027-01-04T09:00", "2027-01-11T09:00"]);
+  });
+
+  test("is refused on the last one", async () => {
+    const reminders = [createRepeatReminder({ count: 1 })];
+    const { id } = await addTask(services, { dueDate: "2027-01-04", reminders });
+
+    await expect(skipOccurrence(services, id)).rejects.toThrow("This task has no later date.");
+  });
 });
 
 describe("a task that catching up made all-day", () => {

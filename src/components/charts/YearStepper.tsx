@@ -37,7 +37,7 @@ export function YearStepper({
     >
       <ThemedText variant="label">
         {[range.firstDate, range.lastDate]
-          .map((date) => formatDate(date, "monthYear", timeContext))
+          .map((date) => formatDate(date, "monthYearShort", timeContext))
           .join(" – ")}
       </ThemedText>
     </PeriodStepper>

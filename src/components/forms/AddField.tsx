@@ -6,6 +6,7 @@ import { size } from "@/theme/tokens";
 
 import { Icon } from "../basics/Icon";
 import { IconButton } from "../basics/IconButton";
+import { getRowStyle } from "../layout/row-style";
 
 import { FieldError } from "./FieldError";
 import { WrappingField } from "./WrappingField";
@@ -48,13 +49,7 @@ export function AddField({ value, error, onSubmit, ...props }: AddFieldProps) {
 }
 
 const useStyles = defineStyles((palette) => ({
-  row: {
-    alignItems: "center",
-    borderBottomWidth: 1,
-    borderColor: palette.hairline,
-    flexDirection: "row",
-    minHeight: size.row,
-  },
+  row: { ...getRowStyle(palette), minHeight: size.row },
   icon: { paddingStart: 2, width: size.touchTarget },
   input: { flex: 1 },
 }));

@@ -6,6 +6,7 @@ import { corner, size, space } from "@/theme/tokens";
 
 import { Icon, type IconName } from "../basics/Icon";
 import { ThemedText } from "../basics/ThemedText";
+import { getRowStyle } from "../layout/row-style";
 
 export type FieldRowProps = {
   icon?: IconName;
@@ -49,14 +50,7 @@ export function FieldRow({
 }
 
 const useStyles = defineStyles((palette) => ({
-  row: {
-    alignItems: "center",
-    borderBottomWidth: 1,
-    borderColor: palette.hairline,
-    flexDirection: "row",
-    gap: space.md,
-    minHeight: size.row,
-  },
+  row: { ...getRowStyle(palette), gap: space.md, minHeight: size.row },
   badge: {
     alignItems: "center",
     backgroundColor: palette.tint,

@@ -12,6 +12,8 @@ import { Icon, type IconName } from "../basics/Icon";
 import { ThemedText } from "../basics/ThemedText";
 import { Touchable } from "../basics/Touchable";
 
+import { getRowStyle } from "./row-style";
+
 /** A null `startAt` is all day. */
 export type AgendaItem = {
   key: string;
@@ -20,9 +22,10 @@ export type AgendaItem = {
   icon: IconName;
   kindLabel: string;
   href: Href;
+  isOver?: boolean;
 };
 
-function AgendaRow({ startAt, title, icon, kindLabel, href }: Omit<AgendaItem, "key">) {
+function AgendaRow({ startAt, title, icon, kindLabel, href, isOver }: Omit<AgendaItem, "key">) {
   const styles = useStyles();
   const region = useTimeContext();
   const time = startAt === null ? t`All day` : formatInstantTime(startAt, region);
@@ -39,7 +42,7 @@ function AgendaRow({ startAt, title, icon, kindLabel, href }: Omit<AgendaItem, "
       >
         {time}
       </ThemedText>
-      <ThemedText numberOfLines={2} style={styles.title}>
+      <ThemedText numberOfLines={2} style={styles.title} tone={isOver ? "quietText" : "text"}>
         {title}
       </ThemedText>
       <Icon name={icon} size={18} />
@@ -55,13 +58,7 @@ export function Agenda({ items }: { items: AgendaItem[] }) {
 }
 
 const useStyles = defineStyles((palette) => ({
-  row: {
-    alignItems: "center",
-    borderBottomWidth: 1,
-    borderColor: palette.hairline,
-    flexDirection: "row",
-    gap: space.sm,
-  },
+  row: { ...getRowStyle(palette), gap: space.sm },
   time: { minWidth: 46 },
   wideTime: { minWidth: 62 },
   title: { flex: 1, paddingVertical: space.sm },

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useGuardedClose } from "@/hooks/use-overlay";
 import { defineStyles } from "@/hooks/use-styles";
+import { useToastClearance } from "@/hooks/use-toast-clearance";
 import { corner, size, space } from "@/theme/tokens";
 
 import { IconButton } from "../basics/IconButton";
@@ -28,6 +29,7 @@ type SheetProps = PropsWithChildren<{
 export function Sheet({ title, onConfirm, isDirty, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const handleLayout = useToastClearance(0);
   const confirmDiscard = useDiscardDialog();
   const closeOverlay = useGuardedClose(isDirty ? confirmDiscard : undefined);
   return (
@@ -37,7 +39,14 @@ export function Sheet({ title, onConfirm, isDirty, children }: SheetProps) {
       style={[styles.container, { paddingTop: insets.top + space.xl }]}
     >
       <Backdrop onPress={closeOverlay} />
-      <Animated.View {...RISE} aria-label={title} aria-modal role="dialog" style={styles.panel}>
+      <Animated.View
+        {...RISE}
+        aria-label={title}
+        aria-modal
+        onLayout={handleLayout}
+        role="dialog"
+        style={styles.panel}
+      >
         <View style={styles.header}>
           <IconButton icon="close" label={t`Cancel`} onPress={closeOverlay} variant="strong" />
           <ThemedText numberOfLines={2} role="heading" style={styles.title} variant="heading">

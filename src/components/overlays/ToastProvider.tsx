@@ -1,15 +1,19 @@
+import { omit } from "es-toolkit";
 import { type PropsWithChildren, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { type Toast, ToastContext } from "@/hooks/use-toast";
+import { ToastClearanceContext } from "@/hooks/use-toast-clearance";
 import { size, space } from "@/theme/tokens";
 
 import { ToastCard } from "./ToastCard";
 
-/** Clears the tab bar and the entry bar or floating button above it. */
-const BOTTOM_OFFSET = size.tabBar + 80;
+/** Clears the tab bar and the floating button above it. */
+const MIN_CLEARANCE = size.tabBar + 72;
+/** A toast covers a view that takes more of the window than this, as no room is left above it. */
+const MAX_CLEARANCE_SHARE = 0.45;
 
 function getToastKey(toast: Toast): string {
   return toast.key ?? toast.message;
@@ -18,6 +22,19 @@ function getToastKey(toast: Toast): string {
 export function ToastProvider({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const [toasts, setToasts] = useState<Toast[]>([]);
+
+  const [clearanceByKey, setClearanceByKey] = useState<Record<string, number>>({});
+  const maxClearance = useWindowDimensions().height * MAX_CLEARANCE_SHARE;
+  const clearance = Math.max(
+    insets.bottom + MIN_CLEARANCE,
+    ...Object.values(clearanceByKey).filter((height) => height <= maxClearance),
+  );
+
+  function setClearance(key: string, height: number) {
+    setClearanceByKey((current) =>
+      height > 0 ? { ...current, [key]: height } : omit(current, [key]),
+    );
+  }
 
   function showToast(toast: Toast) {
     setToasts((current) => [
@@ -32,10 +49,10 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <ToastClearanceContext value={setClearance}>{children}</ToastClearanceContext>
       <KeyboardStickyView
         offset={{ opened: insets.bottom + size.tabBar }}
-        style={[styles.stack, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+        style={[styles.stack, { bottom: clearance + space.sm }]}
       >
         {toasts.map((toast) => (
           <ToastCard key={getToastKey(toast)} onDismiss={dismissToast} toast={toast} />

@@ -16,8 +16,11 @@ type ReminderRowsProps = {
   onChange(reminders: ReminderDraft[]): void | Promise<boolean>;
 };
 
-function describeSilence({ enabled, offsetMinutes }: ReminderDraft, { anchor }: ReminderSubject) {
-  if (!enabled) return t`Off`;
+function describeSilence(
+  { enabled, offsetMinutes, rule }: ReminderDraft,
+  { type, anchor }: ReminderSubject,
+) {
+  if (!enabled) return rule && type === "task" ? t`Repeats without an alert` : t`Off`;
   return offsetMinutes !== null && !anchor ? t`Needs a due date` : undefined;
 }
 

@@ -101,8 +101,8 @@ export function ReminderSheet({ reminder, subject, canRepeat, onChange }: Remind
       <FieldError message={error} />
       <SwitchRow
         description={
-          !form.enabled && form.kind === "repeat" && subject.type === "task"
-            ? t`The task still repeats.`
+          form.kind === "repeat" && subject.type === "task"
+            ? t`On or off, completing the task creates the next one.`
             : undefined
         }
         icon="notifications-outline"

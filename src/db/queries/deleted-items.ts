@@ -3,6 +3,7 @@ import { alias, type SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { CalendarDate } from "@/lib/date/calendar-date";
 import type { Instant } from "@/lib/date/time-zone";
+import { getSpanStart } from "@/lib/events/span";
 import type { ItemRef, ItemType } from "@/lib/items/item";
 import { MAX_TITLE_LENGTH } from "@/lib/validation/fields";
 
@@ -15,7 +16,7 @@ import { notes } from "../schema/notes";
 import { tasks } from "../schema/tasks";
 import type { Reader } from "../transaction";
 
-/** `date` is set on a diary entry. */
+/** `date` is a diary entry's date or an event's first date. */
 export type DeletedItem = ItemRef & {
   title: string;
   date: CalendarDate | null;
@@ -44,14 +45,19 @@ export async function selectDeletedItemPage(
     .where(and(eq(series.id, events.seriesId), eq(series.deletedAt, events.deletedAt)));
   const sources: ItemSource[] = [
     { type: "task", title: tasks.title },
-    { type: "event", title: events.title, where: notExists(seriesDeletedTogether) },
+    {
+      type: "event",
+      title: events.title,
+      date: events.span,
+      where: notExists(seriesDeletedTogether),
+    },
     { type: "goal", title: goals.title },
     { type: "habit", title: habits.name },
     { type: "note", title: sql`coalesce(nullif(${notes.title}, ''), ${notes.bodyText})` },
     ...(diarySource ? [diarySource] : []),
   ];
 
-  const rows = await reader.values<[ItemType, string, string, CalendarDate | null, Instant]>(
+  const rows = await reader.values<[ItemType, string, string, string | null, Instant]>(
     sql`${sql.join(sources.map(selectFromSource), sql` union all `)}
       order by deleted_at desc, id limit ${PAGE_SIZE} offset ${offset}`,
   );
@@ -59,7 +65,7 @@ export async function selectDeletedItemPage(
     type,
     id,
     title,
-    date,
+    date: type === "event" && date ? getSpanStart(JSON.parse(date)).date : date,
     deletedAt,
   }));
   return createOffsetPage(items, offset);

@@ -44,6 +44,8 @@ function selectSubtaskMatches(reader: Reader, { query, limit }: SearchRequest) {
       title: tasks.title,
       body: subtasks.title,
       isCompleted: subtasks.done,
+      dueAt: tasks.dueAt,
+      dueDate: tasks.dueDate,
     })
     .from(subtasks)
     .crossJoin(tasks)
@@ -80,7 +82,7 @@ export async function selectSearchHits(
       );
     case "subtask":
       return (await selectSubtaskMatches(reader, request)).map((subtask) =>
-        createSearchHit("task", subtask, query),
+        createSearchHit("task", { ...subtask, date: getDueDate(subtask, timeZone) }, query),
       );
     case "event":
       return (await selectMatches(reader, events, request)).map((event) => {

@@ -13,6 +13,7 @@ const FORMATS = {
   monthShort: { month: "short" },
   monthLong: { month: "long" },
   monthYear: { month: "long", year: "numeric" },
+  monthYearShort: { month: "short", year: "numeric" },
   dayMonth: { day: "numeric", month: "short" },
   dayMonthYear: { day: "numeric", month: "short", year: "numeric" },
   short: { weekday: "short", day: "numeric", month: "short" },

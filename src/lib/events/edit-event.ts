@@ -1,6 +1,7 @@
-import { HOUR_MS } from "../date/calendar-date";
+import { type CalendarDate, getWeekday, HOUR_MS } from "../date/calendar-date";
 import { type Instant, toInstant, toWallClock, type WallClock } from "../date/time-zone";
 import { shiftRule } from "../repeat/build-rule";
+import type { RepeatRule } from "../repeat/rule";
 
 import type { EventDraft, EventSpan } from "./event";
 import { alignRuleToSpan } from "./occurrences";
@@ -41,12 +42,24 @@ export function toggleAllDay(span: EventSpan, timeZone: string): EventSpan {
   return { allDay: true, startDate: firstDate, endDate: lastDate };
 }
 
+/** Of several weekdays, only that of the moved occurrence changes, and only to one not in use. */
+function moveRuleDay(rule: RepeatRule, fromDate: CalendarDate, toDate: CalendarDate): RepeatRule {
+  if (rule.freq !== "weekly" || rule.weekdays.length === 1)
+    return shiftRule(rule, fromDate, toDate);
+  const toWeekday = getWeekday(toDate);
+  if (rule.weekdays.includes(toWeekday)) return rule;
+  const weekdays = rule.weekdays.map((weekday) =>
+    weekday === getWeekday(fromDate) ? toWeekday : weekday,
+  );
+  return { ...rule, weekdays: weekdays.sort() };
+}
+
 /** The rule follows the span: moving a Monday class to Tuesday makes it repeat on Tuesdays. */
 export function rescheduleDraft(
   { span: previousSpan, rule }: EventDraft,
   span: EventSpan,
 ): Pick<EventDraft, "span" | "rule"> {
   const shiftedRule =
-    rule && shiftRule(rule, getSpanStart(previousSpan).date, getSpanStart(span).date);
+    rule && moveRuleDay(rule, getSpanStart(previousSpan).date, getSpanStart(span).date);
   return { span, rule: shiftedRule && alignRuleToSpan(shiftedRule, span) };
 }

@@ -2,22 +2,19 @@ import { isEqual, partition } from "es-toolkit";
 
 import {
   addCalendarDays,
-  addCalendarMonths,
   type CalendarDate,
   countDaysBetween,
   getLaterDate,
-  getMonthRange,
-  splitDate,
 } from "../date/calendar-date";
 import {
   countOccurrencesBefore,
   findLastOccurrence,
-  findOccurrenceOnOrAfter,
   iterateOccurrences,
 } from "../repeat/occurrences";
-import type { RepeatRule } from "../repeat/rule";
 
 import type { CalendarEvent, EventDraft } from "./event";
+import { alignRuleToSpan } from "./occurrences";
+import { resolveSeriesMove } from "./series-move";
 import { getSpanStart, moveSpanToDate } from "./span";
 
 export type SeriesScope = "this" | "following" | "all";
@@ -83,22 +80,6 @@ type OccurrenceEdit = {
   originalRule: CalendarEvent["rule"];
 };
 
-/** Maps each occurrence to its new date, given that the one on `fromDate` has moved to `toDate`. */
-function createOccurrenceShift(newRule: RepeatRule, fromDate: CalendarDate, toDate: CalendarDate) {
-  const countMonths = (date: CalendarDate) => splitDate(date).year * 12 + splitDate(date).month;
-  const hasFixedPeriod = ["daily", "interval", "weekly"].includes(newRule.freq);
-
-  return (date: CalendarDate): CalendarDate => {
-    if (hasFixedPeriod || fromDate === toDate)
-      return addCalendarDays(date, countDaysBetween(fromDate, toDate));
-    const startDate = addCalendarMonths(
-      getMonthRange(date).firstDate,
-      countMonths(toDate) - countMonths(fromDate),
-    );
-    return findOccurrenceOnOrAfter({ ...newRule, startDate, untilDate: null }, startDate) ?? date;
-  };
-}
-
 /** Applies an edit of one occurrence to every occurrence of `event`. */
 export function applyOccurrenceEdit(
   event: CalendarEvent,
@@ -107,16 +88,19 @@ export function applyOccurrenceEdit(
   if (!event.rule || !fields.rule) return { ...event, ...fields, excludedDates: [] };
 
   const editedDate = getSpanStart(fields.span).date;
-  const shiftDate = createOccurrenceShift(fields.rule, date, editedDate);
+  const { shiftDate, startDate } = resolveSeriesMove(
+    alignRuleToSpan(event.rule, event.span),
+    fields.rule,
+    date,
+    editedDate,
+  );
   const isSpanEdited = !isEqual(fields.span, moveSpanToDate(event.span, date));
   const { count, untilDate } = fields.rule;
   const lastDate = (event.rule.untilDate && findLastOccurrence(event.rule)) ?? date;
   return {
     ...event,
     ...fields,
-    span: isSpanEdited
-      ? moveSpanToDate(fields.span, shiftDate(getSpanStart(event.span).date))
-      : event.span,
+    span: isSpanEdited ? moveSpanToDate(fields.span, startDate) : event.span,
     excludedDates: event.excludedDates.map(shiftDate),
     // An end that was not edited still gives the same number of occurrences.
     rule: {

@@ -10,7 +10,7 @@ import { getSpanStart, moveSpanToDate } from "../events/span";
 import { mapWithProgress } from "../import/map-with-progress";
 import type { JobControl } from "../jobs/job";
 import { getTaskAnchor } from "../reminders/firing-times";
-import type { Reminder } from "../reminders/reminder";
+import { findRepeatRule, type Reminder } from "../reminders/reminder";
 import { countOccurrencesBefore, findOccurrenceOnOrAfter } from "../repeat/occurrences";
 import type { RepeatRule } from "../repeat/rule";
 import { createDue } from "../tasks/due";
@@ -76,7 +76,7 @@ function getTaskSchedule(
   reminders: ExportedReminder[],
   timeZone: string,
 ): Schedule | null {
-  const rule = reminders.find((reminder) => reminder.rule)?.rule;
+  const rule = findRepeatRule(reminders);
   const due = rule?.movedFiring
     ? createDue(rule.movedFiring.originalDate, getSeriesTime({ ...task, rule }, timeZone), timeZone)
     : task;

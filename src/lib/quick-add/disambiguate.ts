@@ -28,7 +28,7 @@ const RANGE_SEPARATOR = /^\s*(?:[,–-]|to|and|or)\s*$/i;
 
 /** Phrases that need another schedule phrase beside them, because alone they are something else. */
 const AMBIGUOUS_ALONE = [
-  /^(?:sun|sat)$/i,
+  /^(?:sun|sat|midnight)$/i,
   // "Henry the 8th".
   /^the \d+\w\w$/i,
   // A fraction, a score or "24/7".

@@ -13,7 +13,7 @@ const DAY_PART_TIMES: Record<string, TimeOfDay> = {
 const LAST_AFTERNOON_HOUR = 6;
 
 export const DAY_PART = `(?:${Object.keys(DAY_PART_TIMES).join("|")})`;
-const PREPOSITION = "(?:at |by |@\\s*)";
+const PREPOSITION = "(?:(?:due )?(?:at|by) |due |@\\s*)";
 const HOUR = "(?:1[0-2]|[1-9])";
 
 /** `isMeridiemUnknown` is set when the text leaves am or pm open, as "7:30" does. */
@@ -51,7 +51,7 @@ export const matchTime = createMatcher<TimeValue>([
   [`at (${HOUR})`, ([hour]) => parseTime(`${hour}:00`, true)],
   [`${PREPOSITION}?(?:noon|midday)`, () => parseTime("12:00", false)],
   // "Friday at midnight" means the end of Friday.
-  [`${PREPOSITION}midnight`, () => parseTime("23:59", false)],
+  [`${PREPOSITION}?midnight`, () => parseTime("23:59", false)],
 ]);
 
 export function resolveTime(

@@ -3,7 +3,7 @@ import * as z from "zod";
 
 import { REMINDER_TARGET_TYPES } from "@/ports/reminder-scheduler";
 
-import { repeatRuleSchema } from "../repeat/rule";
+import { type RepeatRule, repeatRuleSchema } from "../repeat/rule";
 import { calendarDateSchema, idSchema, instantSchema, timeOfDaySchema } from "../validation/fields";
 
 /** The target of the evening reminder, which is the diary as a whole and not one entry. */
@@ -59,6 +59,11 @@ export type ReminderDraft = z.output<typeof reminderDraftSchema>;
 export type Reminder = z.output<typeof reminderSchema>;
 export type ReminderTarget = Pick<Reminder, "targetType" | "targetId">;
 export type ReminderTiming = Pick<ReminderDraft, "fireAt" | "offsetMinutes" | "rule">;
+
+/** A target has at most one repeating reminder. */
+export function findRepeatRule(reminders: Pick<Reminder, "rule">[]): RepeatRule | null {
+  return reminders.find(({ rule }) => rule)?.rule ?? null;
+}
 
 export function createReminderDraft(id: string, timing: Partial<ReminderTiming>): ReminderDraft {
   return { id, fireAt: null, offsetMinutes: null, rule: null, enabled: true, ...timing };

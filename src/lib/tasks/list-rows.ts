@@ -1,4 +1,5 @@
 import type { TimeContext } from "../date/time-context";
+import { findRepeatRule } from "../reminders/reminder";
 
 import { type DueGroup, getDueGroup } from "./due";
 import { sortTasks, type TaskSortKey } from "./order";
@@ -59,6 +60,6 @@ export function summarizeNewTask(
     doneSubtaskCount: subtasks.filter((subtask) => subtask.done).length,
     labelNames: null,
     assignee: null,
-    rule: reminders.find(({ rule }) => rule)?.rule ?? null,
+    rule: findRepeatRule(reminders),
   };
 }

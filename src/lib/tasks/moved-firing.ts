@@ -1,8 +1,9 @@
 import type { TimeOfDay } from "../date/time-zone";
 import { omitOccurrenceMove } from "../repeat/build-rule";
+import { findOccurrenceOnOrAfter } from "../repeat/occurrences";
 import type { RepeatRule } from "../repeat/rule";
 
-import { getDueDate, getDueTime } from "./due";
+import { createDue, getDueDate, getDueTime } from "./due";
 import type { TaskDue } from "./task";
 
 /** A firing at the due time follows it. An earlier one stays, unless it would now be late. */
@@ -38,6 +39,20 @@ export function applyRuleEdit(rule: RepeatRule, editedRule: RepeatRule): RepeatR
     resumeTime,
     movedFiring: movedFiring && time !== rule.time ? { ...movedFiring, time } : movedFiring,
   };
+}
+
+/** The new due of a task whose date is in `rule` but not in `editedRule`, or null if it stays. */
+export function followRuleEdit(
+  due: TaskDue,
+  rule: RepeatRule,
+  editedRule: RepeatRule,
+  timeZone: string,
+): TaskDue | null {
+  const dueDate = getDueDate(due, timeZone);
+  if (dueDate === null || findOccurrenceOnOrAfter(rule, dueDate) !== dueDate) return null;
+  const nextDate = findOccurrenceOnOrAfter(editedRule, dueDate);
+  if (nextDate === null || nextDate === dueDate || rule.movedFiring) return null;
+  return createDue(nextDate, getDueTime(due, timeZone), timeZone);
 }
 
 /** An edited date applies to the current occurrence, and an edited time to the whole series. */

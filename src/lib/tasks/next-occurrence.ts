@@ -9,7 +9,12 @@ import { createDue, getDeadline, getDueDate } from "./due";
 import type { TaskDue } from "./task";
 
 type RepeatingTask = TaskDue & { rule: RepeatRule; previousDueAt?: Instant | null };
-type NextOccurrence = { due: TaskDue; rule: RepeatRule; silentThrough: CalendarDate };
+type NextOccurrence = {
+  date: CalendarDate;
+  due: TaskDue;
+  rule: RepeatRule;
+  silentThrough: CalendarDate;
+};
 
 /** The wall-clock time of the next occurrence, or null if it is all-day. */
 export function getSeriesTime(task: RepeatingTask, timeZone: string): TimeOfDay | null {
@@ -56,7 +61,7 @@ export function findNextOccurrence(
     const nextRule = afterCompletion
       ? { ...rule, startDate: date, count: count && count - 1 }
       : rule;
-    return { due, rule: nextRule, silentThrough: currentDate };
+    return { date, due, rule: nextRule, silentThrough: currentDate };
   }
   return null;
 }

@@ -21,17 +21,18 @@ export function DeletedItemRow({ item }: { item: DeletedItem }) {
   const purgeItem = useCommand(trashCommands.purgeItem);
   const showToast = useToast();
   const { type, id } = item;
+  const title = truncateText(item.title.replace(/\s+/g, " ").trim(), TITLE_LENGTH) || t`No text`;
 
   async function handleRestore() {
     const { ok } = await restoreItem({ type, id });
-    // A toast outlives the screen, and so the unlocked diary: it must not quote the title.
-    if (ok) showToast({ message: t`Restored` });
+    // A toast outlives the screen, and so the unlocked diary: it must not quote an entry.
+    if (ok) showToast({ message: type === "diary" ? t`Restored` : t`Restored “${title}”` });
   }
 
   const date = item.date ? formatDate(item.date, "dayMonthYear", timeContext) : "";
   const typeLabel = {
     task: t`Task`,
-    event: t`Event`,
+    event: t`Event, ${date}`,
     goal: t`Goal`,
     habit: t`Habit`,
     note: t`Note`,
@@ -44,14 +45,13 @@ export function DeletedItemRow({ item }: { item: DeletedItem }) {
     DELETED_ITEM_RETENTION_DAYS,
   );
   const timeLeft = plural(dayCount, { one: "# day left", other: "# days left" });
-  const title = truncateText(item.title.replace(/\s+/g, " ").trim(), TITLE_LENGTH);
 
   return (
     <RestorableRow
       description={`${typeLabel} · ${timeLeft}`}
       onDelete={() => purgeItem({ type, id })}
       onRestore={handleRestore}
-      title={title || t`No text`}
+      title={title}
     />
   );
 }

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { Button } from "@/components/basics/Button";
 import { ThemedText } from "@/components/basics/ThemedText";
+import { getRowStyle } from "@/components/layout/row-style";
 import { DialogFrame } from "@/components/overlays/DialogFrame";
 import { useCloseOverlay } from "@/hooks/use-overlay";
 import { defineStyles } from "@/hooks/use-styles";
@@ -92,13 +93,7 @@ export function ReplacementDialog({ source, current, incoming, onResult }: Repla
 }
 
 const useStyles = defineStyles((palette) => ({
-  row: {
-    alignItems: "center",
-    borderBottomWidth: 1,
-    borderColor: palette.hairline,
-    flexDirection: "row",
-    paddingVertical: space.xs,
-  },
+  row: { ...getRowStyle(palette), paddingVertical: space.xs },
   label: { flex: 4 },
   count: { flex: 3, fontVariant: ["tabular-nums"], textAlign: "right" },
 }));

@@ -1,3 +1,5 @@
+import { compact } from "es-toolkit";
+
 import { Icon, type IconName } from "@/components/basics/Icon";
 import { ThemedText } from "@/components/basics/ThemedText";
 import { defineStyles, joinStyles, usePalette } from "@/hooks/use-styles";
@@ -35,6 +37,12 @@ export function useItemFrameStyle(item: CalendarItem) {
   });
 }
 
+/** One word per line. The last line takes the rest. */
+function splitIntoLines(title: string, lineCount: number): string[] {
+  const words = title.split(/\s+/);
+  return compact([...words.slice(0, lineCount - 1), words.slice(lineCount - 1).join(" ")]);
+}
+
 type ItemTitleProps = { item: CalendarItem; lineCount: number; isCompact: boolean };
 
 /** A compact title is small and starts with its kind's icon. */
@@ -44,11 +52,14 @@ export function ItemTitle({ item, lineCount, isCompact }: ItemTitleProps) {
   const hasIcon = isCompact
     ? item.type !== "event"
     : item.type === "goal" || status === "projected";
-  return (
+  // Wrapping in a narrow column would break inside words, so each line is clipped instead.
+  const lines = isCompact ? splitIntoLines(item.title, lineCount) : [item.title];
+  return lines.map((line, index) => (
     <ThemedText
       ellipsizeMode={isCompact ? "clip" : "tail"}
+      key={index}
       maxFontSizeMultiplier={1.3}
-      numberOfLines={lineCount}
+      numberOfLines={isCompact ? 1 : lineCount}
       style={joinStyles(styles, "title", {
         compactTitle: isCompact,
         completedTitle: status === "completed",
@@ -56,10 +67,12 @@ export function ItemTitle({ item, lineCount, isCompact }: ItemTitleProps) {
       tone={status === "open" ? "text" : "quietText"}
       variant="label"
     >
-      {hasIcon && <Icon name={getItemIcon(item)} size={isCompact ? 9 : 13} tone="accent" />}
-      {hasIcon ? ` ${item.title}` : item.title}
+      {hasIcon && index === 0 && (
+        <Icon name={getItemIcon(item)} size={isCompact ? 9 : 13} tone="accent" />
+      )}
+      {hasIcon && index === 0 ? ` ${line}` : line}
     </ThemedText>
-  );
+  ));
 }
 
 const useStyles = defineStyles((palette) => ({

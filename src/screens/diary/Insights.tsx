@@ -83,12 +83,13 @@ function WeeklyTasks() {
   const query = useListWeeklyCompletionsQuery(WEEK_COUNT);
   if (!query.data) return <LoadFailure query={query} />;
 
+  const firstDay = formatDate(query.data[0]?.date ?? region.today, "dayMonth", region);
   const counts = query.data.map((week) => week.count);
   const weeks = query.data
     .map(({ date, count }) => `${formatDate(date, "dayMonth", region)}: ${count}`)
     .join(", ");
   return (
-    <Card detail={t`Last ${WEEK_COUNT} weeks`} title={t`Tasks finished`}>
+    <Card detail={t`Each week since ${firstDay}`} title={t`Tasks finished`}>
       <View accessible aria-label={t`Tasks finished, by the week's first day. ${weeks}`} role="img">
         <BarChart counts={counts} height={72} />
         <BarLabels labels={counts.map(String)} />

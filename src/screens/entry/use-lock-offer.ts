@@ -1,7 +1,10 @@
 import { t } from "@lingui/core/macro";
+import { useNavigationContainerRef } from "expo-router";
 
+import { listOpenScreens } from "@/components/diary-lock/open-screens";
 import { useDialog } from "@/components/overlays/use-dialog";
 import { useCommand } from "@/hooks/use-command";
+import { useServices } from "@/hooks/use-services";
 import { interactiveCommands } from "@/store/interactive-commands";
 import { writingCommands } from "@/store/writing-api";
 
@@ -10,6 +13,15 @@ export function useLockOffer() {
   const claimLockOffer = useCommand(writingCommands.claimLockOffer);
   const setDiaryLock = useCommand(interactiveCommands.setDiaryLock);
   const showDialog = useDialog();
+
+  const { diaryGate } = useServices();
+  const navigation = useNavigationContainerRef();
+
+  async function enableLock() {
+    await setDiaryLock(true);
+    const [tab] = listOpenScreens(navigation.getRootState());
+    if (tab?.name !== "diary") diaryGate.lockDiary();
+  }
 
   return async () => {
     const claim = await claimLockOffer();
@@ -20,6 +32,7 @@ export function useLockOffer() {
       choices: [{ value: "lock", label: t`Turn on the lock`, variant: "filled" }],
       cancelLabel: t`Not now`,
     });
-    if (choice) await setDiaryLock(true);
+    // The editor closes during the prompt, so the Diary tab owns the unlock and does not ask again.
+    if (choice) void enableLock();
   };
 }

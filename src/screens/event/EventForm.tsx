@@ -17,13 +17,16 @@ import { ReminderRows } from "@/components/reminders/ReminderRows";
 import { useCommand } from "@/hooks/use-command";
 import { useDeletionToast } from "@/hooks/use-delete-item";
 import { useDraft } from "@/hooks/use-draft";
+import { useAppDispatch } from "@/hooks/use-store";
 import { useTimeContext } from "@/hooks/use-time-context";
 import { useToast } from "@/hooks/use-toast";
 import type { CalendarDate } from "@/lib/date/calendar-date";
 import { rescheduleDraft } from "@/lib/events/edit-event";
 import type { EventDraft } from "@/lib/events/event";
+import { getSpanStart } from "@/lib/events/span";
 import { describeRule } from "@/lib/repeat/describe-rule";
 import { calendarCommands } from "@/store/calendar-api";
+import { calendarViewChanged } from "@/store/view-slice";
 
 import { EventTimeFields } from "./EventTimeFields";
 import { RepeatSheet } from "./RepeatSheet";
@@ -35,6 +38,7 @@ export function EventForm({ saved, date, isNew }: EventFormProps) {
   const { draft, updateDraft, errors, setErrors, isDirty } = useDraft(saved);
   const leaveScreen = useDiscardGuard(isDirty);
   const askForScope = useSeriesScope();
+  const dispatch = useAppDispatch();
   const showToast = useToast();
   const showDeletionToast = useDeletionToast();
   const saveEvent = useCommand(calendarCommands.saveEvent, setErrors);
@@ -47,6 +51,8 @@ export function EventForm({ saved, date, isNew }: EventFormProps) {
     const scope = saved.rule ? await askForScope(t`Change which events?`, { allowsSingle }) : "all";
     const result = scope && (await saveEvent({ draft, date, scope }));
     if (!result?.ok) return;
+    const startDate = getSpanStart(draft.span).date;
+    if (isNew && startDate !== date) dispatch(calendarViewChanged({ date: startDate }));
     if (saved.rule && !draft.rule) {
       const action = { label: t`Undo`, onPress: () => undoEventChange(result.value) };
       showToast({ message: t`The event no longer repeats`, action });

@@ -6,6 +6,7 @@ import { Icon } from "@/components/basics/Icon";
 import { IconButton } from "@/components/basics/IconButton";
 import { ThemedText } from "@/components/basics/ThemedText";
 import { Touchable } from "@/components/basics/Touchable";
+import { getRowStyle } from "@/components/layout/row-style";
 import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
 import { defineStyles } from "@/hooks/use-styles";
 import type { LinkedTask } from "@/lib/goals/goal";
@@ -51,13 +52,7 @@ export function LinkedTaskRow({
 }
 
 const useStyles = defineStyles((palette) => ({
-  row: {
-    alignItems: "center",
-    borderBottomWidth: 1,
-    borderColor: palette.hairline,
-    flexDirection: "row",
-    minHeight: size.row,
-  },
+  row: { ...getRowStyle(palette), minHeight: size.row },
   icon: { width: size.touchTarget },
   title: { flex: 1, paddingVertical: space.sm },
 }));

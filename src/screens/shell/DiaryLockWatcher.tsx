@@ -1,25 +1,16 @@
 import { useNavigationContainerRef } from "expo-router";
-import type { NavigationState } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
 import Animated, { FadeOut } from "react-native-reanimated";
 
+import { listOpenScreens } from "@/components/diary-lock/open-screens";
 import { useDiaryLockState } from "@/components/diary-lock/use-diary-lock";
 import { useServices } from "@/hooks/use-services";
 import { defineStyles } from "@/hooks/use-styles";
-import { isWithinUnlockScope, type StackScreen } from "@/lib/diary/unlock-scope";
+import { isWithinUnlockScope } from "@/lib/diary/unlock-scope";
 import { motion } from "@/theme/tokens";
-
-type NestedState = NonNullable<NavigationState["routes"][number]["state"]>;
 
 // Outlasts the exit of a photo or dialog that locking has closed.
 const COVER_EXIT = FadeOut.delay(motion.exitMs).duration(motion.exitMs);
-
-function listOpenScreens({ type, routes, index = 0 }: NestedState): StackScreen[] {
-  const openRoutes = type === "tab" ? routes.slice(index, index + 1) : routes;
-  return openRoutes.flatMap(({ key = "", name, state }) =>
-    state ? listOpenScreens(state) : { key, name },
-  );
-}
 
 function UnlockedDiaryWatcher() {
   const styles = useStyles();

@@ -12,8 +12,9 @@ import { DueSheet } from "@/components/tasks/DueSheet";
 import { listPriorityChoices } from "@/components/tasks/priority-choices";
 import { useTimeContext } from "@/hooks/use-time-context";
 import { getTaskAnchor } from "@/lib/reminders/firing-times";
+import { findRepeatRule, type ReminderDraft } from "@/lib/reminders/reminder";
 import { formatDue } from "@/lib/tasks/due";
-import { applyDueEdit } from "@/lib/tasks/moved-firing";
+import { applyDueEdit, followRuleEdit } from "@/lib/tasks/moved-firing";
 import { getPriorityName } from "@/lib/tasks/priority-name";
 import type { TaskDue } from "@/lib/tasks/task";
 
@@ -41,6 +42,13 @@ export function TaskFields({
     updateDraft({ ...due, reminders });
   }
 
+  function changeReminders(reminders: ReminderDraft[]) {
+    const rule = findRepeatRule(draft.reminders);
+    const editedRule = findRepeatRule(reminders);
+    const due = rule && editedRule && followRuleEdit(draft, rule, editedRule, timeContext.timeZone);
+    updateDraft({ ...due, reminders });
+  }
+
   return (
     <>
       <TitleField
@@ -59,7 +67,7 @@ export function TaskFields({
         <DueSheet onChange={changeDue} title={t`Due`} value={draft} />
       </SheetRow>
       <ReminderRows
-        onChange={(reminders) => updateDraft({ reminders })}
+        onChange={changeReminders}
         reminders={draft.reminders}
         subject={{
           type: "task",

@@ -8,6 +8,7 @@ import { IconButton } from "@/components/basics/IconButton";
 import { Screen } from "@/components/layout/Screen";
 import { TopBar } from "@/components/layout/TopBar";
 import { useOverlay } from "@/hooks/use-overlay";
+import { findRepeatRule } from "@/lib/reminders/reminder";
 import type { TaskDraft } from "@/lib/tasks/task";
 import { space } from "@/theme/tokens";
 
@@ -57,6 +58,13 @@ export function TaskForm({ saved, status, continuesSeries, startsCompletion }: T
           label={t`Reopen task`}
           onPress={actions.reopenTask}
           variant="tinted"
+        />
+      )}
+      {status === "open" && findRepeatRule(draft.reminders) && (
+        <Button
+          icon="play-skip-forward-outline"
+          label={t`Skip this time`}
+          onPress={actions.skipOccurrence}
         />
       )}
       <Button icon="copy-outline" label={t`Duplicate`} onPress={actions.duplicateTask} />

@@ -6,8 +6,10 @@ import { useTaskCompletion } from "@/components/tasks/use-task-completion";
 import { useCommand } from "@/hooks/use-command";
 import { useDeleteItem } from "@/hooks/use-delete-item";
 import { usePorts } from "@/hooks/use-services";
+import { useTimeContext } from "@/hooks/use-time-context";
 import { useToast } from "@/hooks/use-toast";
 import { copyTaskDraft } from "@/lib/tasks/copy";
+import { formatDue, isPastDue } from "@/lib/tasks/due";
 import { taskCommands } from "@/store/tasks-api";
 
 import type { TaskFormState } from "./use-task-form";
@@ -15,10 +17,13 @@ import type { TaskFormState } from "./use-task-form";
 /** The actions that close the task form. */
 export function useTaskFormActions({ draft, isDirty, saveDraft }: TaskFormState, isNew: boolean) {
   const { createId } = usePorts();
+  const timeContext = useTimeContext();
   const showToast = useToast();
   const leaveScreen = useDiscardGuard(isDirty);
   const deleteItem = useDeleteItem();
   const saveTasks = useCommand(taskCommands.saveTasks);
+  const runSkip = useCommand(taskCommands.skipOccurrence);
+  const undoTaskMove = useCommand(taskCommands.undoTaskMove);
   const completion = useTaskCompletion();
 
   async function saveChanges() {
@@ -38,10 +43,21 @@ export function useTaskFormActions({ draft, isDirty, saveDraft }: TaskFormState,
     if (choice && (await completion.completeTask(draft.id, choice))) leaveScreen();
   }
 
+  async function skipOccurrence() {
+    const result = (await saveChanges()) && (await runSkip(draft.id));
+    if (!result?.ok) return;
+    const due = formatDue(result.value.due, timeContext) ?? t`No date`;
+    const action = { label: t`Undo`, onPress: () => undoTaskMove(result.value) };
+    showToast({ key: draft.id, message: t`Skipped. Next: ${due}`, action });
+    leaveScreen();
+  }
+
   async function duplicateTask() {
     const savedDraft = await saveChanges();
-    const copy = savedDraft && copyTaskDraft(savedDraft, createId);
-    if (!copy || !(await saveTasks([copy])).ok) return;
+    if (!savedDraft) return;
+    const clearedDue = isPastDue(savedDraft, timeContext) && { dueAt: null, dueDate: null };
+    const copy = { ...copyTaskDraft(savedDraft, createId), ...clearedDue };
+    if (!(await saveTasks([copy])).ok) return;
     showToast({ message: t`Duplicated. This is the copy.` });
     leaveScreen(() => router.replace(`/task/${copy.id}`));
   }
@@ -54,6 +70,7 @@ export function useTaskFormActions({ draft, isDirty, saveDraft }: TaskFormState,
     saveTask,
     completeTask,
     reopenTask: () => completion.reopenTask(draft.id),
+    skipOccurrence,
     duplicateTask,
     deleteTask,
   };

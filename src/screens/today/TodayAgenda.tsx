@@ -12,7 +12,7 @@ import { useListTodayRemindersQuery } from "@/store/reminders-api";
 
 export function TodayAgenda() {
   const timeContext = useTimeContext();
-  const { today } = timeContext;
+  const { now, today } = timeContext;
   const reminderQuery = useListTodayRemindersQuery();
   const eventQuery = useListEventsQuery({ firstDate: today, lastDate: today });
   if (!reminderQuery.data) return <LoadFailure query={reminderQuery} />;
@@ -26,10 +26,14 @@ export function TodayAgenda() {
       icon: "notifications-outline",
       kindLabel: t`Reminder`,
       href: getReminderPath(payload),
+      isOver: fireAt <= now,
     }),
   );
   const items = [
-    ...eventQuery.data.map((event) => toEventAgendaItem(event, today, timeContext)),
+    ...eventQuery.data.map((event) => ({
+      ...toEventAgendaItem(event, today, timeContext),
+      isOver: !event.span.allDay && event.span.endAt <= now,
+    })),
     ...reminderItems,
   ];
   return (
