@@ -16,13 +16,15 @@ export default defineConfig({
   workers: 2,
   use: {
     actionTimeout: 15_000,
-    baseURL: `http://127.0.0.1:${port}`,
     launchOptions: getChromiumLaunchOptions(),
-    locale: "en-GB",
-    timezoneId: "Europe/London",
-    contextOptions: { reducedMotion: "reduce" },
-    // The app is 390 × 844 in this window, with the device panel beside it.
-    viewport: { width: 900, height: 876 },
+    contextOptions: {
+      baseURL: `http://127.0.0.1:${port}`,
+      locale: "en-GB",
+      timezoneId: "Europe/London",
+      reducedMotion: "reduce",
+      // The app is 390 × 844 in this window, with the device panel beside it.
+      viewport: { width: 900, height: 876 },
+    },
     screenshot: "only-on-failure",
   },
   webServer: { command: `node scripts/serve-preview.js ${port}`, port },

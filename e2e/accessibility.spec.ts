@@ -41,7 +41,8 @@ const SCREENS = [
 
 async function listViolations(page) {
   await page.waitForTimeout(700);
-  const { violations } = await new AxeBuilder({ page }).include("main").analyze();
+  // The default mode opens a second page for each run, which only cross-origin frames need.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().include("main").analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 

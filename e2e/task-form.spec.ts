@@ -64,7 +64,7 @@ test.describe("a task that repeats on Thursdays, due today", () => {
   test.beforeEach(({ app }) => app.submitText("Add a task", "Swim every thursday 6pm"));
 
   test("is skipped to next week", async ({ app }) => {
-    await app.pressRow("Swim");
+    await app.getByText("Thursdays").click();
     await app.pressButton("Skip this time");
 
     await expect(app.getByText("Skipped. Next: Thu 14 Jan 18:00")).toBeVisible();
@@ -72,7 +72,7 @@ test.describe("a task that repeats on Thursdays, due today", () => {
   });
 
   test("is due on its new weekday when that changes", async ({ app }) => {
-    await app.pressRow("Swim");
+    await app.getByText("Thursdays").click();
     await app.pressRow("Reminder");
     for (const weekday of ["Saturday", "Thursday"]) await app.getCheckbox(weekday).click();
     await app.pressButton("Done");
@@ -84,7 +84,7 @@ test.describe("a task that repeats on Thursdays, due today", () => {
     await app.getCheckbox("Swim").click();
     await app.getByText("Task completed").waitFor();
     await app.openTab("Tasks");
-    await app.pressRow("Swim");
+    await app.getByText("Thursdays").click();
     await app.pressRow("Reminder");
 
     await expect(app.getField("Starts")).toHaveValue("2027-01-14");
