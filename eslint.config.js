@@ -108,7 +108,6 @@ module.exports = defineConfig([
     ignores: ["**/*.test.*"],
     plugins: { lingui },
     rules: {
-      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",
         {

@@ -16,7 +16,10 @@ export default defineConfig({
   workers: 2,
   use: {
     actionTimeout: 15_000,
-    launchOptions: getChromiumLaunchOptions(),
+    // A page lives for a few seconds, which is too short for V8's optimising compilers to pay off.
+    launchOptions: getChromiumLaunchOptions([
+      "--js-flags=--no-opt --no-maglev --no-wasm-tier-up --no-wasm-dynamic-tiering",
+    ]),
     contextOptions: {
       baseURL: `http://127.0.0.1:${port}`,
       locale: "en-GB",

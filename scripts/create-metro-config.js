@@ -6,6 +6,8 @@ function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // The default is one worker on two cores.
+  config.maxWorkers = Math.max(2, config.maxWorkers);
   return config;
 }
 

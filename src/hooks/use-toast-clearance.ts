@@ -3,8 +3,11 @@ import type { LayoutChangeEvent } from "react-native";
 
 import { useRequiredContext } from "./use-required-context";
 
-/** Sets how far above the window's bottom edge the view with `key` reaches. */
-export const ToastClearanceContext = createContext<((key: string, height: number) => void) | null>(
+/** `height` is how far above the window's bottom edge a view reaches. */
+export type ToastClearance = { key: string; height: number };
+
+/** Its value must be stable, as an effect depends on it. */
+export const ToastClearanceContext = createContext<((clearance: ToastClearance) => void) | null>(
   null,
 );
 
@@ -15,7 +18,7 @@ export const ToastClearanceContext = createContext<((key: string, height: number
 export function useToastClearance(bottom: number) {
   const setClearance = useRequiredContext(ToastClearanceContext, "ToastProvider");
   const key = useId();
-  useEffect(() => () => setClearance(key, 0), [setClearance, key]);
+  useEffect(() => () => setClearance({ key, height: 0 }), [setClearance, key]);
   return ({ nativeEvent }: LayoutChangeEvent) =>
-    setClearance(key, bottom + nativeEvent.layout.height);
+    setClearance({ key, height: bottom + nativeEvent.layout.height });
 }

@@ -1,11 +1,11 @@
 import { omit } from "es-toolkit";
-import { type PropsWithChildren, useState } from "react";
+import { type PropsWithChildren, useReducer, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { type Toast, ToastContext } from "@/hooks/use-toast";
-import { ToastClearanceContext } from "@/hooks/use-toast-clearance";
+import { type ToastClearance, ToastClearanceContext } from "@/hooks/use-toast-clearance";
 import { size, space } from "@/theme/tokens";
 
 import { ToastCard } from "./ToastCard";
@@ -19,22 +19,20 @@ function getToastKey(toast: Toast): string {
   return toast.key ?? toast.message;
 }
 
+function updateClearances(current: Record<string, number>, { key, height }: ToastClearance) {
+  return height > 0 ? { ...current, [key]: height } : omit(current, [key]);
+}
+
 export function ToastProvider({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const [toasts, setToasts] = useState<Toast[]>([]);
 
-  const [clearanceByKey, setClearanceByKey] = useState<Record<string, number>>({});
+  const [clearanceByKey, setClearance] = useReducer(updateClearances, {});
   const maxClearance = useWindowDimensions().height * MAX_CLEARANCE_SHARE;
   const clearance = Math.max(
     insets.bottom + MIN_CLEARANCE,
     ...Object.values(clearanceByKey).filter((height) => height <= maxClearance),
   );
-
-  function setClearance(key: string, height: number) {
-    setClearanceByKey((current) =>
-      height > 0 ? { ...current, [key]: height } : omit(current, [key]),
-    );
-  }
 
   function showToast(toast: Toast) {
     setToasts((current) => [
