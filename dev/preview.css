@@ -30,7 +30,10 @@ body {
   padding: 24px;
 }
 
-/* Text fields and drag handles behave as they do on a phone. */
+/* Text, text fields and drag handles behave as they do on a phone. */
+:where(.phone [dir]) {
+  min-width: 0;
+}
 .phone textarea {
   field-sizing: content;
 }

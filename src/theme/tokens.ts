@@ -30,4 +30,7 @@ export const textStyles = {
   caption: { fontFamily: font.regular, fontSize: 12, lineHeight: 17 },
 } as const;
 
+/** Multiples of the text styles' sizes, which the system's font setting chooses. */
+export const fontScales = { large: 1.5, max: 2 } as const;
+
 export const motion = { enterMs: 260, exitMs: 160 } as const;

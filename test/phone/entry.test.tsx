@@ -1,7 +1,8 @@
+import "../../index";
+
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
-
-import "../../index";
+import { BackHandler, Platform } from "react-native";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
 jest.useFakeTimers({ now: Date.parse("2027-01-07T10:00:00Z") });
@@ -30,6 +31,21 @@ test("the entry bar saves a task", async () => {
 
   expect(await screen.findByText("0 / 1 done")).toBeOnTheScreen();
 });
+
+if (Platform.OS === "android") {
+  test("Back closes a sheet before its screen", async () => {
+    await pressButton("Quick add");
+    await pressButton("Task");
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    await pressButton("Due, Today");
+    // Android calls the newest listener first, and stops at one that returns true.
+    const [, handleBack] = addListener.mock.lastCall;
+    const isHandled = await act(async () => handleBack());
+
+    expect(isHandled).toBe(true);
+    expect(screen.queryByRole("button", { name: "No date" })).toBeNull();
+  });
+}
 
 test("the task form shows the platform's date picker", async () => {
   await pressButton("Quick add");

@@ -1,12 +1,10 @@
 import { t } from "@lingui/core/macro";
 import { useRef } from "react";
 import { type TextInput, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useOverlay } from "@/hooks/use-overlay";
 import { defineStyles } from "@/hooks/use-styles";
-import { useToastClearance } from "@/hooks/use-toast-clearance";
-import { size, space } from "@/theme/tokens";
+import { space } from "@/theme/tokens";
 
 import { IconButton } from "../basics/IconButton";
 import { FieldError } from "../forms/FieldError";
@@ -19,7 +17,6 @@ import { type EntryFormOptions, useEntryForm } from "./use-entry-form";
 export function EntryBar({ defaults, onAddTasks }: EntryFormOptions) {
   const styles = useStyles();
   const openOverlay = useOverlay();
-  const handleLayout = useToastClearance(useSafeAreaInsets().bottom + size.tabBar);
   const inputRef = useRef<TextInput>(null);
   const form = useEntryForm({ defaults, onAddTasks });
 
@@ -29,7 +26,7 @@ export function EntryBar({ defaults, onAddTasks }: EntryFormOptions) {
   }
 
   return (
-    <View onLayout={handleLayout} style={styles.container}>
+    <View style={styles.container}>
       <FieldError message={form.error} />
       {form.chips.length > 0 && <EntryChips chips={form.chips} onDismiss={dismissChip} />}
       <View style={styles.bar}>

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { defineStyles, joinStyles } from "@/hooks/use-styles";
 import { corner, size, space } from "@/theme/tokens";
 
@@ -28,15 +29,16 @@ export function FieldRow({
   children,
 }: PropsWithChildren<FieldRowProps>) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.row}>
+    <View style={joinStyles(styles, "row", { wrappingRow: hasLargeText })}>
       {leading}
       {icon && (
         <View style={joinStyles(styles, "badge", { unsetBadge: isUnset })}>
           <Icon name={icon} size={19} tone={isUnset ? "quietText" : "accent"} />
         </View>
       )}
-      <View style={styles.texts}>
+      <View style={joinStyles(styles, "texts", { wideTexts: hasLargeText })}>
         <ThemedText>{label}</ThemedText>
         {description !== undefined && (
           <ThemedText tone="quietText" variant="detail">
@@ -60,5 +62,8 @@ const useStyles = defineStyles((palette) => ({
     width: 36,
   },
   unsetBadge: { backgroundColor: palette.well },
+  // A wide control moves beneath the label.
+  wrappingRow: { flexWrap: "wrap", justifyContent: "flex-end", paddingBottom: space.xs, rowGap: 0 },
+  wideTexts: { minWidth: "60%" },
   texts: { flex: 1, minWidth: 76, paddingVertical: space.sm },
 }));

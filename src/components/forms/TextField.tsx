@@ -2,7 +2,7 @@ import type { Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
 import { defineStyles, joinStyles, usePalette } from "@/hooks/use-styles";
-import { corner, size, space, textStyles } from "@/theme/tokens";
+import { corner, fontScales, size, space, textStyles } from "@/theme/tokens";
 
 export type TextFieldProps = TextInputProps & {
   /** The accessible name and the default placeholder. */
@@ -22,6 +22,7 @@ export function TextField({ label, variant = "body", isBoxed, style, ...props }:
       keyboardAppearance={palette.scheme}
       placeholder={label}
       placeholderTextColor={palette.quietText}
+      maxFontSizeMultiplier={fontScales.max}
       {...props}
       style={[
         joinStyles(styles, "input", { heading: variant === "heading", boxed: isBoxed }),

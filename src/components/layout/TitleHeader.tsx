@@ -16,7 +16,7 @@ export function TitleHeader({ title, subtitle, children }: TitleHeaderProps) {
           {title}
         </ThemedText>
         {subtitle !== undefined && (
-          <ThemedText style={styles.subtitle} tone="quietText">
+          <ThemedText maxFontSizeMultiplier={1.4} style={styles.subtitle} tone="quietText">
             {subtitle}
           </ThemedText>
         )}

@@ -2,16 +2,18 @@ import { plural, t } from "@lingui/core/macro";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { type ReactElement, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { usePorts } from "@/hooks/use-services";
 import { useTimeContext } from "@/hooks/use-time-context";
 import { useToast } from "@/hooks/use-toast";
+import { useToastClearance } from "@/hooks/use-toast-clearance";
 import { formatDue } from "@/lib/tasks/due";
 import { buildTaskListRows, summarizeNewTask, type TaskListRow } from "@/lib/tasks/list-rows";
 import type { TaskSortKey } from "@/lib/tasks/order";
 import type { TaskDraft, TaskSummary } from "@/lib/tasks/task";
-import { space } from "@/theme/tokens";
+import { size, space } from "@/theme/tokens";
 
 import { EntryBar } from "../entry-bar/EntryBar";
 import { LoadFailure } from "../layout/LoadFailure";
@@ -34,6 +36,8 @@ type TaskBoardProps = {
   /** Follows the open tasks, and precedes the completed ones. */
   footer?: ReactElement;
   emptyState: ReactElement;
+  /** Follows the entry bar. */
+  banner?: ReactElement;
 };
 
 /** A grouped task list with the entry bar beneath it. */
@@ -46,10 +50,12 @@ export function TaskBoard({
   header,
   footer,
   emptyState,
+  banner,
 }: TaskBoardProps) {
   const timeContext = useTimeContext();
   const { clock } = usePorts();
   const showToast = useToast();
+  const handleBottomLayout = useToastClearance(useSafeAreaInsets().bottom + size.tabBar);
   const openCatchUp = useCatchUp();
   const listRef = useRef<FlashListRef<TaskListRow>>(null);
   const { pendingChanges, applyChange, setTaskChecked, deleteTask } = useOptimisticTasks();
@@ -128,7 +134,10 @@ export function TaskBoard({
           )
         }
       />
-      <EntryBar defaults={defaults} onAddTasks={addTasks} />
+      <View onLayout={handleBottomLayout}>
+        <EntryBar defaults={defaults} onAddTasks={addTasks} />
+        {banner}
+      </View>
     </>
   );
 }

@@ -14,6 +14,7 @@ import { getPagingProps, listLoadedItems } from "@/components/layout/paged-query
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { ChoiceSheet } from "@/components/overlays/ChoiceSheet";
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { useOverlay } from "@/hooks/use-overlay";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import type { NotePreview } from "@/lib/notes/note";
@@ -27,6 +28,7 @@ import { NoteFilterBar } from "./NoteFilterBar";
 
 export function NotesScreen() {
   const dispatch = useAppDispatch();
+  const hasLargeText = useHasLargeText();
   const openOverlay = useOverlay();
   const view = useAppSelector((state) => state.view.notes);
   const [searchQuery, setSearchQuery] = useState("");
@@ -89,7 +91,7 @@ export function NotesScreen() {
           ListEmptyComponent={query.data ? emptyState : <LoadFailure query={query} />}
           maintainVisibleContentPosition={{ disabled: true }}
           masonry
-          numColumns={2}
+          numColumns={hasLargeText ? 1 : 2}
           ref={listRef}
           renderItem={({ item }) => <NoteCard note={item} />}
         />

@@ -24,6 +24,7 @@ export function TodayScreen() {
     <Screen avoidsKeyboard isTab>
       <TabHeader subtitle={formatDayHeading(timeContext.today, timeContext)} title={t`Today`} />
       <TaskBoard
+        banner={<AdSlot />}
         belongsInList={(draft) => ["overdue", "today"].includes(getDueGroup(draft, timeContext))}
         defaults={{ dueDate: timeContext.today }}
         emptyState={
@@ -40,7 +41,6 @@ export function TodayScreen() {
         offersCatchUp
         query={query}
       />
-      <AdSlot />
     </Screen>
   );
 }
