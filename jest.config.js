@@ -36,6 +36,7 @@ function createPhoneProject(displayName, preset) {
 }
 
 module.exports = {
+  maxWorkers: "100%",
   testTimeout: 60_000,
   projects: [
     {

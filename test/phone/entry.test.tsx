@@ -1,6 +1,6 @@
 import "../../index";
 
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import { BackHandler, Platform } from "react-native";
 
