@@ -214,3 +214,14 @@ describe.each([
     expect(await listPendingTimes(services)).toEqual([]);
   });
 });
+
+test("storing the notification ids announces no change", async () => {
+  await settleReminders(services);
+  const listener = jest.fn();
+  services.database.subscribe(listener);
+
+  await addTask(services, { reminders: [createRepeatReminder()] });
+  await settleReminders(services);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});

@@ -85,16 +85,20 @@ export function useEntryForm({ defaults, onAddTasks }: EntryFormOptions) {
     const loadedParser = await waitForParser();
     if (!loadedParser) return;
     const list = parsePastedList(lines, loadedParser.members);
-    const layout = list.items.length > 0 && (await askPasteLayout(list));
-    if (!layout) return;
+    if (list.items.length === 0) return;
 
-    const isSaved = await saveTasks(
-      layout === "checklist"
-        ? [buildChecklist(list, options)]
-        : buildSeparateTasks(list, loadedParser.parseText, options),
-    );
-    // The field holds the lines joined into one, so a retry has to start from the pasted text.
-    return isSaved ? changeText("") : pasteLines(pastedText);
+    // The field holds the lines joined into one, so a failed save asks again with the list.
+    let isSaved = false;
+    while (!isSaved) {
+      const layout = await askPasteLayout(list);
+      if (!layout) return;
+      isSaved = await saveTasks(
+        layout === "checklist"
+          ? [buildChecklist(list, options)]
+          : buildSeparateTasks(list, loadedParser.parseText, options),
+      );
+    }
+    changeText("");
   }
 
   return {

@@ -11,3 +11,6 @@ export const RISE = {
   entering: FadeInDown.duration(motion.enterMs),
   exiting: FadeOutDown.duration(motion.exitMs),
 };
+
+/** For a cover that must outlast the exit of the overlays beneath it. */
+export const COVER_EXIT = FadeOut.delay(motion.exitMs).duration(motion.exitMs);

@@ -1,16 +1,13 @@
 import { useNavigationContainerRef } from "expo-router";
 import { useEffect, useState } from "react";
-import Animated, { FadeOut } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 
 import { listOpenScreens } from "@/components/diary-lock/open-screens";
 import { useDiaryLockState } from "@/components/diary-lock/use-diary-lock";
+import { COVER_EXIT } from "@/components/overlays/transitions";
 import { useServices } from "@/hooks/use-services";
 import { defineStyles } from "@/hooks/use-styles";
 import { isWithinUnlockScope } from "@/lib/diary/unlock-scope";
-import { motion } from "@/theme/tokens";
-
-// Outlasts the exit of a photo or dialog that locking has closed.
-const COVER_EXIT = FadeOut.delay(motion.exitMs).duration(motion.exitMs);
 
 function UnlockedDiaryWatcher() {
   const styles = useStyles();
