@@ -18,7 +18,7 @@ import { createStore } from "@/store/create-store";
 
 /** Returns the root component. The store outlives it, as Android remounts it with each activity. */
 export function createRoot(services: Services, viewPorts: ViewPorts) {
-  // The file opens on another thread during the first render. `StartupGate` reports a failure.
+  // The file opens on another thread while the screens load. `StartupGate` reports a failure.
   services.database.open().catch(noop);
   const getStore = once(() => createStore(services));
 

@@ -142,6 +142,8 @@ describe("in a Tuesday and Thursday series", () => {
   test.each([
     ["following", "2027-03-18", "2027-03-19", ["03-16", "03-19", "03-23", "03-26"]],
     ["following", "2027-03-23", "2027-03-26", ["03-16", "03-18", "03-25", "03-26"]],
+    ["following", "2027-03-25", "2027-03-22", ["03-16", "03-18", "03-22", "03-23"]],
+    ["following", "2027-03-18", "2027-03-30", ["03-16", "03-23", "03-25", "03-30"]],
     ["all", "2027-03-23", "2027-03-26", ["03-18", "03-19", "03-25", "03-26"]],
     ["all", "2027-03-25", "2027-03-22", ["03-15", "03-16", "03-22", "03-23"]],
   ])(
@@ -165,3 +167,21 @@ describe("in a Tuesday and Thursday series", () => {
     expect(await listStarts()).toEqual(["03-17 09:00", "03-18 09:00", "03-24 09:00"]);
   });
 });
+
+test.each([
+  ["end date", { count: null, untilDate: "2027-03-25" }, ["03-14", "03-16", "03-21", "03-23"]],
+  ["alternate weeks", { intervalWeeks: 2 }, ["03-14", "03-16", "03-28", "03-30"]],
+])(
+  "moving Thursdays to the Sunday before keeps the Tuesdays' %s",
+  async (_name, fields, expected) => {
+    await addSeries({ rule: { ...FOUR_TUESDAYS, weekdays: [2, 4], ...fields } });
+    await moveEvent(services, {
+      id,
+      date: "2027-03-18",
+      scope: "all",
+      span: createSpan("2027-03-14T09:00"),
+    });
+
+    expect(await listStarts()).toEqual(expected.map((day) => `${day} 09:00`));
+  },
+);

@@ -46,7 +46,7 @@ describe("saving", () => {
     expect(await readTask(services, draft.id)).toEqual({
       draft,
       completedAt: null,
-      previousTaskId: null,
+      continuesSeries: false,
     });
   });
 
@@ -164,7 +164,7 @@ describe("completing a task that has an unticked subtask", () => {
     expect(await readTask(services, task.id)).toEqual({
       draft: task,
       completedAt: null,
-      previousTaskId: null,
+      continuesSeries: false,
     });
   });
 
@@ -178,7 +178,7 @@ describe("completing a task that has an unticked subtask", () => {
     expect(await readTask(services, task.id)).toEqual({
       draft: task,
       completedAt: null,
-      previousTaskId: null,
+      continuesSeries: false,
     });
   });
 

@@ -7,7 +7,12 @@ import { undoTaskMove } from "@/commands/tasks/task-move-undo";
 import { applyDueEdit } from "@/lib/tasks/moved-firing";
 
 import { formatTestDue, parseTestDue } from "../support/format-due";
-import { listPendingTimes } from "../support/notifications";
+import {
+  advanceTo,
+  listDelivered,
+  listPendingTimes,
+  settleReminders,
+} from "../support/notifications";
 import { createRepeatReminder } from "../support/reminders";
 import { addTask, listTasks, readTask } from "../support/tasks";
 import { DEFAULT_TIME_ZONE } from "../support/test-clock";
@@ -134,6 +139,30 @@ describe("skipping an occurrence", () => {
     await undoTaskMove(services, await skipOccurrence(services, task.id));
 
     expect(await listNextTwoTimes()).toEqual(["2027-01-04T09:00", "2027-01-11T09:00"]);
+  });
+
+  test("dismisses its notification, whose Done would complete the next one", async () => {
+    await advanceTo(services, "2027-01-04T09:01");
+    const deliveredCount = (await listDelivered(services)).length;
+    await skipOccurrence(services, task.id);
+    await settleReminders(services);
+
+    expect([deliveredCount, (await listDelivered(services)).length]).toEqual([1, 0]);
+  });
+
+  test("counts an after-completion interval from a due date that is ahead", async () => {
+    const rule = {
+      freq: "interval",
+      intervalDays: 7,
+      startDate: "2027-01-20",
+      afterCompletion: true,
+    };
+    const { id } = await addTask(services, {
+      dueDate: "2027-01-20",
+      reminders: [createRepeatReminder(rule)],
+    });
+
+    expect((await skipOccurrence(services, id)).due.dueDate).toBe("2027-01-27");
   });
 
   test("is refused on the last one", async () => {

@@ -6,8 +6,9 @@ import { events } from "@/db/schema/events";
 import type { Transaction } from "@/db/transaction";
 import type { CalendarDate } from "@/lib/date/calendar-date";
 import { readTimeContext } from "@/lib/date/time-context";
-import { rescheduleDraft } from "@/lib/events/edit-event";
+import { isOtherRuleWeekday, rescheduleDraft } from "@/lib/events/edit-event";
 import { type EventDraft, eventDraftSchema, type EventSpan } from "@/lib/events/event";
+import { getSpanStart } from "@/lib/events/span";
 import { InputError, parseInput } from "@/lib/validation/input-error";
 
 import type { CommandContext } from "../context";
@@ -53,15 +54,14 @@ export function moveEvent(
   context: CommandContext,
   input: Selection & { id: string; span: EventSpan },
 ) {
-  return changeOccurrence(context, input, (transaction, draft, splitId) =>
-    writeSelection(
-      transaction,
-      { ...draft, ...rescheduleDraft(draft, input.span) },
-      input,
-      splitId,
-      context.ports,
-    ),
-  );
+  return changeOccurrence(context, input, (transaction, draft, splitId) => {
+    const { date, span } = input;
+    const scope = isOtherRuleWeekday(draft.rule, date, getSpanStart(span).date)
+      ? "this"
+      : input.scope;
+    const movedDraft = { ...draft, ...rescheduleDraft(draft, span) };
+    return writeSelection(transaction, movedDraft, { date, scope }, splitId, context.ports);
+  });
 }
 
 /** The selected occurrences become one deleted event, which Recently deleted can restore. */

@@ -19,7 +19,10 @@ function getToastKey(toast: Toast): string {
   return toast.key ?? toast.message;
 }
 
-function updateClearances(current: Record<string, number>, { key, height }: ToastClearance) {
+function updateClearances(
+  current: Record<string, number>,
+  { key, height }: ToastClearance,
+): Record<string, number> {
   return height > 0 ? { ...current, [key]: height } : omit(current, [key]);
 }
 

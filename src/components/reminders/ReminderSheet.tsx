@@ -56,6 +56,7 @@ export function ReminderSheet({ reminder, subject, canRepeat, onChange }: Remind
   const nextInstants = draft
     ? listNextFiringInstants(draft, subject, PREVIEW_COUNT, timeContext)
     : [];
+  const isDirty = !isEqual(form, initialForm);
   const TimingFields = form.kind === "once" ? OneTimeFields : RepeatFields;
 
   function updateForm(changes: Partial<ReminderForm>) {
@@ -68,6 +69,7 @@ export function ReminderSheet({ reminder, subject, canRepeat, onChange }: Remind
   }
 
   function confirmReminder() {
+    if (reminder && !isDirty) return closeOverlay();
     if (!draft) return;
     const isRelativeInPast =
       draft.offsetMinutes !== null &&
@@ -82,7 +84,7 @@ export function ReminderSheet({ reminder, subject, canRepeat, onChange }: Remind
   }
 
   return (
-    <Sheet isDirty={!isEqual(form, initialForm)} onConfirm={confirmReminder} title={t`Reminder`}>
+    <Sheet isDirty={isDirty} onConfirm={confirmReminder} title={t`Reminder`}>
       {canRepeat && (
         <View style={styles.kind}>
           <SegmentedControl

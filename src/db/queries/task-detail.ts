@@ -1,10 +1,11 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, isNotNull, isNull } from "drizzle-orm";
 import { pick } from "es-toolkit";
 
 import type { Instant } from "@/lib/date/time-zone";
 import type { TaskDraft } from "@/lib/tasks/task";
 
 import { pickColumns } from "../columns";
+import { reminders } from "../schema/reminders";
 import { subtasks, taskLabels, tasks } from "../schema/tasks";
 import type { Reader } from "../transaction";
 
@@ -13,7 +14,8 @@ import { selectReminderDrafts } from "./reminder-drafts";
 export type TaskDetail = {
   draft: TaskDraft;
   completedAt: Instant | null;
-  previousTaskId: string | null;
+  /** The task follows an occurrence that was completed or skipped. */
+  continuesSeries: boolean;
 };
 
 export function selectLiveTask(reader: Reader, id: string) {
@@ -25,7 +27,7 @@ export function selectLiveTask(reader: Reader, id: string) {
 }
 
 export async function selectTaskDetail(reader: Reader, id: string): Promise<TaskDetail | null> {
-  const [task, labelRows, subtaskRows, reminders] = await Promise.all([
+  const [task, labelRows, subtaskRows, reminderDrafts, silencedReminder] = await Promise.all([
     selectLiveTask(reader, id),
     reader.select().from(taskLabels).where(eq(taskLabels.taskId, id)).orderBy(taskLabels.labelId),
     reader
@@ -34,6 +36,11 @@ export async function selectTaskDetail(reader: Reader, id: string): Promise<Task
       .where(eq(subtasks.taskId, id))
       .orderBy(subtasks.sortOrder),
     selectReminderDrafts(reader, id),
+    reader
+      .select({ id: reminders.id })
+      .from(reminders)
+      .where(and(eq(reminders.targetId, id), isNotNull(reminders.silentThrough)))
+      .get(),
   ]);
   if (!task) return null;
 
@@ -51,7 +58,8 @@ export async function selectTaskDetail(reader: Reader, id: string): Promise<Task
     ]),
     labelIds: labelRows.map((row) => row.labelId),
     subtasks: subtaskRows,
-    reminders,
+    reminders: reminderDrafts,
   };
-  return { draft, completedAt: task.completedAt, previousTaskId: task.previousTaskId };
+  const continuesSeries = task.previousTaskId !== null || silencedReminder !== undefined;
+  return { draft, completedAt: task.completedAt, continuesSeries };
 }

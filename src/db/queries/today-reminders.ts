@@ -12,12 +12,13 @@ const MAX_LISTED_COUNT = 20;
 /** Today's past and coming firings. `hasMore` says whether coming ones were left out. */
 export async function selectTodayReminders(reader: Reader, timeContext: TimeContext) {
   const { now, today, timeZone } = timeContext;
-  const reminders = await selectActiveReminders(reader, timeContext);
+  const previousDayEnd = getDayStart(today, timeZone) - 1;
+  const reminders = await selectActiveReminders(reader, { ...timeContext, now: previousDayEnd });
   const listFirings = (after: Instant, through: Instant, limit: number) =>
     listEarliestFirings(reminders, after, timeZone, limit).filter(
       ({ fireAt }) => fireAt <= through,
     );
-  const pastFirings = listFirings(getDayStart(today, timeZone) - 1, now, MAX_LISTED_COUNT);
+  const pastFirings = listFirings(previousDayEnd, now, MAX_LISTED_COUNT);
   const comingFirings = listFirings(now, getDayEnd(today, timeZone) - 1, MAX_LISTED_COUNT + 1);
   return {
     firings: [...pastFirings, ...comingFirings.slice(0, MAX_LISTED_COUNT)].map((firing) => ({

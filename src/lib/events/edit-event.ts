@@ -1,4 +1,10 @@
-import { type CalendarDate, getWeekday, HOUR_MS } from "../date/calendar-date";
+import {
+  addCalendarDays,
+  type CalendarDate,
+  getWeekday,
+  getWeekStart,
+  HOUR_MS,
+} from "../date/calendar-date";
 import { type Instant, toInstant, toWallClock, type WallClock } from "../date/time-zone";
 import { shiftRule } from "../repeat/build-rule";
 import type { RepeatRule } from "../repeat/rule";
@@ -42,6 +48,12 @@ export function toggleAllDay(span: EventSpan, timeZone: string): EventSpan {
   return { allDay: true, startDate: firstDate, endDate: lastDate };
 }
 
+/** Keeps a moved day in the week of the other days, which matters when weeks are skipped. */
+function followWeekStart(weekStart: number, fromDate: CalendarDate, toDate: CalendarDate): number {
+  if (getWeekStart(fromDate, weekStart) === getWeekStart(toDate, weekStart)) return weekStart;
+  return getWeekday(toDate < fromDate ? toDate : addCalendarDays(toDate, 1));
+}
+
 /** Of several weekdays, only that of the moved occurrence changes, and only to one not in use. */
 function moveRuleDay(rule: RepeatRule, fromDate: CalendarDate, toDate: CalendarDate): RepeatRule {
   if (rule.freq !== "weekly" || rule.weekdays.length === 1)
@@ -51,7 +63,25 @@ function moveRuleDay(rule: RepeatRule, fromDate: CalendarDate, toDate: CalendarD
   const weekdays = rule.weekdays.map((weekday) =>
     weekday === getWeekday(fromDate) ? toWeekday : weekday,
   );
-  return { ...rule, weekdays: weekdays.sort() };
+  return {
+    ...rule,
+    weekdays: weekdays.sort(),
+    weekStart: followWeekStart(rule.weekStart, fromDate, toDate),
+  };
+}
+
+/** Whether `toDate` is on another of the rule's weekdays, so that the series cannot follow the move. */
+export function isOtherRuleWeekday(
+  rule: RepeatRule | null,
+  fromDate: CalendarDate,
+  toDate: CalendarDate,
+): boolean {
+  const toWeekday = getWeekday(toDate);
+  return (
+    rule?.freq === "weekly" &&
+    toWeekday !== getWeekday(fromDate) &&
+    rule.weekdays.includes(toWeekday)
+  );
 }
 
 /** The rule follows the span: moving a Monday class to Tuesday makes it repeat on Tuesdays. */

@@ -1,15 +1,23 @@
+import { identity } from "es-toolkit";
+
 import {
   addCalendarDays,
   addCalendarMonths,
   type CalendarDate,
   countDaysBetween,
   getEarlierDate,
+  getLaterDate,
   getMonthRange,
   getWeekday,
+  listDates,
   splitDate,
 } from "../date/calendar-date";
-import { findOccurrenceOnOrAfter } from "../repeat/occurrences";
-import type { RepeatRule } from "../repeat/rule";
+import {
+  findLastOccurrence,
+  findOccurrenceOnOrAfter,
+  listOccurrences,
+} from "../repeat/occurrences";
+import type { RepeatRule, RuleOf } from "../repeat/rule";
 
 /** Maps each occurrence to its new date, given that the one on `fromDate` has moved to `toDate`. */
 function createOccurrenceShift(newRule: RepeatRule, fromDate: CalendarDate, toDate: CalendarDate) {
@@ -27,34 +35,59 @@ function createOccurrenceShift(newRule: RepeatRule, fromDate: CalendarDate, toDa
   };
 }
 
-/** Like `createOccurrenceShift`, for a move that leaves the other days of `weekdays` alone. */
-function createWeekdayShift(weekdays: number[], fromDate: CalendarDate, toDate: CalendarDate) {
-  const replacesWeekday = !weekdays.includes(getWeekday(toDate));
-  return (date: CalendarDate): CalendarDate => {
-    const isMoved = replacesWeekday ? getWeekday(date) === getWeekday(fromDate) : date === fromDate;
-    return isMoved ? addCalendarDays(date, countDaysBetween(fromDate, toDate)) : date;
-  };
+type SeriesMove = {
+  startDate: CalendarDate;
+  /** Dates that the new start brings into the series, although no occurrence moved there. */
+  surplusDates: CalendarDate[];
+  shiftDate(date: CalendarDate): CalendarDate;
+  shiftUntilDate(untilDate: CalendarDate): CalendarDate;
+};
+
+/** Moves the occurrences on the weekday of `fromDate`, and leaves the rule's other days alone. */
+function resolveWeekdayMove(
+  rule: RuleOf<"weekly">,
+  fromDate: CalendarDate,
+  toDate: CalendarDate,
+): SeriesMove {
+  const shiftUntilDate = (untilDate: CalendarDate) => getLaterDate(untilDate, toDate);
+  if (rule.weekdays.includes(getWeekday(toDate))) {
+    const startDate = fromDate === rule.startDate ? toDate : rule.startDate;
+    return { startDate, surplusDates: [], shiftDate: identity, shiftUntilDate };
+  }
+
+  const dayCount = countDaysBetween(fromDate, toDate);
+  const isMoved = (date: CalendarDate) => getWeekday(date) === getWeekday(fromDate);
+  const shiftDate = (date: CalendarDate) =>
+    isMoved(date) ? addCalendarDays(date, dayCount) : date;
+  // The moved weekday can overtake the others, in either direction.
+  const firstWeek = { firstDate: rule.startDate, lastDate: addCalendarDays(rule.startDate, 6) };
+  const startDate = listOccurrences(rule, firstWeek).map(shiftDate).reduce(getEarlierDate, toDate);
+  const surplusDates = listDates({
+    firstDate: startDate,
+    lastDate: addCalendarDays(rule.startDate, -1),
+  }).filter((date) => rule.weekdays.includes(getWeekday(date)) && !isMoved(date));
+  return { startDate, surplusDates, shiftDate, shiftUntilDate };
 }
 
-/** The series' new start, and the function that maps each of its dates. */
+/** How a series changes when its occurrence on `fromDate` moves to `toDate`. */
 export function resolveSeriesMove(
   rule: RepeatRule,
   newRule: RepeatRule,
   fromDate: CalendarDate,
   toDate: CalendarDate,
-) {
+): SeriesMove {
   if (
-    rule.freq !== "weekly" ||
-    rule.weekdays.length === 1 ||
-    getWeekday(fromDate) === getWeekday(toDate)
-  ) {
-    const shiftDate = createOccurrenceShift(newRule, fromDate, toDate);
-    return { shiftDate, startDate: shiftDate(rule.startDate) };
-  }
-  const shiftDate = createWeekdayShift(rule.weekdays, fromDate, toDate);
-  const startDate = shiftDate(rule.startDate);
-  const secondDate = findOccurrenceOnOrAfter(rule, addCalendarDays(rule.startDate, 1));
-  // A replaced weekday can overtake another one, which then starts the series.
-  if (!secondDate || rule.weekdays.includes(getWeekday(toDate))) return { shiftDate, startDate };
-  return { shiftDate, startDate: getEarlierDate(startDate, shiftDate(secondDate)) };
+    rule.freq === "weekly" &&
+    rule.weekdays.length > 1 &&
+    getWeekday(fromDate) !== getWeekday(toDate)
+  )
+    return resolveWeekdayMove(rule, fromDate, toDate);
+
+  const shiftDate = createOccurrenceShift(newRule, fromDate, toDate);
+  const shiftUntilDate = (untilDate: CalendarDate) =>
+    getLaterDate(
+      addCalendarDays(untilDate, countDaysBetween(fromDate, toDate)),
+      shiftDate(findLastOccurrence(rule) ?? fromDate),
+    );
+  return { startDate: shiftDate(rule.startDate), surplusDates: [], shiftDate, shiftUntilDate };
 }

@@ -1,11 +1,6 @@
 import { isEqual, partition } from "es-toolkit";
 
-import {
-  addCalendarDays,
-  type CalendarDate,
-  countDaysBetween,
-  getLaterDate,
-} from "../date/calendar-date";
+import { addCalendarDays, type CalendarDate } from "../date/calendar-date";
 import {
   countOccurrencesBefore,
   findLastOccurrence,
@@ -88,7 +83,7 @@ export function applyOccurrenceEdit(
   if (!event.rule || !fields.rule) return { ...event, ...fields, excludedDates: [] };
 
   const editedDate = getSpanStart(fields.span).date;
-  const { shiftDate, startDate } = resolveSeriesMove(
+  const { shiftDate, shiftUntilDate, startDate, surplusDates } = resolveSeriesMove(
     alignRuleToSpan(event.rule, event.span),
     fields.rule,
     date,
@@ -96,23 +91,18 @@ export function applyOccurrenceEdit(
   );
   const isSpanEdited = !isEqual(fields.span, moveSpanToDate(event.span, date));
   const { count, untilDate } = fields.rule;
-  const lastDate = (event.rule.untilDate && findLastOccurrence(event.rule)) ?? date;
+  const keptCount = event.rule.count && event.rule.count + surplusDates.length;
   return {
     ...event,
     ...fields,
     span: isSpanEdited ? moveSpanToDate(fields.span, startDate) : event.span,
-    excludedDates: event.excludedDates.map(shiftDate),
+    excludedDates: [...event.excludedDates.map(shiftDate), ...surplusDates],
     // An end that was not edited still gives the same number of occurrences.
     rule: {
       ...fields.rule,
-      count: count === originalRule?.count ? event.rule.count : count,
+      count: count === originalRule?.count ? keptCount : count,
       untilDate:
-        untilDate && untilDate === originalRule?.untilDate
-          ? getLaterDate(
-              addCalendarDays(untilDate, countDaysBetween(date, editedDate)),
-              shiftDate(lastDate),
-            )
-          : untilDate,
+        untilDate && untilDate === originalRule?.untilDate ? shiftUntilDate(untilDate) : untilDate,
     },
   };
 }

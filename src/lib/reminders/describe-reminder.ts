@@ -13,7 +13,7 @@ export type ReminderSubject = {
   type: ReminderTarget["targetType"];
   anchor?: ReminderAnchor | null;
   habitWeekdays?: number[];
-  /** The target is a task that follows a completed occurrence. */
+  /** The target is a task that follows a completed or skipped occurrence. */
   continuesSeries?: boolean;
 };
 

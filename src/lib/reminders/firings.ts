@@ -2,6 +2,7 @@ import { minBy } from "es-toolkit";
 
 import type { CalendarDate } from "../date/calendar-date";
 import { getDayEnd, type Instant } from "../date/time-zone";
+import { getSpanStart } from "../events/span";
 
 import { type FiringTime, iterateFiringTimes, type ReminderAnchor } from "./firing-times";
 import type { Reminder } from "./reminder";
@@ -28,6 +29,15 @@ export function isOccurrenceClosed(
     checkedDates.includes(date) ||
     (offsetMinutes !== null && anchor !== null && anchor.excludedDates.includes(date))
   );
+}
+
+/** Whether the task has moved past its silenced occurrence on `date`. */
+export function isOccurrenceSkipped(
+  { targetType, silentThrough, anchor }: ActiveReminder,
+  date: CalendarDate,
+): boolean {
+  if (targetType !== "task" || !silentThrough || !anchor) return false;
+  return date <= silentThrough && date < getSpanStart(anchor.span).date;
 }
 
 /** The reminder's first firing later than `after`, leaving out its snooze. */

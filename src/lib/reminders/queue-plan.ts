@@ -5,7 +5,7 @@ import type { ScheduledReminder } from "@/ports/reminder-scheduler";
 import { HOUR_MS } from "../date/calendar-date";
 import type { TimeContext } from "../date/time-context";
 
-import { type ActiveReminder, isOccurrenceClosed } from "./firings";
+import { type ActiveReminder, isOccurrenceClosed, isOccurrenceSkipped } from "./firings";
 import { planNotifications } from "./notification";
 
 const MAX_PENDING_COUNT = 50;
@@ -37,7 +37,11 @@ export function planQueueChanges(
   function isRelevant({ payload }: ScheduledReminder): boolean {
     if (!payload) return true;
     const reminder = reminderById.get(payload.reminderId);
-    return reminder?.targetId === payload.targetId && !isOccurrenceClosed(reminder, payload.date);
+    return (
+      reminder?.targetId === payload.targetId &&
+      !isOccurrenceClosed(reminder, payload.date) &&
+      !isOccurrenceSkipped(reminder, payload.date)
+    );
   }
 
   function needsScheduling(notification: ScheduledReminder): boolean {

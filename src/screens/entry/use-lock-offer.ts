@@ -17,10 +17,11 @@ export function useLockOffer() {
   const { diaryGate } = useServices();
   const navigation = useNavigationContainerRef();
 
+  /** The editor closes during the prompt. Only the Diary tab keeps the unlock that it gives. */
   async function enableLock() {
+    const previousScreen = listOpenScreens(navigation.getRootState()).at(-2);
     await setDiaryLock(true);
-    const [tab] = listOpenScreens(navigation.getRootState());
-    if (tab?.name !== "diary") diaryGate.lockDiary();
+    if (previousScreen?.name !== "diary") diaryGate.lockDiary();
   }
 
   return async () => {
@@ -32,7 +33,6 @@ export function useLockOffer() {
       choices: [{ value: "lock", label: t`Turn on the lock`, variant: "filled" }],
       cancelLabel: t`Not now`,
     });
-    // The editor closes during the prompt, so the Diary tab owns the unlock and does not ask again.
     if (choice) void enableLock();
   };
 }

@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { isEqual } from "es-toolkit";
+import { useState } from "react";
 
 import { useSeriesScope } from "@/components/events/use-series-scope";
 import { DeleteButton } from "@/components/forms/DeleteButton";
@@ -25,6 +26,7 @@ import { rescheduleDraft } from "@/lib/events/edit-event";
 import type { EventDraft } from "@/lib/events/event";
 import { getSpanStart } from "@/lib/events/span";
 import { describeRule } from "@/lib/repeat/describe-rule";
+import type { RepeatRule } from "@/lib/repeat/rule";
 import { calendarCommands } from "@/store/calendar-api";
 import { calendarViewChanged } from "@/store/view-slice";
 
@@ -36,6 +38,8 @@ type EventFormProps = { saved: EventDraft; date: CalendarDate; isNew?: boolean }
 export function EventForm({ saved, date, isNew }: EventFormProps) {
   const region = useTimeContext();
   const { draft, updateDraft, errors, setErrors, isDirty } = useDraft(saved);
+  // Each picked date moves the rule from here, so that earlier picks leave no trace.
+  const [ruleOrigin, setRuleOrigin] = useState(saved);
   const leaveScreen = useDiscardGuard(isDirty);
   const askForScope = useSeriesScope();
   const dispatch = useAppDispatch();
@@ -44,6 +48,11 @@ export function EventForm({ saved, date, isNew }: EventFormProps) {
   const saveEvent = useCommand(calendarCommands.saveEvent, setErrors);
   const deleteEvent = useCommand(calendarCommands.deleteEvent);
   const undoEventChange = useCommand(calendarCommands.undoEventChange);
+
+  function changeRule(rule: RepeatRule | null) {
+    setRuleOrigin({ ...draft, rule });
+    updateDraft({ rule });
+  }
 
   async function handleSave() {
     if (!isNew && !isDirty) return leaveScreen();
@@ -88,7 +97,7 @@ export function EventForm({ saved, date, isNew }: EventFormProps) {
         />
         <EventTimeFields
           error={errors.span}
-          onChange={(span) => updateDraft(rescheduleDraft(draft, span))}
+          onChange={(span) => updateDraft(rescheduleDraft(ruleOrigin, span))}
           span={draft.span}
         />
         <SheetRow
@@ -96,7 +105,7 @@ export function EventForm({ saved, date, isNew }: EventFormProps) {
           label={t`Repeat`}
           value={draft.rule && describeRule(draft.rule, region)}
         >
-          <RepeatSheet event={draft} onChange={(rule) => updateDraft({ rule })} />
+          <RepeatSheet event={draft} onChange={changeRule} />
         </SheetRow>
         <FieldError message={errors.rule} />
         <ReminderRows

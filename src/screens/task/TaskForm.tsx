@@ -21,7 +21,7 @@ import { useTaskFormActions } from "./use-task-form-actions";
 type TaskFormProps = {
   saved: TaskDraft;
   status: "new" | "open" | "completed";
-  /** The task follows a completed occurrence. */
+  /** The task follows a completed or skipped occurrence. */
   continuesSeries?: boolean;
   /** Opens at the prompt about unticked subtasks, for Done on a notification or widget. */
   startsCompletion?: boolean;

@@ -21,7 +21,7 @@ export function TaskScreen({ id, startsCompletion }: TaskScreenProps) {
   if (!detail) return <ItemFallback query={query} title={t`Task`} />;
   return (
     <TaskForm
-      continuesSeries={detail.previousTaskId !== null}
+      continuesSeries={detail.continuesSeries}
       key={id}
       saved={detail.draft}
       startsCompletion={startsCompletion}
