@@ -4,7 +4,6 @@ import { useNavigationContainerRef } from "expo-router";
 import { listOpenScreens } from "@/components/diary-lock/open-screens";
 import { useDialog } from "@/components/overlays/use-dialog";
 import { useCommand } from "@/hooks/use-command";
-import { useServices } from "@/hooks/use-services";
 import { interactiveCommands } from "@/store/interactive-commands";
 import { writingCommands } from "@/store/writing-api";
 
@@ -14,15 +13,7 @@ export function useLockOffer() {
   const setDiaryLock = useCommand(interactiveCommands.setDiaryLock);
   const showDialog = useDialog();
 
-  const { diaryGate } = useServices();
   const navigation = useNavigationContainerRef();
-
-  /** The editor closes during the prompt. Only the Diary tab keeps the unlock that it gives. */
-  async function enableLock() {
-    const previousScreen = listOpenScreens(navigation.getRootState()).at(-2);
-    await setDiaryLock(true);
-    if (previousScreen?.name !== "diary") diaryGate.lockDiary();
-  }
 
   return async () => {
     const claim = await claimLockOffer();
@@ -33,6 +24,12 @@ export function useLockOffer() {
       choices: [{ value: "lock", label: t`Turn on the lock`, variant: "filled" }],
       cancelLabel: t`Not now`,
     });
-    if (choice) void enableLock();
+    if (!choice) return;
+
+    // An unlock ends with the screen that is open when it is granted. Closing the editor first
+    // grants it to the Diary tab, which would otherwise prompt again.
+    const returnsToDiaryTab = listOpenScreens(navigation.getRootState()).at(-2)?.name === "diary";
+    const pendingLock = setDiaryLock(true);
+    if (!returnsToDiaryTab) await pendingLock;
   };
 }
