@@ -1,4 +1,4 @@
-import { test as base, expect } from "@playwright/test";
+import { expect, test as base } from "@playwright/test";
 
 import { createAppDriver } from "./app-driver";
 import { createDeviceDriver } from "./device-driver";
@@ -13,7 +13,7 @@ export const test = base.extend({
   /** The simulated device's clock when the test starts: Thursday 7 January 2027, 10:00 in London. */
   startTime: ["2027-01-07T10:00:00Z", { option: true }],
 
-  /** A new context would open a browser window and compile the app again, which doubles a test's time. */
+  /** A new context would open a browser window and compile the app again for each test. */
   workerContext: [
     async ({ browser }, provide, { project }) => {
       const context = await browser.newContext(project.use.contextOptions);
