@@ -9,6 +9,7 @@ import { createSettingsSync } from "@/commands/settings-sync";
 import { createWidgetWriter } from "@/commands/widget-writer";
 import { createDatabase } from "@/db/database";
 import { openConnection } from "@/db/open-connection";
+import { assertRecoveryFinished } from "@/db/snapshots/recovery-marker";
 import { createSerialQueue } from "@/lib/async/serial-queue";
 import type { Ports } from "@/ports";
 
@@ -57,9 +58,9 @@ export function createServices(ports: Ports) {
     });
   });
 
-  /** Called when the screens mount. Rejects if the database cannot be opened. */
+  /** Called when the screens mount. Rejects if the database cannot be opened or needs recovery. */
   async function startApp() {
-    await database.open();
+    await Promise.all([database.open(), assertRecoveryFinished(ports.files, database)]);
     await diaryGate.loadSetting();
     subscribeToDevice();
     handleResume();

@@ -1,5 +1,6 @@
 import { findLastGoodSnapshot, recoverDatabase } from "@/commands/backup/recovery";
 import { NewerDatabaseError } from "@/db/migrate";
+import { UnfinishedRecoveryError } from "@/db/snapshots/recovery-marker";
 import type { Snapshot } from "@/lib/backup/snapshot";
 import { isCorruptionError } from "@/lib/errors/corruption";
 import type { Services } from "@/services";
@@ -17,7 +18,8 @@ async function startApp(services: Services): Promise<Startup> {
   } catch (error) {
     void services.errorLog.recordError(error);
     if (error instanceof NewerDatabaseError) return { status: "newer" };
-    if (!isCorruptionError(error)) return { status: "unavailable" };
+    const needsRecovery = isCorruptionError(error) || error instanceof UnfinishedRecoveryError;
+    if (!needsRecovery) return { status: "unavailable" };
     return { status: "damaged", snapshot: await findLastGoodSnapshot(services) };
   }
 }

@@ -8,6 +8,8 @@ import { readBytesFile, writeTextFile } from "@/db/files";
 import { MIGRATION_SCRIPTS, NewerDatabaseError } from "@/db/migrate";
 import { openConnection } from "@/db/open-connection";
 import { selectSettings } from "@/db/queries/settings";
+import { UnfinishedRecoveryError } from "@/db/snapshots/recovery-marker";
+import { setDatabaseAside } from "@/db/snapshots/set-aside";
 import { createSnapshot, getSnapshotFile, listSnapshots } from "@/db/snapshots/snapshot-store";
 import { updateSettings } from "@/db/writes/settings";
 import { DAY_MS } from "@/lib/date/calendar-date";
@@ -117,6 +119,31 @@ describe("a database that will not open", () => {
     await recoverDatabase(services, snapshot);
 
     expect((await services.database.read(selectSettings)).diaryLock).toBe(true);
+  });
+});
+
+describe("after the app is killed with the damaged database set aside", () => {
+  beforeEach(async () => {
+    await damageDatabase();
+    await setDatabaseAside(ports, services.database);
+    services = createServices(ports);
+  });
+
+  test("it does not start empty", async () => {
+    await expect(services.startApp()).rejects.toThrow(UnfinishedRecoveryError);
+  });
+
+  test("it starts with the snapshot's data once recovery has finished", async () => {
+    await recoverDatabase(services, await findLastGoodSnapshot(services));
+    await services.startApp();
+
+    expect(await readState(services)).toEqual(snapshotState);
+  });
+
+  test("it starts empty if the user chooses to", async () => {
+    await recoverDatabase(services, null);
+
+    await expect(services.startApp()).resolves.toBeUndefined();
   });
 });
 

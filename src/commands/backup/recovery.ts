@@ -3,8 +3,10 @@ import { noop } from "es-toolkit";
 import { hasData } from "@/db/queries/data-summary";
 import { selectSettings } from "@/db/queries/settings";
 import { readSnapshot } from "@/db/snapshots/read-snapshot";
+import { markRecoveryFinished } from "@/db/snapshots/recovery-marker";
 import { setDatabaseAside } from "@/db/snapshots/set-aside";
 import { listSnapshots } from "@/db/snapshots/snapshot-store";
+import type { Reader } from "@/db/transaction";
 import type { Snapshot } from "@/lib/backup/snapshot";
 import { ignoreCorruption } from "@/lib/errors/corruption";
 import { InputError } from "@/lib/validation/input-error";
@@ -45,17 +47,17 @@ export function recoverDatabase(context: CommandContext, snapshot: Snapshot | nu
     if (!settings) await setDatabaseAside(ports, database);
   }
 
+  async function restoreRows(source: Reader) {
+    const replacement = await selectReplacement(source);
+    await setAsideIfDamaged();
+    // A database that opens after all, with its rows, is newer than any snapshot.
+    if (await database.read(hasData)) return;
+    await writeReplacement(context, replacement, { reportProgress: noop, throwIfCancelled: noop });
+  }
+
   return runFileJob(async () => {
-    if (!snapshot) return setAsideIfDamaged();
-    await readSnapshot(ports, snapshot, async (source) => {
-      const replacement = await selectReplacement(source);
-      await setAsideIfDamaged();
-      // A database that opens after all, with its rows, is newer than any snapshot.
-      if (await database.read(hasData)) return;
-      await writeReplacement(context, replacement, {
-        reportProgress: noop,
-        throwIfCancelled: noop,
-      });
-    });
+    if (snapshot) await readSnapshot(ports, snapshot, restoreRows);
+    else await setAsideIfDamaged();
+    await markRecoveryFinished(ports.files);
   });
 }

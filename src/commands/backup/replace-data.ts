@@ -3,6 +3,7 @@ import { noop } from "es-toolkit";
 import { DATA_TABLES } from "@/db/data-tables";
 import { selectDataSummary } from "@/db/queries/data-summary";
 import { selectSettings } from "@/db/queries/settings";
+import { markRecoveryFinished } from "@/db/snapshots/recovery-marker";
 import { setDatabaseAside } from "@/db/snapshots/set-aside";
 import { pruneSnapshots, runAfterSnapshot } from "@/db/snapshots/snapshot-store";
 import type { Transaction } from "@/db/transaction";
@@ -80,6 +81,7 @@ export async function replaceData(
   }
 
   // The data has been replaced, so a failure from here on must not be reported as the command's.
+  await markRecoveryFinished(ports.files).catch(errorLog.recordError);
   await pruneSnapshots(ports.files).catch(errorLog.recordError);
   return undoSnapshot;
 }

@@ -4,9 +4,13 @@ import type { Ports } from "@/ports";
 import type { Database } from "../database";
 import { readSettingsMirror, writeSettingsMirror } from "../settings-mirror";
 
+import { markRecoveryStarted } from "./recovery-marker";
 import { allocateSnapshot, getSnapshotFile, writeManifest } from "./snapshot-store";
 
-/** Moves a damaged database in among the snapshots. The next job opens a new, empty one. */
+/**
+ * Moves a damaged database in among the snapshots. The next job opens a new, empty one. Call
+ * `markRecoveryFinished` once that is filled.
+ */
 export async function setDatabaseAside(ports: Ports, database: Database): Promise<void> {
   const { databaseFile, deviceLock, files } = ports;
   if (!(await readSettingsMirror(files))) {
@@ -19,5 +23,6 @@ export async function setDatabaseAside(ports: Ports, database: Database): Promis
   // pruning removes a database file that has none.
   const snapshot = await allocateSnapshot(ports, "damaged");
   await writeManifest(files, snapshot, await files.list("images"));
+  await markRecoveryStarted(files);
   await database.runClosed(() => databaseFile.moveTo(getSnapshotFile(snapshot)));
 }
