@@ -34,6 +34,12 @@ test("a matching subtask opens its task", async ({ app }) => {
   await expect(app.getField("Title")).toHaveValue("Weekly shop");
 });
 
+test("a label's name finds its tasks", async ({ app }) => {
+  await app.getField("Search everything").fill("home");
+
+  await expect(app.getByText("Frame the school photo")).toBeVisible();
+});
+
 test("a group shows more matches on request", async ({ app }) => {
   await app.getField("Search everything").fill("ukulele");
   await app.pressButton("More in Diary");

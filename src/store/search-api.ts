@@ -8,7 +8,8 @@ export const { useSearchQuery, endpoints: searchEndpoints } = api.injectEndpoint
   endpoints: (build) => ({
     search: build.query({
       ...defineQuery([], selectSearchHits),
-      providesTags: (_hits, _error, { kind }) => [kind === "subtask" ? "task" : kind],
+      providesTags: (_hits, _error, { kind }) =>
+        kind === "subtask" || kind === "label" ? ["task", "label"] : [kind],
     }),
   }),
 });

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, sql } from "drizzle-orm";
+import { and, desc, eq, isNotNull, isNull, sql } from "drizzle-orm";
 
 import type { TimeContext } from "@/lib/date/time-context";
 import { findNearestOccurrence } from "@/lib/events/series";
@@ -10,14 +10,20 @@ import {
   type SearchRequest,
 } from "@/lib/search/search-hit";
 import { getDueDate } from "@/lib/tasks/due";
+import { findSnippet } from "@/lib/text/snippet";
 
+import { isInList } from "../bulk";
+import { pickColumns } from "../columns";
 import { events } from "../schema/events";
 import { goals } from "../schema/goals";
 import { habits } from "../schema/habits";
 import { notes } from "../schema/notes";
-import { subtasks, tasks } from "../schema/tasks";
+import { labels } from "../schema/tags";
+import { subtasks, taskLabels, tasks } from "../schema/tasks";
 import { matchesSearch } from "../search";
 import type { Reader } from "../transaction";
+
+import { selectTags } from "./tags";
 
 type SearchableTable = typeof tasks | typeof events | typeof goals | typeof habits | typeof notes;
 
@@ -60,6 +66,34 @@ function selectSubtaskMatches(reader: Reader, { query, limit }: SearchRequest) {
     .limit(limit);
 }
 
+/** The tasks that match by a label alone. A query can start with the "#" of the entry bar. */
+async function selectLabelMatches(reader: Reader, { query, limit }: SearchRequest) {
+  const labelIds = (await selectTags(reader, "label"))
+    .filter(({ name }) => findSnippet(`#${name}`, query))
+    .map(({ id }) => id);
+  return reader
+    .select({
+      ...pickColumns(tasks, ["id", "title", "dueAt", "dueDate"]),
+      key: sql<string>`${tasks.id} || ${labels.id}`,
+      body: sql<string>`'#' || ${labels.name}`,
+      isCompleted: isNotNull(tasks.completedAt).mapWith(Boolean),
+    })
+    .from(taskLabels)
+    .crossJoin(tasks)
+    .crossJoin(labels)
+    .where(
+      and(
+        isInList(taskLabels.labelId, labelIds),
+        eq(tasks.id, taskLabels.taskId),
+        eq(labels.id, taskLabels.labelId),
+        isNull(tasks.deletedAt),
+        sql`not ${matchesSearch(tasks.searchText, query) ?? 1}`,
+      ),
+    )
+    .orderBy(desc(sql`${taskLabels}.rowid`))
+    .limit(limit);
+}
+
 export async function selectSearchHits(
   reader: Reader,
   request: SearchRequest & { kind: SearchKind },
@@ -81,9 +115,12 @@ export async function selectSearchHits(
         ),
       );
     case "subtask":
-      return (await selectSubtaskMatches(reader, request)).map((subtask) =>
-        createSearchHit("task", { ...subtask, date: getDueDate(subtask, timeZone) }, query),
+    case "label": {
+      const selectRows = kind === "subtask" ? selectSubtaskMatches : selectLabelMatches;
+      return (await selectRows(reader, request)).map((row) =>
+        createSearchHit("task", { ...row, date: getDueDate(row, timeZone) }, query),
       );
+    }
     case "event":
       return (await selectMatches(reader, events, request)).map((event) => {
         const span = moveSpanToDate(event.span, findNearestOccurrence(event, today));

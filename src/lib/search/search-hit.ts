@@ -2,12 +2,12 @@ import type { CalendarDate } from "../date/calendar-date";
 import type { ItemRef } from "../items/item";
 import { findSnippet, type Snippet } from "../text/snippet";
 
-export const SEARCH_KINDS = ["task", "subtask", "event", "goal", "habit", "note"] as const;
+export const SEARCH_KINDS = ["task", "subtask", "label", "event", "goal", "habit", "note"] as const;
 
 export type SearchKind = (typeof SEARCH_KINDS)[number];
 export type SearchRequest = { query: string; limit: number };
 
-/** `item` is what a press opens: for a subtask, its task. */
+/** `item` is what a press opens: for a subtask or a label, its task. */
 export type SearchHit = {
   key: string;
   item: ItemRef;
