@@ -52,6 +52,12 @@ test.each([
   expect(await listNotes({ searchQuery })).toHaveLength(expected);
 });
 
+test("a note keeps the words after a NUL character", async () => {
+  await addNote({ title: "one\0two", bodyHtml: "<p>three\0four</p>" });
+
+  expect(await listNotes()).toMatchObject([{ title: "one two", previewMarkdown: "three four" }]);
+});
+
 test.each([
   ["updatedAt", ["Pinned", "Edited", "Newest"]],
   ["createdAt", ["Pinned", "Newest", "Edited"]],

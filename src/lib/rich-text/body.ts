@@ -1,3 +1,4 @@
+import { replaceNullCharacters } from "../text/null-characters";
 import { truncateText } from "../text/truncate";
 
 import { type Block, getBlockText, toPlainText } from "./document";
@@ -28,7 +29,7 @@ function createPreview(blocks: Block[]): Block[] {
 
 /** Sanitizes `html`, and derives the other stored forms of the body from it. */
 export function deriveBody(html: string) {
-  const blocks = parseHtml(html);
+  const blocks = parseHtml(replaceNullCharacters(html));
   return {
     bodyHtml: toHtml(blocks),
     bodyText: toPlainText(blocks),

@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import * as z from "zod";
 
 import { MAX_DATE, MIN_DATE } from "../date/calendar-date";
+import { replaceNullCharacters } from "../text/null-characters";
 
 const dateRangeError = { error: () => t`Pick a date between the years 1000 and 2999.` };
 
@@ -32,12 +33,14 @@ export const weekdayListSchema = z
   .min(1, { error: () => t`Pick at least one day.` })
   .overwrite((weekdays) => [...new Set(weekdays)].sort());
 
+const textSchema = z.string().overwrite(replaceNullCharacters);
+
 export function createTextSchema(maxLength: number) {
-  return z.string().max(maxLength, { error: () => t`Use ${maxLength} characters or fewer.` });
+  return textSchema.max(maxLength, { error: () => t`Use ${maxLength} characters or fewer.` });
 }
 
 function createRequiredTextSchema(maxLength: number, getEmptyMessage: () => string) {
-  return z.string().trim().min(1, { error: getEmptyMessage }).pipe(createTextSchema(maxLength));
+  return textSchema.trim().min(1, { error: getEmptyMessage }).pipe(createTextSchema(maxLength));
 }
 
 export const MAX_TITLE_LENGTH = 200;

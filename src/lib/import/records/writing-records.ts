@@ -4,6 +4,7 @@ import type { Instant } from "../../date/time-zone";
 import { parsePlainText } from "../../rich-text/document";
 import { toHtml } from "../../rich-text/to-html";
 import { MAX_NOTES_LENGTH } from "../../tasks/task";
+import { replaceNullCharacters } from "../../text/null-characters";
 import { truncateText } from "../../text/truncate";
 import { appendDetails, formatDetail } from "../details";
 import { createImportedNote, type ImportedEntry, type ImportedNote } from "../imported-item";
@@ -57,10 +58,11 @@ export function buildEntryRecords(
 
 /** Fits `text` to a task's or an event's notes field. Longer text is also kept whole in a note. */
 export function fitNotes(
-  text: string,
+  notes: string,
   title: string,
   context: RecordContext,
 ): ItemRecords & { text: string } {
+  const text = replaceNullCharacters(notes);
   if (text.length <= MAX_NOTES_LENGTH) return { text, records: {}, warnings: [] };
   const note = createImportedNote(context.createId(), { title, body: parsePlainText(text) });
   return {
