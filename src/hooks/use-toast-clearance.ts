@@ -3,8 +3,8 @@ import type { LayoutChangeEvent } from "react-native";
 
 import { useRequiredContext } from "./use-required-context";
 
-/** `height` is how far above the window's bottom edge a view reaches. */
-export type ToastClearance = { key: string; height: number };
+/** A view that is `bottom` above the window's bottom edge, or directly on the open keyboard. */
+export type ToastClearance = { key: string; bottom: number; height: number };
 
 /** Its value must be stable, as an effect depends on it. */
 export const ToastClearanceContext = createContext<((clearance: ToastClearance) => void) | null>(
@@ -18,7 +18,7 @@ export const ToastClearanceContext = createContext<((clearance: ToastClearance) 
 export function useToastClearance(bottom: number) {
   const setClearance = useRequiredContext(ToastClearanceContext, "ToastProvider");
   const key = useId();
-  useEffect(() => () => setClearance({ key, height: 0 }), [setClearance, key]);
+  useEffect(() => () => setClearance({ key, bottom: 0, height: 0 }), [setClearance, key]);
   return ({ nativeEvent }: LayoutChangeEvent) =>
-    setClearance({ key, height: bottom + nativeEvent.layout.height });
+    setClearance({ key, bottom, height: nativeEvent.layout.height });
 }

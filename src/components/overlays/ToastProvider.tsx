@@ -1,4 +1,3 @@
-import { omit } from "es-toolkit";
 import { type PropsWithChildren, useReducer, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
@@ -10,8 +9,8 @@ import { size, space } from "@/theme/tokens";
 
 import { ToastCard } from "./ToastCard";
 
-/** Clears the tab bar and the floating button above it. */
-const MIN_CLEARANCE = size.tabBar + 72;
+/** The floating button, which stands on the tab bar. */
+const FLOATING_BUTTON_HEIGHT = 72;
 /** A toast covers a view that takes more of the window than this, as no room is left above it. */
 const MAX_CLEARANCE_SHARE = 0.45;
 
@@ -19,23 +18,23 @@ function getToastKey(toast: Toast): string {
   return toast.key ?? toast.message;
 }
 
-function updateClearances(
-  current: Record<string, number>,
-  { key, height }: ToastClearance,
-): Record<string, number> {
-  return height > 0 ? { ...current, [key]: height } : omit(current, [key]);
+function updateClearances(current: ToastClearance[], changed: ToastClearance): ToastClearance[] {
+  const others = current.filter(({ key }) => key !== changed.key);
+  return changed.height > 0 ? [...others, changed] : others;
 }
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const [toasts, setToasts] = useState<Toast[]>([]);
 
-  const [clearanceByKey, setClearance] = useReducer(updateClearances, {});
+  const [clearances, setClearance] = useReducer(updateClearances, []);
   const maxClearance = useWindowDimensions().height * MAX_CLEARANCE_SHARE;
-  const clearance = Math.max(
-    insets.bottom + MIN_CLEARANCE,
-    ...Object.values(clearanceByKey).filter((height) => height <= maxClearance),
-  );
+  const clearedViews = [
+    { bottom: insets.bottom + size.tabBar, height: FLOATING_BUTTON_HEIGHT },
+    ...clearances.filter(({ bottom, height }) => bottom + height <= maxClearance),
+  ];
+  const clearance = Math.max(...clearedViews.map(({ bottom, height }) => bottom + height));
+  const keyboardClearance = Math.max(...clearedViews.map(({ height }) => height));
 
   function showToast(toast: Toast) {
     setToasts((current) => [
@@ -52,7 +51,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
     <ToastContext value={showToast}>
       <ToastClearanceContext value={setClearance}>{children}</ToastClearanceContext>
       <KeyboardStickyView
-        offset={{ opened: insets.bottom + size.tabBar }}
+        offset={{ opened: clearance - keyboardClearance }}
         style={[styles.stack, { bottom: clearance + space.sm }]}
       >
         {toasts.map((toast) => (
