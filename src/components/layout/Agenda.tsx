@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
-import { sortBy } from "es-toolkit";
+import { compact, sortBy } from "es-toolkit";
 import { type Href, router } from "expo-router";
+import { View } from "react-native";
 
 import { defineStyles } from "@/hooks/use-styles";
 import { useTimeContext } from "@/hooks/use-time-context";
@@ -19,19 +20,21 @@ export type AgendaItem = {
   key: string;
   startAt: Instant | null;
   title: string;
+  detail?: string;
   icon: IconName;
   kindLabel: string;
   href: Href;
   isOver?: boolean;
 };
 
-function AgendaRow({ startAt, title, icon, kindLabel, href, isOver }: Omit<AgendaItem, "key">) {
+function AgendaRow({ item }: { item: AgendaItem }) {
+  const { startAt, title, detail, icon, kindLabel, href, isOver } = item;
   const styles = useStyles();
   const region = useTimeContext();
   const time = startAt === null ? t`All day` : formatInstantTime(startAt, region);
   return (
     <Touchable
-      aria-label={`${title}, ${kindLabel}, ${time}`}
+      aria-label={compact([title, kindLabel, time, detail]).join(", ")}
       onPress={() => router.navigate(href)}
       style={styles.row}
     >
@@ -42,9 +45,16 @@ function AgendaRow({ startAt, title, icon, kindLabel, href, isOver }: Omit<Agend
       >
         {time}
       </ThemedText>
-      <ThemedText numberOfLines={2} style={styles.title} tone={isOver ? "quietText" : "text"}>
-        {title}
-      </ThemedText>
+      <View style={styles.title}>
+        <ThemedText numberOfLines={2} tone={isOver ? "quietText" : "text"}>
+          {title}
+        </ThemedText>
+        {detail && (
+          <ThemedText tone="quietText" variant="detail">
+            {detail}
+          </ThemedText>
+        )}
+      </View>
       <Icon name={icon} size={18} />
     </Touchable>
   );
@@ -52,8 +62,8 @@ function AgendaRow({ startAt, title, icon, kindLabel, href, isOver }: Omit<Agend
 
 /** One day's items in time order. */
 export function Agenda({ items }: { items: AgendaItem[] }) {
-  return sortBy(items, [(item) => item.startAt ?? -Infinity]).map(({ key, ...item }) => (
-    <AgendaRow key={key} {...item} />
+  return sortBy(items, [(item) => item.startAt ?? -Infinity]).map((item) => (
+    <AgendaRow item={item} key={item.key} />
   ));
 }
 

@@ -1,6 +1,6 @@
 import type { TimeContext } from "@/lib/date/time-context";
-import { getDayEnd, getDayStart, type Instant } from "@/lib/date/time-zone";
-import { listEarliestFirings } from "@/lib/reminders/firings";
+import { getDayEnd, getDayStart } from "@/lib/date/time-zone";
+import { type Firing, iterateFirings } from "@/lib/reminders/firings";
 import { getFiringPayload, getReminderTitle } from "@/lib/reminders/notification";
 
 import type { Reader } from "../transaction";
@@ -9,19 +9,25 @@ import { selectActiveReminders } from "./active-reminders";
 
 const MAX_LISTED_COUNT = 20;
 
-/** Today's past and coming firings. `hasMore` says whether coming ones were left out. */
+/** Today's latest past firings and its coming ones. `hasMore` says whether later ones were left out. */
 export async function selectTodayReminders(reader: Reader, timeContext: TimeContext) {
   const { now, today, timeZone } = timeContext;
   const previousDayEnd = getDayStart(today, timeZone) - 1;
+  const dayEnd = getDayEnd(today, timeZone);
   const reminders = await selectActiveReminders(reader, { ...timeContext, now: previousDayEnd });
-  const listFirings = (after: Instant, through: Instant, limit: number) =>
-    listEarliestFirings(reminders, after, timeZone, limit).filter(
-      ({ fireAt }) => fireAt <= through,
-    );
-  const pastFirings = listFirings(previousDayEnd, now, MAX_LISTED_COUNT);
-  const comingFirings = listFirings(now, getDayEnd(today, timeZone) - 1, MAX_LISTED_COUNT + 1);
+
+  const pastFirings: Firing[] = [];
+  const comingFirings: Firing[] = [];
+  for (const firing of iterateFirings(reminders, previousDayEnd, timeZone)) {
+    if (firing.fireAt >= dayEnd || comingFirings.length > MAX_LISTED_COUNT) break;
+    (firing.fireAt <= now ? pastFirings : comingFirings).push(firing);
+  }
+  const listedFirings = [
+    ...pastFirings.slice(-MAX_LISTED_COUNT),
+    ...comingFirings.slice(0, MAX_LISTED_COUNT),
+  ];
   return {
-    firings: [...pastFirings, ...comingFirings.slice(0, MAX_LISTED_COUNT)].map((firing) => ({
+    firings: listedFirings.map((firing) => ({
       fireAt: firing.fireAt,
       title: getReminderTitle(firing.reminder),
       payload: getFiringPayload(firing),

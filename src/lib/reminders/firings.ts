@@ -1,5 +1,6 @@
 import { minBy } from "es-toolkit";
 
+import { takeItems } from "../collections/take-items";
 import type { CalendarDate } from "../date/calendar-date";
 import { getDayEnd, type Instant } from "../date/time-zone";
 import { getSpanStart } from "../events/span";
@@ -68,27 +69,35 @@ function findNextFiring(reminder: ActiveReminder, after: Instant, timeZone: stri
   return isSnoozeNext ? { ...snooze, reminder } : firing;
 }
 
-/** The first `limit` firings later than `after`. A target fires at most once per instant. */
+/** Yields the firings later than `after` in ascending order. A target fires at most once per instant. */
+export function* iterateFirings(
+  reminders: ActiveReminder[],
+  after: Instant,
+  timeZone: string,
+): Generator<Firing, undefined> {
+  const candidates = reminders.flatMap(
+    (reminder) => findNextFiring(reminder, after, timeZone) ?? [],
+  );
+  const yieldedKeys = new Set<string>();
+
+  while (true) {
+    const firing = minBy(candidates, (candidate) => candidate.fireAt);
+    if (!firing) return;
+
+    const key = `${firing.reminder.targetId} ${firing.fireAt}`;
+    if (!yieldedKeys.has(key)) yield firing;
+    yieldedKeys.add(key);
+
+    const nextFiring = findNextFiring(firing.reminder, firing.fireAt, timeZone);
+    candidates.splice(candidates.indexOf(firing), 1, ...(nextFiring ? [nextFiring] : []));
+  }
+}
+
 export function listEarliestFirings(
   reminders: ActiveReminder[],
   after: Instant,
   timeZone: string,
   limit: number,
 ): Firing[] {
-  const candidates = reminders.flatMap(
-    (reminder) => findNextFiring(reminder, after, timeZone) ?? [],
-  );
-  const firingByKey = new Map<string, Firing>();
-
-  while (firingByKey.size < limit) {
-    const firing = minBy(candidates, (candidate) => candidate.fireAt);
-    if (!firing) break;
-
-    const key = `${firing.reminder.targetId} ${firing.fireAt}`;
-    if (!firingByKey.has(key)) firingByKey.set(key, firing);
-
-    const nextFiring = findNextFiring(firing.reminder, firing.fireAt, timeZone);
-    candidates.splice(candidates.indexOf(firing), 1, ...(nextFiring ? [nextFiring] : []));
-  }
-  return [...firingByKey.values()];
+  return takeItems(iterateFirings(reminders, after, timeZone), limit);
 }

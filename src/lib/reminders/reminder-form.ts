@@ -1,3 +1,4 @@
+import { takeItems } from "../collections/take-items";
 import { getEarlierDate } from "../date/calendar-date";
 import { getNextFullHour, type TimeContext } from "../date/time-context";
 import { type Instant, toInstant, toWallClock, type WallClock } from "../date/time-zone";
@@ -38,12 +39,8 @@ export function listNextFiringInstants(
   limit: number,
   { now, timeZone }: TimeContext,
 ): Instant[] {
-  const instants: Instant[] = [];
-  for (const { fireAt } of iterateFiringTimes(timing, anchor, now, timeZone)) {
-    instants.push(fireAt);
-    if (instants.length === limit) break;
-  }
-  return instants;
+  const firingTimes = takeItems(iterateFiringTimes(timing, anchor, now, timeZone), limit);
+  return firingTimes.map(({ fireAt }) => fireAt);
 }
 
 function getDefaultRuleStart(

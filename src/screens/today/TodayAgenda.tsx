@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { differenceBy } from "es-toolkit";
 
 import { ThemedText } from "@/components/basics/ThemedText";
 import { toEventAgendaItem } from "@/components/calendar/describe-item";
@@ -6,6 +7,7 @@ import { Agenda, type AgendaItem } from "@/components/layout/Agenda";
 import { LoadFailure } from "@/components/layout/LoadFailure";
 import { SectionHeading } from "@/components/layout/SectionHeading";
 import { useTimeContext } from "@/hooks/use-time-context";
+import { formatInstantTime } from "@/lib/date/format";
 import { getReminderPath } from "@/lib/reminders/notification";
 import { useListEventsQuery } from "@/store/calendar-api";
 import { useListTodayRemindersQuery } from "@/store/reminders-api";
@@ -18,24 +20,29 @@ export function TodayAgenda() {
   if (!reminderQuery.data) return <LoadFailure query={reminderQuery} />;
   if (!eventQuery.data) return <LoadFailure query={eventQuery} />;
 
-  const reminderItems = reminderQuery.data.firings.map(
-    ({ fireAt, title, payload }): AgendaItem => ({
-      key: `${payload.reminderId} ${fireAt}`,
-      startAt: fireAt,
-      title,
-      icon: "notifications-outline",
-      kindLabel: t`Reminder`,
-      href: getReminderPath(payload),
-      isOver: fireAt <= now,
-    }),
-  );
-  const items = [
-    ...eventQuery.data.map((event) => ({
-      ...toEventAgendaItem(event, today, timeContext),
+  const { firings } = reminderQuery.data;
+  const eventItems = eventQuery.data.map((event): AgendaItem => {
+    const item = toEventAgendaItem(event, today, timeContext);
+    const times = firings
+      .filter(({ payload }) => getReminderPath(payload) === item.href)
+      .map(({ fireAt }) => formatInstantTime(fireAt, timeContext))
+      .join(", ");
+    return {
+      ...item,
+      detail: times === "" ? undefined : t`Reminder at ${times}`,
       isOver: !event.span.allDay && event.span.endAt <= now,
-    })),
-    ...reminderItems,
-  ];
+    };
+  });
+  const reminderItems = firings.map(({ fireAt, title, payload }): AgendaItem => ({
+    key: `${payload.reminderId} ${fireAt}`,
+    startAt: fireAt,
+    title,
+    icon: "notifications-outline",
+    kindLabel: t`Reminder`,
+    href: getReminderPath(payload),
+    isOver: fireAt <= now,
+  }));
+  const items = [...eventItems, ...differenceBy(reminderItems, eventItems, ({ href }) => href)];
   return (
     <>
       <SectionHeading title={t`Events and reminders`} />
