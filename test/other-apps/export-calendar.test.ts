@@ -2,12 +2,14 @@ import ICAL from "ical.js";
 
 import { runMaintenance } from "@/commands/maintenance";
 import { exportCalendar } from "@/commands/other-apps";
+import { rescheduleTask } from "@/commands/tasks/reschedule-task";
 import { deleteItem } from "@/commands/trash";
 import { readTextFile } from "@/db/files";
 import { insertDataset } from "@/db/writes/dataset";
 import { createEmptyDataset } from "@/lib/dataset/dataset";
 import { eventSchema } from "@/lib/events/event";
 import { createReminderDraft, reminderSchema } from "@/lib/reminders/reminder";
+import { buildRule, createEndlessSeries } from "@/lib/repeat/build-rule";
 import { repeatRuleSchema } from "@/lib/repeat/rule";
 
 import { addTask } from "../support/tasks";
@@ -115,6 +117,35 @@ test("a repeating task restarts at its due date with the remaining count", async
   expect(await reimportDataset()).toMatchObject({
     tasks: [{ title: "Pills", priority: "high", dueAt }],
     reminders: [{ enabled: true, rule: { ...rule, startDate: "2027-01-08", count: 7 } }],
+  });
+});
+
+describe("a repeating task with a moved occurrence", () => {
+  const dueAt = parseWallClock("2027-01-09T11:00");
+
+  beforeEach(async () => {
+    const rule = buildRule("weekly", createEndlessSeries({ date: "2027-01-08", time: "18:00" }));
+    const { id } = await addTask(services, {
+      dueAt: parseWallClock("2027-01-08T18:00"),
+      reminders: [createReminderDraft(createTestId(), { rule })],
+    });
+    await rescheduleTask(services, { id, dueAt, dueDate: null });
+  });
+
+  test("is written with an override at the new time", async () => {
+    const calendar = ICAL.Component.fromString(await exportText());
+    const [, override] = calendar.getAllSubcomponents("vtodo");
+    const readInstant = (name) => override.getFirstPropertyValue(name).toJSDate().getTime();
+
+    expect(readInstant("recurrence-id")).toBe(parseWallClock("2027-01-08T18:00"));
+    expect(readInstant("due")).toBe(dueAt);
+  });
+
+  test("is imported as one task that then returns to its series", async () => {
+    expect(await reimportDataset()).toMatchObject({
+      tasks: [{ dueAt }],
+      reminders: [{ rule: { weekdays: [5], resumeTime: "18:00", movedFiring: { time: "11:00" } } }],
+    });
   });
 });
 

@@ -1,11 +1,10 @@
 import { t } from "@lingui/core/macro";
 import { eq } from "drizzle-orm";
 
-import { selectTaskDetail } from "@/db/queries/task-detail";
+import { selectLiveTask, selectTaskDraft } from "@/db/queries/task-detail";
 import { reminders } from "@/db/schema/reminders";
 import { tasks } from "@/db/schema/tasks";
-import { moveCurrentFiring } from "@/lib/tasks/moved-firing";
-import { getSeriesTime } from "@/lib/tasks/next-occurrence";
+import { moveCurrentOccurrence } from "@/lib/tasks/moved-firing";
 import type { TaskDue } from "@/lib/tasks/task";
 import { InputError } from "@/lib/validation/input-error";
 
@@ -24,8 +23,9 @@ export function rescheduleTask(
   { id, dueAt, dueDate }: TaskDue & { id: string },
 ): Promise<TaskMoveUndo> {
   return writeInCurrentZone(context, async (transaction, timeContext) => {
-    const task = (await selectTaskDetail(transaction, id))?.draft;
-    if (!task) throw new InputError({ id: t`This task is no longer here.` });
+    const record = await selectLiveTask(transaction, id);
+    if (!record) throw new InputError({ id: t`This task is no longer here.` });
+    const task = await selectTaskDraft(transaction, record);
     const previousTasks = await selectOpenTasks(transaction, eq(tasks.id, id));
     const previousReminders = await selectTaskReminders(transaction, [id]);
     await validateAndWriteTasks(transaction, [{ ...task, dueAt, dueDate }], timeContext);
@@ -33,10 +33,7 @@ export function rescheduleTask(
     const { timeZone } = timeContext;
     for (const { id: reminderId, rule } of task.reminders) {
       if (!rule) continue;
-      const movedRule = {
-        resumeTime: getSeriesTime({ ...task, rule }, timeZone),
-        ...moveCurrentFiring(rule, task, { dueAt, dueDate }, timeZone),
-      };
+      const movedRule = moveCurrentOccurrence(rule, task, { dueAt, dueDate }, timeZone);
       await transaction
         .update(reminders)
         .set({ rule: movedRule })

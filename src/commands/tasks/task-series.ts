@@ -1,6 +1,6 @@
 import { and, eq, gte, isNull } from "drizzle-orm";
 
-import { selectLiveTask, selectTaskDetail } from "@/db/queries/task-detail";
+import { selectLiveTask, selectTaskDraft, type TaskRecord } from "@/db/queries/task-detail";
 import { reminders } from "@/db/schema/reminders";
 import { tasks } from "@/db/schema/tasks";
 import type { Transaction } from "@/db/transaction";
@@ -14,8 +14,6 @@ import { getDueDate } from "@/lib/tasks/due";
 import { findNextOccurrence } from "@/lib/tasks/next-occurrence";
 import type { TaskDraft } from "@/lib/tasks/task";
 import type { Ports } from "@/ports";
-
-type TaskRecord = typeof tasks.$inferSelect;
 
 /** How many completions of one series can be undone in turn with their reminders' state. */
 const MAX_UNDO_DEPTH = 10;
@@ -47,10 +45,10 @@ export async function createNextOccurrence(
     { ...task, rule, previousDueAt: previousTask?.dueAt ?? null },
     timeContext,
   );
-  const detail = await selectTaskDetail(transaction, task.id);
-  if (!next || !detail) return;
+  if (!next) return;
 
-  const copy = { ...copyTaskDraft(detail.draft, ports.createId), ...next.due };
+  const draft = await selectTaskDraft(transaction, task);
+  const copy = { ...copyTaskDraft(draft, ports.createId), ...next.due };
   await writeTask(transaction, copy, timeContext.now);
   await transaction.update(tasks).set({ previousTaskId: task.id }).where(eq(tasks.id, copy.id));
   const due = task.dueAt === null ? null : toWallClock(task.dueAt, timeContext.timeZone);

@@ -11,6 +11,8 @@ import type { Reader } from "../transaction";
 
 import { selectReminderDrafts } from "./reminder-drafts";
 
+export type TaskRecord = typeof tasks.$inferSelect;
+
 export type TaskDetail = {
   draft: TaskDraft;
   completedAt: Instant | null;
@@ -26,9 +28,9 @@ export function selectLiveTask(reader: Reader, id: string) {
     .get();
 }
 
-export async function selectTaskDetail(reader: Reader, id: string): Promise<TaskDetail | null> {
-  const [task, labelRows, subtaskRows, reminderDrafts, silencedReminder] = await Promise.all([
-    selectLiveTask(reader, id),
+export async function selectTaskDraft(reader: Reader, task: TaskRecord): Promise<TaskDraft> {
+  const { id } = task;
+  const [labelRows, subtaskRows, reminderDrafts] = await Promise.all([
     reader.select().from(taskLabels).where(eq(taskLabels.taskId, id)).orderBy(taskLabels.labelId),
     reader
       .select(pickColumns(subtasks, ["id", "title", "done", "assigneeId"]))
@@ -36,15 +38,8 @@ export async function selectTaskDetail(reader: Reader, id: string): Promise<Task
       .where(eq(subtasks.taskId, id))
       .orderBy(subtasks.sortOrder),
     selectReminderDrafts(reader, id),
-    reader
-      .select({ id: reminders.id })
-      .from(reminders)
-      .where(and(eq(reminders.targetId, id), isNotNull(reminders.silentThrough)))
-      .get(),
   ]);
-  if (!task) return null;
-
-  const draft = {
+  return {
     ...pick(task, [
       "id",
       "title",
@@ -60,6 +55,23 @@ export async function selectTaskDetail(reader: Reader, id: string): Promise<Task
     subtasks: subtaskRows,
     reminders: reminderDrafts,
   };
-  const continuesSeries = task.previousTaskId !== null || silencedReminder !== undefined;
+}
+
+async function hasSilencedReminder(reader: Reader, taskId: string): Promise<boolean> {
+  const reminder = await reader
+    .select({ id: reminders.id })
+    .from(reminders)
+    .where(and(eq(reminders.targetId, taskId), isNotNull(reminders.silentThrough)))
+    .get();
+  return reminder !== undefined;
+}
+
+export async function selectTaskDetail(reader: Reader, id: string): Promise<TaskDetail | null> {
+  const task = await selectLiveTask(reader, id);
+  if (!task) return null;
+  const [draft, continuesSeries] = await Promise.all([
+    selectTaskDraft(reader, task),
+    task.previousTaskId !== null || hasSilencedReminder(reader, id),
+  ]);
   return { draft, completedAt: task.completedAt, continuesSeries };
 }

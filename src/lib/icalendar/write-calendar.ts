@@ -4,21 +4,20 @@ import ICAL from "ical.js";
 import { addCalendarDays, type CalendarDate, splitDate } from "../date/calendar-date";
 import type { TimeContext } from "../date/time-context";
 import { type Instant, toWallClock } from "../date/time-zone";
-import type { CalendarEvent, EventSpan } from "../events/event";
-import { alignRuleToSpan } from "../events/occurrences";
 import { getSpanStart, moveSpanToDate } from "../events/span";
 import { mapWithProgress } from "../import/map-with-progress";
 import type { JobControl } from "../jobs/job";
-import { getTaskAnchor } from "../reminders/firing-times";
-import { findRepeatRule, type Reminder } from "../reminders/reminder";
-import { countOccurrencesBefore, findOccurrenceOnOrAfter } from "../repeat/occurrences";
-import type { RepeatRule } from "../repeat/rule";
-import { createDue } from "../tasks/due";
-import { getSeriesTime } from "../tasks/next-occurrence";
-import type { Task } from "../tasks/task";
 
 import { ALL_DAY_ANCHOR_MINUTES, formatUtcValue, toMinuteOfDay } from "./date-value";
 import { formatRrule } from "./format-rrule";
+import {
+  type ExportedEvent,
+  type ExportedItem,
+  type ExportedReminder,
+  type ExportedTask,
+  listSchedules,
+  type Schedule,
+} from "./item-schedules";
 import { formatUid } from "./uid";
 import { createTimeZoneComponent, type JcalComponent, type JcalProperty } from "./write-time-zone";
 
@@ -27,21 +26,7 @@ const FOOTER = "END:VCALENDAR\r\n";
 const PRIORITY_LEVELS = { none: 0, high: 1, medium: 5, low: 9 };
 const ZONE_YEARS_AHEAD = 20;
 
-type ExportedReminder = Pick<
-  Reminder,
-  "targetId" | "fireAt" | "offsetMinutes" | "rule" | "enabled"
->;
-type ExportedEvent = Pick<
-  CalendarEvent,
-  "id" | "title" | "notes" | "span" | "rule" | "excludedDates"
->;
-type ExportedTask = Pick<Task, "id" | "title" | "notes" | "priority" | "dueAt" | "dueDate">;
-type ExportedItem = ExportedEvent | ExportedTask;
-
 export type CalendarContent = { items: ExportedItem[]; reminders: ExportedReminder[] };
-
-/** `span` is the first occurrence. */
-type Schedule = { span: EventSpan; rule: RepeatRule | null };
 
 /** Only a series needs its zone. A one-off time is written in UTC, which every calendar reads. */
 function getSeriesZone({ span, rule }: Schedule): string | null {
@@ -59,45 +44,26 @@ function createTimeProperty(
   return [name, { tzid }, "date-time", `${date}T${time}:00`];
 }
 
-function getStartValue(span: EventSpan): CalendarDate | Instant {
-  return span.allDay ? span.startDate : span.startAt;
-}
-
-/** iCalendar counts DTSTART as an occurrence, so the span moves to the rule's first date. */
-function getEventSchedule({ span, rule }: ExportedEvent): Schedule | null {
-  if (!rule) return { span, rule };
-  const firstDate = findOccurrenceOnOrAfter(rule, rule.startDate);
-  return firstDate ? { span: moveSpanToDate(span, firstDate), rule } : null;
-}
-
-/** The series restarts at its current occurrence, as it was before any move. */
-function getTaskSchedule(
-  task: ExportedTask,
-  reminders: ExportedReminder[],
-  timeZone: string,
-): Schedule | null {
-  const rule = findRepeatRule(reminders);
-  const due = rule?.movedFiring
-    ? createDue(rule.movedFiring.originalDate, getSeriesTime({ ...task, rule }, timeZone), timeZone)
-    : task;
-  const span = getTaskAnchor(due, timeZone)?.span;
-  if (!span) return null;
-  if (!rule) return { span, rule: null };
-  const count =
-    rule.count && Math.max(1, rule.count - countOccurrencesBefore(rule, getSpanStart(span).date));
-  return { span, rule: { ...alignRuleToSpan(rule, span), count } };
+function createStartProperty(name: string, schedule: Schedule): JcalProperty {
+  const { span } = schedule;
+  return createTimeProperty(
+    name,
+    span.allDay ? span.startDate : span.startAt,
+    getSeriesZone(schedule),
+  );
 }
 
 function createTrigger(
   { fireAt, offsetMinutes, rule }: ExportedReminder,
-  span: EventSpan,
+  { span, overrides }: Schedule,
   isTask: boolean,
 ): JcalProperty | null {
   if (fireAt !== null) return createTimeProperty("trigger", fireAt, null);
   // An alarm cannot have a rule of its own, but a task's rule is also its repeat.
   if (rule && !isTask) return null;
-  const minutesAfter = rule
-    ? toMinuteOfDay(rule.time) - toMinuteOfDay(getSpanStart(span).time)
+  const firing = overrides ? rule?.movedFiring : rule;
+  const minutesAfter = firing
+    ? toMinuteOfDay(firing.time) - toMinuteOfDay(getSpanStart(span).time)
     : (span.allDay ? ALL_DAY_ANCHOR_MINUTES : 0) - (offsetMinutes ?? 0);
   const duration = ICAL.Duration.fromSeconds(minutesAfter * 60).toString();
   return ["trigger", isTask ? { related: "END" } : {}, "duration", duration];
@@ -107,10 +73,10 @@ function listEventProperties({ excludedDates }: ExportedEvent, schedule: Schedul
   const { span, rule } = schedule;
   const tzid = getSeriesZone(schedule);
   return [
-    createTimeProperty("dtstart", getStartValue(span), tzid),
+    createStartProperty("dtstart", schedule),
     createTimeProperty("dtend", span.allDay ? addCalendarDays(span.endDate, 1) : span.endAt, tzid),
     ...(rule ? excludedDates : []).map((date) =>
-      createTimeProperty("exdate", getStartValue(moveSpanToDate(span, date)), tzid),
+      createStartProperty("exdate", { span: moveSpanToDate(span, date), rule }),
     ),
   ];
 }
@@ -119,9 +85,7 @@ function listTaskProperties({ priority }: ExportedTask, schedule: Schedule): Jca
   // An RRULE requires DTSTART.
   const timeNames = schedule.rule ? ["dtstart", "due"] : ["due"];
   return [
-    ...timeNames.map((name) =>
-      createTimeProperty(name, getStartValue(schedule.span), getSeriesZone(schedule)),
-    ),
+    ...timeNames.map((name) => createStartProperty(name, schedule)),
     ["priority", {}, "integer", PRIORITY_LEVELS[priority]],
   ];
 }
@@ -140,13 +104,14 @@ function createItemComponent(
     ...(isTask ? listTaskProperties(item, schedule) : listEventProperties(item, schedule)),
   ];
   if (item.notes) properties.push(["description", {}, "text", item.notes.replace(/\r\n?/g, "\n")]);
+  if (schedule.overrides) properties.push(createStartProperty("recurrence-id", schedule.overrides));
   if (schedule.rule) {
     const recurrence = ICAL.Recur.fromString(formatRrule(schedule.rule, getSeriesZone(schedule)));
     properties.push(["rrule", {}, "recur", recurrence.toJSON()]);
   }
 
   const triggers = reminders.map(
-    (reminder) => reminder.enabled && createTrigger(reminder, schedule.span, isTask),
+    (reminder) => reminder.enabled && createTrigger(reminder, schedule, isTask),
   );
   const alarms = compact(triggers).map((trigger): JcalComponent => [
     "valarm",
@@ -168,18 +133,17 @@ export async function writeCalendar(
 
   const itemTexts = await mapWithProgress(items, control, (item) => {
     const itemReminders = remindersByTargetId[item.id] ?? [];
-    const schedule =
-      "span" in item ? getEventSchedule(item) : getTaskSchedule(item, itemReminders, timeZone);
-    if (!schedule) return "";
-    const tzid = getSeriesZone(schedule);
-    if (tzid) {
-      const { year } = splitDate(getSpanStart(schedule.span).date);
-      firstYearByZone.set(tzid, Math.min(year, firstYearByZone.get(tzid) ?? currentYear));
-    }
-    return ICAL.stringify(createItemComponent(item, schedule, itemReminders, now));
+    return listSchedules(item, itemReminders, timeZone).map((schedule) => {
+      const tzid = getSeriesZone(schedule);
+      if (tzid) {
+        const { year } = splitDate(getSpanStart(schedule.span).date);
+        firstYearByZone.set(tzid, Math.min(year, firstYearByZone.get(tzid) ?? currentYear));
+      }
+      return ICAL.stringify(createItemComponent(item, schedule, itemReminders, now));
+    });
   });
   const zoneTexts = [...firstYearByZone].map(([tzid, firstYear]) =>
     ICAL.stringify(createTimeZoneComponent(tzid, firstYear, currentYear + ZONE_YEARS_AHEAD)),
   );
-  return [HEADER, ...zoneTexts, ...itemTexts, FOOTER].join("");
+  return [HEADER, ...zoneTexts, ...itemTexts.flat(), FOOTER].join("");
 }

@@ -4,6 +4,7 @@ import { findOccurrenceOnOrAfter } from "../repeat/occurrences";
 import type { RepeatRule } from "../repeat/rule";
 
 import { createDue, getDueDate, getDueTime } from "./due";
+import { getSeriesTime } from "./next-occurrence";
 import type { TaskDue } from "./task";
 
 /** A firing at the due time follows it. An earlier one stays, unless it would now be late. */
@@ -28,6 +29,17 @@ export function moveCurrentFiring(
   const fromTime = getDueTime(from, timeZone) ?? rule.resumeTime ?? null;
   const time = followDueTime(firing.time, fromTime, getDueTime(to, timeZone));
   return { ...rule, movedFiring: { ...firing, date, time } };
+}
+
+/** Like `moveCurrentFiring`, but later occurrences also keep their due time. */
+export function moveCurrentOccurrence(
+  rule: RepeatRule,
+  from: TaskDue,
+  to: TaskDue,
+  timeZone: string,
+): RepeatRule {
+  const resumeTime = getSeriesTime({ ...from, rule }, timeZone);
+  return { ...moveCurrentFiring(rule, from, to, timeZone), resumeTime };
 }
 
 /** A moved occurrence stays moved when its rule is edited, and takes an edited time. */

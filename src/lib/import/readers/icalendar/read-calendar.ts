@@ -7,12 +7,12 @@ import {
   type ReadItem,
   type SkippedItem,
 } from "../../imported-item";
-import { linkTasks, type TaskNode } from "../../task-tree";
+import { linkTasks } from "../../task-tree";
 
 import { parseComponent, splitComponents } from "./components";
 import { type EventRecord, linkEvents, readEvent } from "./events";
 import type { CalendarContext } from "./properties";
-import { readTodo } from "./todos";
+import { mergeMovedOccurrences, readTodo, type TodoRecord } from "./todos";
 import { createZoneResolver } from "./zones";
 
 /** Resolves to null if `text` is not an iCalendar file. */
@@ -37,7 +37,7 @@ export async function readCalendar(
   };
 
   const events: EventRecord[] = [];
-  const todos: TaskNode[] = [];
+  const todos: TodoRecord[] = [];
   const skippedItems: SkippedItem[] = [];
   await context.mapRecords(itemTexts, (itemText) => {
     const component = parseComponent(itemText);
@@ -50,5 +50,6 @@ export async function readCalendar(
       skippedItems.push(createSkippedItem(title, "unreadableItem"));
     }
   });
-  return [...linkEvents(events, context), ...linkTasks(todos), ...skippedItems];
+  const tasks = linkTasks(mergeMovedOccurrences(todos, context.timeContext.timeZone));
+  return [...linkEvents(events, context), ...tasks, ...skippedItems];
 }

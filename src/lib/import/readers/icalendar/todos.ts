@@ -1,10 +1,12 @@
 import { t } from "@lingui/core/macro";
+import { isEqual, omit, pick } from "es-toolkit";
 import type ICAL from "ical.js";
 
+import { moveCurrentOccurrence } from "../../../tasks/moved-firing";
 import type { Priority } from "../../../tasks/priority";
 import type { TaskDue } from "../../../tasks/task";
 import { formatDetail, formatFixedDue } from "../../details";
-import { createImportedTask } from "../../imported-item";
+import { createImportedTask, type ImportedTask } from "../../imported-item";
 import { NO_DUE, readTaskRule } from "../../task-schedule";
 import type { TaskNode } from "../../task-tree";
 import { listWarnings } from "../../warnings";
@@ -53,7 +55,10 @@ function readCompletedAt(component: ICAL.Component, context: CalendarContext) {
   return times.find(Boolean)?.instant ?? context.timeContext.now;
 }
 
-export function readTodo(component: ICAL.Component, context: CalendarContext): TaskNode {
+/** `originalDue` is that of the occurrence that this task overrides. */
+export type TodoRecord = TaskNode & { originalDue: TaskDue | null };
+
+export function readTodo(component: ICAL.Component, context: CalendarContext): TodoRecord {
   const { timeContext } = context;
   const ruleText = getRuleText(component);
   const start = getTime(component, "dtstart", context);
@@ -97,5 +102,31 @@ export function readTodo(component: ICAL.Component, context: CalendarContext): T
       }),
     ],
   });
-  return { task, sourceId: getText(component, "uid"), parentId: readParentUid(component) };
+  const recurrenceId = getTime(component, "recurrence-id", context);
+  return {
+    task,
+    sourceId: getText(component, "uid"),
+    parentId: readParentUid(component),
+    originalDue: recurrenceId && toDue(recurrenceId),
+  };
+}
+
+/** An override that only moves the current occurrence joins its series. Others stay tasks of their own. */
+export function mergeMovedOccurrences(todos: TodoRecord[], timeZone: string): TodoRecord[] {
+  const seriesByUid = new Map(
+    todos.filter(({ originalDue }) => !originalDue).map(({ sourceId, task }) => [sourceId, task]),
+  );
+  const getContent = (task: ImportedTask) => omit(task, ["id", "rule", "alarms", "createdAt"]);
+  const remainingTodos: TodoRecord[] = [];
+  for (const todo of todos) {
+    const { task, originalDue } = todo;
+    const series = originalDue && seriesByUid.get(todo.sourceId);
+    if (series?.rule && isEqual(getContent(series), getContent({ ...task, ...originalDue }))) {
+      series.rule = moveCurrentOccurrence(series.rule, series, task, timeZone);
+      Object.assign(series, pick(task, ["dueAt", "dueDate"]));
+    } else {
+      remainingTodos.push(todo);
+    }
+  }
+  return remainingTodos;
 }
