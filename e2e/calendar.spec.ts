@@ -68,6 +68,15 @@ test.describe("a term of weekly classes across the March clock change", () => {
     });
   });
 
+  test("Today shows a class's reminder in the class's row", async ({ app, device }) => {
+    await device.setClock("2027-03-16T07:00");
+    await app.openTab("Today");
+
+    await expect(app.getRow("Stats")).toHaveAccessibleName(
+      "Stats, Event, 09:00, Reminder at 08:50",
+    );
+  });
+
   test("This and following leaves the earlier classes alone", async ({ app, device }) => {
     await app.pressButton("Next");
     await app.pressRow("Stats, Event, Tue 23 Mar");
@@ -133,6 +142,25 @@ test("a goal goes from 0/2 to 2/2", async ({ app, page }) => {
   await app.pressButton("Close");
 
   await expect(page.getByRole("button", { name: "Run a 10K" })).toContainText("2/2 done");
+});
+
+test("a task typed into a goal takes its date and reminder", async ({ app, device, page }) => {
+  await page.goto("/goal/new");
+  await app.getField("Title").fill("Run a 10K");
+  await app.getField("Add a new task").fill("Buy shoes today 5pm");
+  await app.saveForm();
+
+  await expect(app.getCheckbox("Buy shoes")).toBeVisible();
+  await expect.poll(device.listPendingTimes).toEqual(["2027-01-07T17:00Z"]);
+});
+
+test("a coming repeat opens the current task and says so", async ({ app }) => {
+  await app.openTab("Tasks");
+  await app.submitText("Add a task", "Stretch daily");
+  await app.openTab("Calendar");
+  await app.pressRow("Stretch, Coming repeat, Sat 9 Jan");
+
+  await expect(app.getByText("This is the current task. It repeats on Sat 9 Jan.")).toBeVisible();
 });
 
 test.describe("with sample data", () => {

@@ -1,12 +1,14 @@
 import { saveEvent } from "@/commands/events/edit-event";
 import { saveGoal } from "@/commands/goals";
 import { completeTask } from "@/commands/tasks/complete-task";
+import { saveTasks } from "@/commands/tasks/edit-task";
 import { addCalendarDays } from "@/lib/date/calendar-date";
 import { readTimeContext } from "@/lib/date/time-context";
 import { toInstant } from "@/lib/date/time-zone";
 import type { EventSpan } from "@/lib/events/event";
 import { getSpanStart } from "@/lib/events/span";
 import { buildRule, createEndlessSeries } from "@/lib/repeat/build-rule";
+import { createTaskDraft } from "@/lib/tasks/task";
 import type { Services } from "@/services";
 import { SWATCHES } from "@/theme/palette";
 
@@ -57,13 +59,15 @@ export async function addSamplePlans(services: Services) {
     });
   }
 
-  const firstTask = { id: createId(), title: "Buy running shoes" };
-  const tasks = [firstTask, { id: createId(), title: "Run 5 km without stopping" }];
+  const firstTask = createTaskDraft(createId(), { title: "Buy running shoes" });
+  const secondTask = createTaskDraft(createId(), { title: "Run 5 km without stopping" });
+  await saveTasks(services, [secondTask, firstTask]);
   await saveGoal(services, {
     id: createId(),
     title: "Run a 10K",
     targetDate: addCalendarDays(today, 17),
-    tasks,
+    taskIds: [firstTask.id, secondTask.id],
+    newTasks: [],
   });
   await completeTask(services, { id: firstTask.id, openSubtasks: "keep" });
 }

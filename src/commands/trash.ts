@@ -1,9 +1,11 @@
 import { and, eq, inArray, isNotNull, isNull, lte, type SQL } from "drizzle-orm";
 
 import { getItemTable } from "@/db/item-tables";
+import { isInSeriesOf } from "@/db/queries/event-series";
 import { events } from "@/db/schema/events";
 import { reminders } from "@/db/schema/reminders";
 import type { Transaction } from "@/db/transaction";
+import { markEventDeleted } from "@/db/writes/events";
 import { DAY_MS } from "@/lib/date/calendar-date";
 import {
   DELETED_ITEM_RETENTION_DAYS,
@@ -18,38 +20,32 @@ export async function deleteItem({ database, ports }: CommandContext, { type, id
   const table = getItemTable(type);
   const deletedAt = ports.clock.now();
   await database.write(async (transaction) => {
+    if (type === "event") return markEventDeleted(transaction, id, deletedAt);
     await transaction
       .update(table)
       .set({ deletedAt })
       .where(and(eq(table.id, id), isNull(table.deletedAt)));
-    if (type === "event") {
-      await transaction
-        .update(events)
-        .set({ deletedAt })
-        .where(and(eq(events.seriesId, id), isNull(events.deletedAt)));
-    }
   });
 }
 
-/** Detached occurrences that were deleted with their series have its `deletedAt`. */
-function wasDeletedWithSeries(transaction: Transaction, seriesId: string) {
-  const seriesDeletedAt = transaction
+/** Matches a deleted item. Events of one series that were deleted together count as one item. */
+function isDeletedItem(transaction: Transaction, { type, id }: ItemRef) {
+  const table = getItemTable(type);
+  if (type !== "event") return and(eq(table.id, id), isNotNull(table.deletedAt));
+
+  const deletedAt = transaction
     .select({ deletedAt: events.deletedAt })
     .from(events)
-    .where(eq(events.id, seriesId));
-  return and(eq(events.seriesId, seriesId), inArray(events.deletedAt, seriesDeletedAt));
+    .where(eq(events.id, id));
+  return and(isInSeriesOf(transaction, id), inArray(events.deletedAt, deletedAt));
 }
 
-export async function restoreItem({ database }: CommandContext, { type, id }: ItemRef) {
-  const table = getItemTable(type);
+export async function restoreItem({ database }: CommandContext, item: ItemRef) {
   await database.write(async (transaction) => {
-    if (type === "event") {
-      await transaction
-        .update(events)
-        .set({ deletedAt: null })
-        .where(wasDeletedWithSeries(transaction, id));
-    }
-    await transaction.update(table).set({ deletedAt: null }).where(eq(table.id, id));
+    await transaction
+      .update(getItemTable(item.type))
+      .set({ deletedAt: null })
+      .where(isDeletedItem(transaction, item));
   });
 }
 
@@ -62,13 +58,11 @@ async function purgeRows(transaction: Transaction, type: ItemType, where: SQL | 
   await transaction.delete(table).where(where);
 }
 
-export async function purgeItem({ database, diaryGate }: CommandContext, { type, id }: ItemRef) {
-  if (type === "diary") await diaryGate.assertOpen();
-  const table = getItemTable(type);
-  await database.write(async (transaction) => {
-    if (type === "event") await purgeRows(transaction, type, wasDeletedWithSeries(transaction, id));
-    await purgeRows(transaction, type, and(eq(table.id, id), isNotNull(table.deletedAt)));
-  });
+export async function purgeItem({ database, diaryGate }: CommandContext, item: ItemRef) {
+  if (item.type === "diary") await diaryGate.assertOpen();
+  await database.write((transaction) =>
+    purgeRows(transaction, item.type, isDeletedItem(transaction, item)),
+  );
 }
 
 export async function purgeExpiredItems({ database, ports }: CommandContext) {

@@ -21,6 +21,11 @@ import { createTestId } from "../support/test-services";
 
 const SAMPLE = createSampleDataset();
 const NEW_ID = createTestId();
+const NEW_TASK = {
+  draft: createTaskDraft(NEW_ID, { title: "Mow" }),
+  newLabelNames: ["Garden"],
+  newAssigneeNames: { [NEW_ID]: "Ali" },
+};
 const NEW_SUBTASK = createSubtask("Bread");
 const NEW_REMINDER = createReminderDraft(createTestId(), { rule: SAMPLE.events[0].rule });
 const NOTE = { type: "note", id: SAMPLE_IDS.note };
@@ -48,15 +53,7 @@ function expireDeletedItems({ ports }) {
  * command's arguments after the first.
  */
 export const PREPARE_BY_COMMAND = {
-  addTasks: () => [
-    [
-      {
-        draft: createTaskDraft(NEW_ID, { title: "Mow" }),
-        newLabelNames: ["Garden"],
-        newAssigneeNames: { [NEW_ID]: "Ali" },
-      },
-    ],
-  ],
+  addTasks: () => [[NEW_TASK]],
   applyTimeZoneChange({ ports }) {
     ports.clock.setTimeZone("Pacific/Auckland");
     return [];
@@ -140,7 +137,9 @@ export const PREPARE_BY_COMMAND = {
   saveEvent: () => [
     { ...OCCURRENCES, draft: { ...SAMPLE.events[0], title: "Review", reminders: [] } },
   ],
-  saveGoal: () => [{ ...SAMPLE.goals[0], tasks: [SAMPLE.tasks[0], { id: NEW_ID, title: "Pack" }] }],
+  saveGoal: () => [
+    { ...SAMPLE.goals[0], taskIds: [SAMPLE_IDS.task, NEW_ID], newTasks: [NEW_TASK] },
+  ],
   saveHabit: () => [{ ...SAMPLE.habits[0], weekdays: [1], reminders: [NEW_REMINDER] }],
   saveLabel: () => [{ ...SAMPLE.labels[0], name: "House" }],
   saveMember: () => [{ ...SAMPLE.members[0], name: "Samira" }],

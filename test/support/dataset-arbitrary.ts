@@ -205,7 +205,11 @@ function flattenItems({ tasks, events, habits, diaryEntries, notes }) {
     subtasks: tasks.flatMap((task) =>
       task.subtasks.map((subtask) => ({ ...subtask, taskId: task.id })),
     ),
-    events: events.map((event, index) => ({ ...event, seriesId: events[index + 1]?.id })),
+    events: events.map((event, index) => ({
+      ...event,
+      seriesId: events[index + 1]?.id,
+      groupId: events[index - 1]?.id,
+    })),
     habits,
     habitChecks: habits.flatMap((habit) =>
       habit.checks.map((check) => ({ ...check, habitId: habit.id })),

@@ -84,6 +84,7 @@ export function createSampleDataset() {
         span: createSpan("2027-01-04"),
         rule,
         excludedDates: ["2027-01-11"],
+        groupId: ids.event,
       },
       {
         id: ids.detachedEvent,

@@ -1,20 +1,20 @@
 import { t } from "@lingui/core/macro";
-import { and, eq, isNull, or } from "drizzle-orm";
 
 import { selectEventOccurrence } from "@/db/queries/events";
-import { events } from "@/db/schema/events";
 import type { Transaction } from "@/db/transaction";
 import type { CalendarDate } from "@/lib/date/calendar-date";
 import { readTimeContext } from "@/lib/date/time-context";
-import { isOtherRuleWeekday, rescheduleDraft } from "@/lib/events/edit-event";
+import { canSeriesFollowMove, rescheduleDraft } from "@/lib/events/edit-event";
 import { type EventDraft, eventDraftSchema, type EventSpan } from "@/lib/events/event";
+import { attachReminderToSeries } from "@/lib/events/series-reminder";
 import { getSpanStart } from "@/lib/events/span";
 import { InputError, parseInput } from "@/lib/validation/input-error";
 
 import type { CommandContext } from "../context";
 
 import { captureEventUndo, type EventUndo } from "./event-undo";
-import { type Selection, writeSelection } from "./write-selection";
+import type { Selection } from "./write-selection";
+import { writeSeriesDeletion, writeSeriesEdit } from "./write-series";
 
 /** The result is the argument of `undoEventChange`. */
 export async function saveEvent(
@@ -24,9 +24,12 @@ export async function saveEvent(
   // A detached occurrence may leave the dates of its series.
   const rule = input.scope === "this" ? null : input.draft.rule;
   const draft = parseInput(eventDraftSchema, { ...input.draft, rule });
+  const reminders = draft.reminders.map((reminder) =>
+    attachReminderToSeries(reminder, draft, readTimeContext(ports.clock)),
+  );
   return database.write(async (transaction) => {
     const undo = await captureEventUndo(transaction, draft.id, ports.createId());
-    await writeSelection(transaction, draft, input, undo.splitId, ports);
+    await writeSeriesEdit(transaction, { ...draft, reminders }, input, undo.splitId, ports);
     return undo;
   });
 }
@@ -56,26 +59,16 @@ export function moveEvent(
 ) {
   return changeOccurrence(context, input, (transaction, draft, splitId) => {
     const { date, span } = input;
-    const scope = isOtherRuleWeekday(draft.rule, date, getSpanStart(span).date)
-      ? "this"
-      : input.scope;
+    const scope = canSeriesFollowMove(draft.rule, date, getSpanStart(span).date)
+      ? input.scope
+      : "this";
     const movedDraft = { ...draft, ...rescheduleDraft(draft, span) };
-    return writeSelection(transaction, movedDraft, { date, scope }, splitId, context.ports);
+    return writeSeriesEdit(transaction, movedDraft, { date, scope }, splitId, context.ports);
   });
 }
 
-/** The selected occurrences become one deleted event, which Recently deleted can restore. */
 export function deleteEvent(context: CommandContext, input: Selection & { id: string }) {
-  return changeOccurrence(context, input, async (transaction, draft, splitId) => {
-    const selectedId = await writeSelection(transaction, draft, input, splitId, context.ports);
-    await transaction
-      .update(events)
-      .set({ deletedAt: context.ports.clock.now() })
-      .where(
-        and(
-          or(eq(events.id, selectedId), eq(events.seriesId, selectedId)),
-          isNull(events.deletedAt),
-        ),
-      );
-  });
+  return changeOccurrence(context, input, (transaction, draft, splitId) =>
+    writeSeriesDeletion(transaction, draft, input, splitId, context.ports),
+  );
 }

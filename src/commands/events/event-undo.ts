@@ -1,6 +1,7 @@
-import { eq, or } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { insertRows, isInList } from "@/db/bulk";
+import { isInSeriesOf } from "@/db/queries/event-series";
 import { events } from "@/db/schema/events";
 import { reminders } from "@/db/schema/reminders";
 import type { Reader } from "@/db/transaction";
@@ -12,25 +13,23 @@ export type EventUndo = Awaited<ReturnType<typeof captureEventUndo>>;
 
 /** Records the rows that a change to event `id` can touch. `splitId` is the event it may create. */
 export async function captureEventUndo(reader: Reader, id: string, splitId: string) {
-  return {
-    id,
-    splitId,
-    eventRows: await reader
-      .select()
-      .from(events)
-      .where(or(eq(events.id, id), eq(events.seriesId, id))),
-    reminderRows: await reader.select().from(reminders).where(eq(reminders.targetId, id)),
-  };
+  const eventRows = await reader.select().from(events).where(isInSeriesOf(reader, id));
+  const targetIds = [splitId, ...eventRows.map((row) => row.id)];
+  const reminderRows = await reader
+    .select()
+    .from(reminders)
+    .where(isInList(reminders.targetId, targetIds));
+  return { splitId, targetIds, eventRows, reminderRows };
 }
 
 export async function undoEventChange(
   { database }: CommandContext,
-  { id, splitId, eventRows, reminderRows }: EventUndo,
+  { splitId, targetIds, eventRows, reminderRows }: EventUndo,
 ) {
   await database.write(async (transaction) => {
     for (const row of eventRows) await writeEvent(transaction, row);
     await transaction.delete(events).where(eq(events.id, splitId));
-    await transaction.delete(reminders).where(isInList(reminders.targetId, [id, splitId]));
+    await transaction.delete(reminders).where(isInList(reminders.targetId, targetIds));
     await insertRows(transaction, reminders, reminderRows);
   });
 }

@@ -10,10 +10,12 @@ import { copySnoozes, resetRelativeReminders, writeReminders } from "@/db/writes
 import type { CalendarDate } from "@/lib/date/calendar-date";
 import type { CalendarEvent, EventDraft } from "@/lib/events/event";
 import {
+  copyReminders,
   endReminderBefore,
   haveSameRelativeReminders,
   inheritSeriesEdit,
   isRelativeReminder,
+  replaceRelativeReminders,
   startReminderOn,
 } from "@/lib/events/inherit";
 import { applyOccurrenceEdit, type SeriesScope, splitSeries } from "@/lib/events/series";
@@ -23,6 +25,9 @@ import type { Ports } from "@/ports";
 
 /** Which occurrences a change applies to. A one-off event takes the scope `all`. */
 export type Selection = { date: CalendarDate; scope: SeriesScope };
+
+/** `splitId` is given to the selected occurrences if they become an event of their own. */
+type SegmentSelection = Selection & { splitId: string; hasLaterSegment?: boolean };
 
 type EventVersion = { event: CalendarEvent; reminders: ReminderDraft[] };
 
@@ -40,10 +45,6 @@ async function writeVersion(
   );
 }
 
-function copyReminders(reminders: ReminderDraft[], ports: Ports): ReminderDraft[] {
-  return reminders.map((reminder) => ({ ...reminder, id: ports.createId() }));
-}
-
 async function updateDetachedOccurrence(
   transaction: Transaction,
   detached: CalendarEvent,
@@ -56,10 +57,7 @@ async function updateDetachedOccurrence(
     haveSameRelativeReminders(ownReminders, before.reminders) &&
     !haveSameRelativeReminders(ownReminders, after.reminders);
   const reminders = inheritsReminders
-    ? [
-        ...ownReminders.filter((reminder) => !isRelativeReminder(reminder)),
-        ...copyReminders(after.reminders.filter(isRelativeReminder), ports),
-      ]
+    ? replaceRelativeReminders(ownReminders, after.reminders, ports.createId)
     : ownReminders;
   const event = {
     ...inheritSeriesEdit(detached, before.event, after.event),
@@ -94,12 +92,11 @@ function splitReminders(
   };
 }
 
-/** Applies `draft` to the selected occurrences, and returns the id of the event that holds them. */
+/** Applies `draft` to the selected occurrences of one segment, and returns their event's id. */
 export async function writeSelection(
   transaction: Transaction,
   { id, reminders, ...draftFields }: EventDraft,
-  { date, scope }: Selection,
-  splitId: string,
+  { date, scope, splitId, hasLaterSegment = false }: SegmentSelection,
   ports: Ports,
 ): Promise<string> {
   const fields = scope === "this" ? { ...draftFields, rule: null } : draftFields;
@@ -109,19 +106,25 @@ export async function writeSelection(
     rule: null,
     excludedDates: [],
     seriesId: null,
+    groupId: null,
     deletedAt: null,
   };
   const stored = (await selectLiveEvent(transaction, id)) ?? newEvent;
   const { selected, remainder } = splitSeries(stored, date, scope, splitId);
   const before = { event: selected, reminders: await selectReminderDrafts(transaction, id) };
   const after = {
-    event: applyOccurrenceEdit(selected, { fields, date, originalRule: stored.rule }),
+    event: applyOccurrenceEdit(selected, {
+      fields,
+      date,
+      originalRule: stored.rule,
+      hasLaterSegment,
+    }),
     reminders,
   };
 
   if (remainder) {
     const reminderParts = splitReminders(before.reminders, reminders, { date, scope });
-    after.reminders = copyReminders(reminderParts.selected, ports);
+    after.reminders = copyReminders(reminderParts.selected, ports.createId);
     await writeVersion(
       transaction,
       { event: remainder, reminders: reminderParts.remainder },

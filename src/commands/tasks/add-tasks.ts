@@ -1,6 +1,7 @@
 import { selectTags } from "@/db/queries/tags";
 import { labels, members } from "@/db/schema/tags";
 import type { Transaction } from "@/db/transaction";
+import type { TimeContext } from "@/lib/date/time-context";
 import type { NewTask } from "@/lib/quick-add/new-task";
 import { findTagByName, getNameKey, labelSchema, memberSchema } from "@/lib/tags/tag";
 import type { TaskDraft } from "@/lib/tasks/task";
@@ -49,12 +50,21 @@ async function resolveTagNames(
   return resolved;
 }
 
+export async function writeNewTasks(
+  transaction: Transaction,
+  newTasks: NewTask[],
+  timeContext: TimeContext,
+  createId: () => string,
+) {
+  const drafts: TaskDraft[] = [];
+  for (const newTask of newTasks)
+    drafts.push(await resolveTagNames(transaction, newTask, createId));
+  await validateAndWriteTasks(transaction, drafts, timeContext);
+}
+
 /** Adds tasks and the labels and members that they name, all or nothing. */
 export async function addTasks(context: CommandContext, newTasks: NewTask[]) {
-  await writeInCurrentZone(context, async (transaction, timeContext) => {
-    const drafts: TaskDraft[] = [];
-    for (const newTask of newTasks)
-      drafts.push(await resolveTagNames(transaction, newTask, context.ports.createId));
-    await validateAndWriteTasks(transaction, drafts, timeContext);
-  });
+  await writeInCurrentZone(context, (transaction, timeContext) =>
+    writeNewTasks(transaction, newTasks, timeContext, context.ports.createId),
+  );
 }

@@ -1,5 +1,4 @@
 import { t } from "@lingui/core/macro";
-import { useState } from "react";
 
 import { useCommand } from "@/hooks/use-command";
 import { usePorts } from "@/hooks/use-services";
@@ -12,10 +11,9 @@ import {
 } from "@/lib/quick-add/pasted-list";
 import type { TaskDraft } from "@/lib/tasks/task";
 import { splitLines } from "@/lib/text/lines";
-import { titleSchema } from "@/lib/validation/fields";
 import { taskCommands } from "@/store/tasks-api";
 
-import { useEntryParser } from "./use-entry-parser";
+import { useEntryText } from "./use-entry-text";
 import { usePasteDialog } from "./use-paste-dialog";
 
 export type EntryFormOptions = {
@@ -26,55 +24,20 @@ export type EntryFormOptions = {
 
 export function useEntryForm({ defaults, onAddTasks }: EntryFormOptions) {
   const { createId } = usePorts();
-  const { parser, loadParser } = useEntryParser();
+  const { setError, waitForParser, submitText, ...field } = useEntryText();
   const askPasteLayout = usePasteDialog();
-  const [text, setText] = useState("");
-  const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
-  const [error, setError] = useState<string>();
   const addTasks = useCommand(taskCommands.addTasks, (errors) =>
     setError(Object.values(errors)[0]),
   );
-  const hasText = text.trim() !== "";
   const options = { defaults, createId };
-
-  function preloadParser() {
-    if (!parser) void loadParser();
-  }
-
-  async function waitForParser() {
-    const loadedParser = await loadParser();
-    if (!loadedParser) setError(t`Couldn't save — try again`);
-    return loadedParser;
-  }
-
-  function changeText(nextText: string) {
-    preloadParser();
-    setText(nextText);
-    setError(undefined);
-    if (nextText === "") setDismissedKeys([]);
-  }
 
   function saveTasks(newTasks: NewTask[]): Promise<boolean> {
     const drafts = newTasks.map(({ draft }) => draft);
     return onAddTasks(drafts, async () => (await addTasks(newTasks)).ok);
   }
 
-  async function saveEntry(): Promise<boolean> {
-    // With the parser loaded nothing is awaited, so the new row is drawn in the next frame.
-    const entry = (parser ?? (await waitForParser()))?.parseText(text, dismissedKeys);
-    if (!entry) return false;
-
-    const titleError = titleSchema.safeParse(entry.title).error?.issues[0]?.message;
-    setError(titleError);
-    return !titleError && saveTasks([buildNewTask(entry, options)]);
-  }
-
   async function submitEntry() {
-    if (!hasText) return;
-    changeText("");
-    if (await saveEntry()) return;
-    setText((typedSince) => `${text} ${typedSince}`.trimEnd());
-    setDismissedKeys(dismissedKeys);
+    if (field.hasText) await submitText((entry) => saveTasks([buildNewTask(entry, options)]));
   }
 
   async function pasteLines(pastedText: string): Promise<void> {
@@ -98,18 +61,8 @@ export function useEntryForm({ defaults, onAddTasks }: EntryFormOptions) {
           : buildSeparateTasks(list, loadedParser.parseText, options),
       );
     }
-    changeText("");
+    field.changeText("");
   }
 
-  return {
-    text,
-    hasText,
-    error,
-    chips: parser?.parseText(text, dismissedKeys).chips ?? [],
-    dismissChip: (key: string) => setDismissedKeys((keys) => [...keys, key]),
-    preloadParser,
-    changeText,
-    submitEntry,
-    pasteLines,
-  };
+  return { ...field, submitEntry, pasteLines };
 }

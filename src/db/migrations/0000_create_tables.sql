@@ -22,6 +22,7 @@ CREATE TABLE `events` (
 	`span` text NOT NULL,
 	`rule` text,
 	`series_id` text,
+	`group_id` text,
 	`first_date` text NOT NULL,
 	`last_date` text NOT NULL,
 	`deleted_at` integer,
@@ -35,6 +36,7 @@ CREATE TABLE `events` (
 --> statement-breakpoint
 CREATE INDEX `events_by_dates` ON `events` (`last_date`,`first_date`) WHERE "events"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX `events_by_series` ON `events` (`series_id`) WHERE "events"."series_id" is not null;--> statement-breakpoint
+CREATE INDEX `events_by_group` ON `events` (`group_id`) WHERE "events"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX `events_by_deletion` ON `events` (`deleted_at`) WHERE "events"."deleted_at" is not null;--> statement-breakpoint
 CREATE TABLE `goals` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, notExists, type SQL, sql } from "drizzle-orm";
+import { and, eq, isNotNull, lt, notExists, or, type SQL, sql } from "drizzle-orm";
 import { alias, type SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { CalendarDate } from "@/lib/date/calendar-date";
@@ -38,11 +38,20 @@ export async function selectDeletedItemPage(
   diarySource?: ItemSource,
 ): Promise<Page<DeletedItem>> {
   const series = alias(events, "series");
-  // An occurrence that was deleted with its series is restored with it.
+  const isEarlierSegment = and(
+    eq(series.groupId, events.groupId),
+    lt(series.firstDate, events.firstDate),
+  );
+  // An occurrence or a later segment that was deleted with its series is restored with it.
   const seriesDeletedTogether = reader
     .select({ id: series.id })
     .from(series)
-    .where(and(eq(series.id, events.seriesId), eq(series.deletedAt, events.deletedAt)));
+    .where(
+      and(
+        or(eq(series.id, events.seriesId), isEarlierSegment),
+        eq(series.deletedAt, events.deletedAt),
+      ),
+    );
   const sources: ItemSource[] = [
     { type: "task", title: tasks.title },
     {

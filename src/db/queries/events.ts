@@ -1,9 +1,10 @@
 import { and, eq, gte, isNull, lte } from "drizzle-orm";
+import { pick } from "es-toolkit";
 
 import type { CalendarItem } from "@/lib/calendar/calendar-item";
 import type { CalendarDate, DateRange } from "@/lib/date/calendar-date";
 import type { TimeContext } from "@/lib/date/time-context";
-import type { EventDraft } from "@/lib/events/event";
+import type { CalendarEvent, EventDraft } from "@/lib/events/event";
 import { alignRuleToSpan, listEventOccurrences } from "@/lib/events/occurrences";
 import { findNearestOccurrence } from "@/lib/events/series";
 import { moveSpanToDate } from "@/lib/events/span";
@@ -22,6 +23,21 @@ export function selectLiveEvent(reader: Reader, id: string) {
     .get();
 }
 
+/** The values of the occurrence of `event` on `date`. */
+export async function selectEventDraft(
+  reader: Reader,
+  event: CalendarEvent,
+  date: CalendarDate,
+): Promise<EventDraft> {
+  const span = moveSpanToDate(event.span, date);
+  return {
+    ...pick(event, ["id", "title", "notes", "colour"]),
+    span,
+    rule: event.rule && alignRuleToSpan(event.rule, span),
+    reminders: await selectReminderDrafts(reader, event.id),
+  };
+}
+
 /** The form values of the occurrence nearest to `date`, or to today without one. */
 export async function selectEventOccurrence(
   reader: Reader,
@@ -31,16 +47,11 @@ export async function selectEventOccurrence(
   const event = await selectLiveEvent(reader, id);
   if (!event) return null;
 
-  const { title, notes, colour, rule } = event;
   const occurrenceDate = findNearestOccurrence(event, date ?? today);
-  const ownSpan = moveSpanToDate(event.span, occurrenceDate);
+  const draft = await selectEventDraft(reader, event, occurrenceDate);
   // A one-off event is a pair of instants, so it is edited in the device's zone.
-  const span = ownSpan.allDay || rule ? ownSpan : { ...ownSpan, timeZone };
-  const reminders = await selectReminderDrafts(reader, id);
-  return {
-    date: occurrenceDate,
-    draft: { id, title, notes, colour, span, rule: rule && alignRuleToSpan(rule, span), reminders },
-  };
+  const span = draft.span.allDay || draft.rule ? draft.span : { ...draft.span, timeZone };
+  return { date: occurrenceDate, draft: { ...draft, span } };
 }
 
 export async function selectEventItems(
@@ -67,7 +78,7 @@ export async function selectEventItems(
       id,
       title,
       colour,
-      isRepeating: schedule.rule !== null,
+      rule: schedule.rule,
     })),
   );
 }

@@ -46,7 +46,7 @@ export async function selectGoalDetail(reader: Reader, id: string) {
 
   const linkedTasks = await reader
     .select({
-      ...pickColumns(tasks, ["id", "title", "completedAt"]),
+      ...pickColumns(tasks, ["id", "title", "dueAt", "dueDate", "completedAt"]),
       openSubtaskCount: OPEN_SUBTASK_COUNT,
     })
     .from(tasks)

@@ -23,6 +23,7 @@ export const events = sqliteTable(
     span: text({ mode: "json" }).$type<EventSpan>().notNull(),
     rule: text({ mode: "json" }).$type<RepeatRule>(),
     seriesId: text().references((): AnySQLiteColumn => events.id, { onDelete: "set null" }),
+    groupId: text(),
     // Bounds on the dates that any occurrence touches in any time zone, for range queries.
     firstDate: text().notNull(),
     lastDate: text().notNull(),
@@ -41,6 +42,7 @@ export const events = sqliteTable(
       .on(table.lastDate, table.firstDate)
       .where(sql`${table.deletedAt} is null`),
     createSparseIndex("events_by_series", table.seriesId),
+    createSparseIndex("events_by_group", table.groupId),
     createSparseIndex("events_by_deletion", table.deletedAt),
   ],
 );

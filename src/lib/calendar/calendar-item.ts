@@ -2,8 +2,9 @@ import { sortBy } from "es-toolkit";
 
 import { type CalendarDate, type DateRange, listDates } from "../date/calendar-date";
 import type { EventSpan } from "../events/event";
-import { getSpanDates } from "../events/span";
+import { getSpanDates, getSpanStart } from "../events/span";
 import { getItemPath } from "../items/item";
+import type { RepeatRule } from "../repeat/rule";
 
 type ItemBase = {
   key: string;
@@ -21,7 +22,7 @@ export type CalendarTask = ItemBase & {
 
 export type CalendarItem =
   | CalendarTask
-  | (ItemBase & { type: "event"; date: CalendarDate; colour: string; isRepeating: boolean })
+  | (ItemBase & { type: "event"; date: CalendarDate; colour: string; rule: RepeatRule | null })
   | (ItemBase & { type: "goal" });
 
 /** The items that matter most come first, as they are the last to be hidden on a crowded day. */
@@ -55,7 +56,8 @@ export function isMovable(item: CalendarItem): boolean {
 }
 
 export function getCalendarItemPath(item: CalendarItem) {
-  return item.type === "event"
-    ? (`/event/${item.id}?date=${item.date}` as const)
-    : getItemPath(item);
+  if (item.type === "event") return `/event/${item.id}?date=${item.date}` as const;
+  if (item.type === "task" && item.status === "projected")
+    return `/task/${item.id}?date=${getSpanStart(item.span).date}` as const;
+  return getItemPath(item);
 }

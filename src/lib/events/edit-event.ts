@@ -1,9 +1,11 @@
 import {
   addCalendarDays,
   type CalendarDate,
+  countDaysBetween,
   getWeekday,
   getWeekStart,
   HOUR_MS,
+  listDates,
 } from "../date/calendar-date";
 import { type Instant, toInstant, toWallClock, type WallClock } from "../date/time-zone";
 import { shiftRule } from "../repeat/build-rule";
@@ -70,18 +72,24 @@ function moveRuleDay(rule: RepeatRule, fromDate: CalendarDate, toDate: CalendarD
   };
 }
 
-/** Whether `toDate` is on another of the rule's weekdays, so that the series cannot follow the move. */
-export function isOtherRuleWeekday(
+/**
+ * False if no rule can describe the series after the move: `toDate` is on another of its weekdays,
+ * or it skips weeks and its days would no longer fit in one.
+ */
+export function canSeriesFollowMove(
   rule: RepeatRule | null,
   fromDate: CalendarDate,
   toDate: CalendarDate,
 ): boolean {
   const toWeekday = getWeekday(toDate);
-  return (
-    rule?.freq === "weekly" &&
-    toWeekday !== getWeekday(fromDate) &&
-    rule.weekdays.includes(toWeekday)
-  );
+  if (rule?.freq !== "weekly" || toWeekday === getWeekday(fromDate)) return true;
+  if (rule.weekdays.includes(toWeekday)) return false;
+  if (rule.intervalWeeks === 1) return true;
+
+  const firstDate = getWeekStart(fromDate, rule.weekStart);
+  return listDates({ firstDate, lastDate: addCalendarDays(firstDate, 6) })
+    .filter((date) => date !== fromDate && rule.weekdays.includes(getWeekday(date)))
+    .every((date) => Math.abs(countDaysBetween(date, toDate)) < 7);
 }
 
 /** The rule follows the span: moving a Monday class to Tuesday makes it repeat on Tuesdays. */

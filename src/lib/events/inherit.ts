@@ -44,6 +44,22 @@ export function haveSameRelativeReminders(
   return isEqual(listKeys(first), listKeys(second));
 }
 
+export function copyReminders(reminders: ReminderDraft[], createId: () => string): ReminderDraft[] {
+  return reminders.map((reminder) => ({ ...reminder, id: createId() }));
+}
+
+/** Returns `reminders` with copies of the relative ones of `source` in place of its own. */
+export function replaceRelativeReminders(
+  reminders: ReminderDraft[],
+  source: ReminderDraft[],
+  createId: () => string,
+): ReminderDraft[] {
+  return [
+    ...reminders.filter((reminder) => !isRelativeReminder(reminder)),
+    ...copyReminders(source.filter(isRelativeReminder), createId),
+  ];
+}
+
 /** A repeating reminder keeps only its firings before `date`. */
 export function endReminderBefore(reminder: ReminderDraft, date: CalendarDate): ReminderDraft {
   const { rule } = reminder;

@@ -9,9 +9,9 @@ import {
   getLaterDate,
   getMonthRange,
   getWeekday,
-  listDates,
   splitDate,
 } from "../date/calendar-date";
+import { removeRuleEnd } from "../repeat/build-rule";
 import {
   findLastOccurrence,
   findOccurrenceOnOrAfter,
@@ -20,7 +20,11 @@ import {
 import type { RepeatRule, RuleOf } from "../repeat/rule";
 
 /** Maps each occurrence to its new date, given that the one on `fromDate` has moved to `toDate`. */
-function createOccurrenceShift(newRule: RepeatRule, fromDate: CalendarDate, toDate: CalendarDate) {
+export function createOccurrenceShift(
+  newRule: RepeatRule,
+  fromDate: CalendarDate,
+  toDate: CalendarDate,
+) {
   const countMonths = (date: CalendarDate) => splitDate(date).year * 12 + splitDate(date).month;
   const hasFixedPeriod = ["daily", "interval", "weekly"].includes(newRule.freq);
 
@@ -35,9 +39,11 @@ function createOccurrenceShift(newRule: RepeatRule, fromDate: CalendarDate, toDa
   };
 }
 
+type OccurrenceMove = { fromDate: CalendarDate; toDate: CalendarDate; hasLaterSegment: boolean };
+
 type SeriesMove = {
   startDate: CalendarDate;
-  /** Dates that the new start brings into the series, although no occurrence moved there. */
+  /** Dates that the new start or end brings into the series, although no occurrence moved there. */
   surplusDates: CalendarDate[];
   shiftDate(date: CalendarDate): CalendarDate;
   shiftUntilDate(untilDate: CalendarDate): CalendarDate;
@@ -46,8 +52,8 @@ type SeriesMove = {
 /** Moves the occurrences on the weekday of `fromDate`, and leaves the rule's other days alone. */
 function resolveWeekdayMove(
   rule: RuleOf<"weekly">,
-  fromDate: CalendarDate,
-  toDate: CalendarDate,
+  newRule: RepeatRule,
+  { fromDate, toDate, hasLaterSegment }: OccurrenceMove,
 ): SeriesMove {
   const shiftUntilDate = (untilDate: CalendarDate) => getLaterDate(untilDate, toDate);
   if (rule.weekdays.includes(getWeekday(toDate))) {
@@ -62,32 +68,62 @@ function resolveWeekdayMove(
   // The moved weekday can overtake the others, in either direction.
   const firstWeek = { firstDate: rule.startDate, lastDate: addCalendarDays(rule.startDate, 6) };
   const startDate = listOccurrences(rule, firstWeek).map(shiftDate).reduce(getEarlierDate, toDate);
-  const surplusDates = listDates({
-    firstDate: startDate,
-    lastDate: addCalendarDays(rule.startDate, -1),
-  }).filter((date) => rule.weekdays.includes(getWeekday(date)) && !isMoved(date));
-  return { startDate, surplusDates, shiftDate, shiftUntilDate };
+
+  const unshiftDate = (date: CalendarDate) =>
+    getWeekday(date) === getWeekday(toDate) ? addCalendarDays(date, -dayCount) : date;
+  const listDatesAround = (date: CalendarDate) =>
+    listOccurrences(
+      { ...removeRuleEnd(newRule), startDate },
+      {
+        firstDate: addCalendarDays(date, -Math.abs(dayCount)),
+        lastDate: addCalendarDays(date, Math.max(0, dayCount)),
+      },
+    );
+  const surplusDates = listDatesAround(rule.startDate).filter(
+    (date) => unshiftDate(date) < rule.startDate,
+  );
+  const boundaryDate = hasLaterSegment && rule.untilDate;
+  if (!boundaryDate) return { startDate, surplusDates, shiftDate, shiftUntilDate };
+
+  // Occurrences can move across the boundary, and each must stay in exactly one segment.
+  const laterDates = listDatesAround(boundaryDate).filter(
+    (date) => unshiftDate(date) > boundaryDate,
+  );
+  return {
+    startDate,
+    surplusDates: [...surplusDates, ...laterDates],
+    shiftDate,
+    shiftUntilDate: (untilDate) => addCalendarDays(untilDate, Math.max(0, dayCount)),
+  };
 }
 
 /** How a series changes when its occurrence on `fromDate` moves to `toDate`. */
 export function resolveSeriesMove(
   rule: RepeatRule,
   newRule: RepeatRule,
-  fromDate: CalendarDate,
-  toDate: CalendarDate,
+  move: OccurrenceMove,
 ): SeriesMove {
+  const { fromDate, toDate } = move;
   if (
     rule.freq === "weekly" &&
     rule.weekdays.length > 1 &&
     getWeekday(fromDate) !== getWeekday(toDate)
   )
-    return resolveWeekdayMove(rule, fromDate, toDate);
+    return resolveWeekdayMove(rule, newRule, move);
 
   const shiftDate = createOccurrenceShift(newRule, fromDate, toDate);
-  const shiftUntilDate = (untilDate: CalendarDate) =>
-    getLaterDate(
+
+  /** The end stays between the last occurrence and the one that would follow it. */
+  function shiftUntilDate(untilDate: CalendarDate): CalendarDate {
+    const shiftedDate = getLaterDate(
       addCalendarDays(untilDate, countDaysBetween(fromDate, toDate)),
       shiftDate(findLastOccurrence(rule) ?? fromDate),
     );
+    const nextDate = findOccurrenceOnOrAfter(removeRuleEnd(rule), addCalendarDays(untilDate, 1));
+    return nextDate
+      ? getEarlierDate(shiftedDate, addCalendarDays(shiftDate(nextDate), -1))
+      : shiftedDate;
+  }
+
   return { startDate: shiftDate(rule.startDate), surplusDates: [], shiftDate, shiftUntilDate };
 }

@@ -42,7 +42,7 @@ export function splitSeries(
   const copy = { ...event, id: newId, span: moveSpanToDate(event.span, date) };
   if (scope === "this") {
     return {
-      selected: { ...copy, rule: null, excludedDates: [], seriesId: event.id },
+      selected: { ...copy, rule: null, excludedDates: [], seriesId: event.id, groupId: null },
       remainder: { ...event, excludedDates: [...excludedDates, date] },
     };
   }
@@ -53,14 +53,17 @@ export function splitSeries(
     excludedDates,
     (excludedDate) => excludedDate < date,
   );
+  const groupId = event.groupId ?? event.id;
   return {
     selected: {
       ...copy,
+      groupId,
       rule: { ...rule, count: rule.count && rule.count - earlierCount },
       excludedDates: laterDates,
     },
     remainder: {
       ...event,
+      groupId,
       rule: { ...rule, count: null, untilDate: addCalendarDays(date, -1) },
       excludedDates: earlierDates,
     },
@@ -73,21 +76,21 @@ type OccurrenceEdit = {
   date: CalendarDate;
   /** The rule before the series was split. */
   originalRule: CalendarEvent["rule"];
+  hasLaterSegment: boolean;
 };
 
 /** Applies an edit of one occurrence to every occurrence of `event`. */
 export function applyOccurrenceEdit(
   event: CalendarEvent,
-  { fields, date, originalRule }: OccurrenceEdit,
+  { fields, date, originalRule, hasLaterSegment }: OccurrenceEdit,
 ): CalendarEvent {
-  if (!event.rule || !fields.rule) return { ...event, ...fields, excludedDates: [] };
+  if (!event.rule || !fields.rule) return { ...event, ...fields, excludedDates: [], groupId: null };
 
   const editedDate = getSpanStart(fields.span).date;
   const { shiftDate, shiftUntilDate, startDate, surplusDates } = resolveSeriesMove(
     alignRuleToSpan(event.rule, event.span),
     fields.rule,
-    date,
-    editedDate,
+    { fromDate: date, toDate: editedDate, hasLaterSegment },
   );
   const isSpanEdited = !isEqual(fields.span, moveSpanToDate(event.span, date));
   const { count, untilDate } = fields.rule;

@@ -1,5 +1,7 @@
 import * as z from "zod";
 
+import type { NewTask } from "../quick-add/new-task";
+import type { TaskDue } from "../tasks/task";
 import { calendarDateSchema, idSchema, instantSchema, titleSchema } from "../validation/fields";
 
 const goalFieldsSchema = z.object({
@@ -13,17 +15,16 @@ export const goalSchema = goalFieldsSchema.extend({
   deletedAt: instantSchema.nullable().default(null),
 });
 
-export const goalDraftSchema = goalFieldsSchema.extend({
-  /** Saving creates the tasks whose ids do not exist yet. */
-  tasks: z.array(z.object({ id: idSchema, title: titleSchema })),
-});
+export const goalDraftSchema = goalFieldsSchema.extend({ taskIds: z.array(idSchema) });
 
 export type GoalDraft = z.output<typeof goalDraftSchema>;
-export type LinkedTask = {
+export type LinkedTask = TaskDue & {
   id: string;
   title: string;
   completedAt: number | null;
   openSubtaskCount?: number;
+  /** Set on a task that saving the goal will create. */
+  newTask?: NewTask;
 };
 export type GoalDetail = z.output<typeof goalFieldsSchema> & { tasks: LinkedTask[] };
 export type GoalSummary = z.output<typeof goalFieldsSchema> & {

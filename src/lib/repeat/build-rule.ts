@@ -1,3 +1,5 @@
+import { isEqual, omit } from "es-toolkit";
+
 import { type CalendarDate, getWeekday, splitDate } from "../date/calendar-date";
 import type { WallClock } from "../date/time-zone";
 
@@ -37,6 +39,17 @@ export function buildRule(freq: Frequency, series: Series, weekStart = 1): Repea
 /** The rule without what it records about a moved occurrence of a task. */
 export function omitOccurrenceMove({ resumeTime, movedFiring, ...rule }: RepeatRule): RepeatRule {
   return rule;
+}
+
+export function removeRuleEnd(rule: RepeatRule): RepeatRule {
+  return { ...rule, untilDate: null, count: null };
+}
+
+/** Whether two rules select the same days, whatever their start, time and end. */
+export function haveSamePattern(first: RepeatRule | null, second: RepeatRule | null): boolean {
+  const getPattern = (rule: RepeatRule | null) =>
+    rule && omit(rule, ["startDate", "time", "untilDate", "count"]);
+  return isEqual(getPattern(first), getPattern(second));
 }
 
 /** The number of days, weeks, months or years between the rule's periods. */

@@ -1,4 +1,5 @@
 import { compact } from "es-toolkit";
+import { useWindowDimensions } from "react-native";
 
 import { Icon, type IconName } from "@/components/basics/Icon";
 import { ThemedText } from "@/components/basics/ThemedText";
@@ -11,6 +12,8 @@ const TASK_ICONS = {
   completed: "checkmark-circle",
   projected: "repeat",
 } as const;
+/** In a narrower window, an icon would leave no room for a title in a column of the week. */
+const MIN_WIDTH_FOR_COMPACT_ICON = 375;
 /** Two hex digits of opacity. */
 const EVENT_FILL_ALPHA = { light: "2E", dark: "66" };
 
@@ -49,8 +52,9 @@ type ItemTitleProps = { item: CalendarItem; lineCount: number; isCompact: boolea
 export function ItemTitle({ item, lineCount, isCompact }: ItemTitleProps) {
   const styles = useStyles();
   const status = item.type === "task" ? item.status : "open";
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_COMPACT_ICON;
   const hasIcon = isCompact
-    ? item.type !== "event"
+    ? item.type === "goal" || (item.type === "task" && hasRoomForIcon)
     : item.type === "goal" || status === "projected";
   // Wrapping in a narrow column would break inside words, so each line is clipped instead.
   const lines = isCompact ? splitIntoLines(item.title, lineCount) : [item.title];

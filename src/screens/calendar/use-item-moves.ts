@@ -6,7 +6,11 @@ import { useCommand } from "@/hooks/use-command";
 import { useTimeContext } from "@/hooks/use-time-context";
 import { useToast } from "@/hooks/use-toast";
 import type { GridDrop } from "@/lib/calendar/grid-drag";
+import type { CalendarDate } from "@/lib/date/calendar-date";
+import { canSeriesFollowMove } from "@/lib/events/edit-event";
 import type { EventSpan } from "@/lib/events/event";
+import { getSpanStart } from "@/lib/events/span";
+import type { RepeatRule } from "@/lib/repeat/rule";
 import { formatDue } from "@/lib/tasks/due";
 import type { TaskDue } from "@/lib/tasks/task";
 import { calendarCommands } from "@/store/calendar-api";
@@ -41,12 +45,19 @@ export function useItemMoves() {
     if (result.ok) offerUndo(due, () => undoTaskMove(result.value));
   }
 
+  function chooseScope(rule: RepeatRule | null, fromDate: CalendarDate, toDate: CalendarDate) {
+    if (!rule) return "all";
+    return canSeriesFollowMove(rule, fromDate, toDate)
+      ? askForScope(t`Move which events?`)
+      : "this";
+  }
+
   async function handleDrop({ item, span }: GridDrop) {
     const start = getStartAsDue(span);
     if (!item) return router.navigate(`/event/new?startAt=${start.dueAt}`);
     if (item.type !== "event") return moveTask(item.id, start);
 
-    const scope = item.isRepeating ? await askForScope(t`Move which events?`) : "all";
+    const scope = await chooseScope(item.rule, item.date, getSpanStart(span).date);
     const result = scope && (await moveEvent({ id: item.id, date: item.date, scope, span }));
     if (result?.ok) offerUndo(start, () => undoEventChange(result.value));
   }

@@ -22,7 +22,7 @@ import { useAppDispatch } from "@/hooks/use-store";
 import { useTimeContext } from "@/hooks/use-time-context";
 import { useToast } from "@/hooks/use-toast";
 import type { CalendarDate } from "@/lib/date/calendar-date";
-import { rescheduleDraft } from "@/lib/events/edit-event";
+import { canSeriesFollowMove, rescheduleDraft } from "@/lib/events/edit-event";
 import type { EventDraft } from "@/lib/events/event";
 import { getSpanStart } from "@/lib/events/span";
 import { describeRule } from "@/lib/repeat/describe-rule";
@@ -54,13 +54,19 @@ export function EventForm({ saved, date, isNew }: EventFormProps) {
     updateDraft({ rule });
   }
 
+  function chooseSaveScope(startDate: CalendarDate) {
+    if (!saved.rule) return "all";
+    const allowsSingle = isEqual(draft.rule, rescheduleDraft(saved, draft.span).rule);
+    if (allowsSingle && !canSeriesFollowMove(saved.rule, date, startDate)) return "this";
+    return askForScope(t`Change which events?`, { allowsSingle });
+  }
+
   async function handleSave() {
     if (!isNew && !isDirty) return leaveScreen();
-    const allowsSingle = isEqual(draft.rule, rescheduleDraft(saved, draft.span).rule);
-    const scope = saved.rule ? await askForScope(t`Change which events?`, { allowsSingle }) : "all";
+    const startDate = getSpanStart(draft.span).date;
+    const scope = await chooseSaveScope(startDate);
     const result = scope && (await saveEvent({ draft, date, scope }));
     if (!result?.ok) return;
-    const startDate = getSpanStart(draft.span).date;
     if (isNew && startDate !== date) dispatch(calendarViewChanged({ date: startDate }));
     if (saved.rule && !draft.rule) {
       const action = { label: t`Undo`, onPress: () => undoEventChange(result.value) };

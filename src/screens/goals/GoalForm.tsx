@@ -1,10 +1,9 @@
 import { t } from "@lingui/core/macro";
-import { Fragment } from "react";
 
 import { DateSheet } from "@/components/calendar/DateSheet";
+import { EntryChips } from "@/components/entry-bar/EntryChips";
 import { AddField } from "@/components/forms/AddField";
 import { DeleteButton } from "@/components/forms/DeleteButton";
-import { FieldError } from "@/components/forms/FieldError";
 import { TitleField } from "@/components/forms/TitleField";
 import { useDiscardGuard } from "@/components/forms/use-discard-guard";
 import { ItemFallback } from "@/components/layout/ItemFallback";
@@ -31,12 +30,12 @@ function GoalForm({ saved, isNew }: { saved: GoalDetail; isNew?: boolean }) {
   const timeContext = useTimeContext();
   const openOverlay = useOverlay();
   const deleteItem = useDeleteItem();
-  const { draft, tasks, errors, isDirty, updateDraft, setTasks, addTypedTask, saveDraft } =
-    useGoalForm(saved);
-  const leaveScreen = useDiscardGuard(isDirty);
+  const form = useGoalForm(saved);
+  const { draft, tasks, errors, newTaskField, updateDraft, setTasks } = form;
+  const leaveScreen = useDiscardGuard(form.isDirty);
 
   async function handleSave() {
-    if (await saveDraft()) leaveScreen();
+    if (await form.saveDraft()) leaveScreen();
   }
 
   async function handleDelete() {
@@ -78,21 +77,23 @@ function GoalForm({ saved, isNew }: { saved: GoalDetail; isNew?: boolean }) {
           targetDate={draft.targetDate}
           taskCount={tasks.length}
         />
-        {tasks.map((task, index) => (
-          <Fragment key={task.id}>
-            <LinkedTaskRow
-              isSaved={saved.tasks.includes(task)}
-              onUnlink={() => setTasks(tasks.filter((other) => other !== task))}
-              task={task}
-            />
-            <FieldError message={errors[`tasks.${index}.title`]} />
-          </Fragment>
+        {tasks.map((task) => (
+          <LinkedTaskRow
+            isSaved={saved.tasks.includes(task)}
+            key={task.id}
+            onUnlink={() => setTasks(tasks.filter((other) => other !== task))}
+            task={task}
+          />
         ))}
+        {newTaskField.chips.length > 0 && (
+          <EntryChips chips={newTaskField.chips} onDismiss={newTaskField.dismissChip} />
+        )}
         <AddField
+          error={newTaskField.error}
           label={t`Add a new task`}
-          onChangeText={(newTitle) => updateDraft({ newTitle })}
-          onSubmit={addTypedTask}
-          value={draft.newTitle}
+          onChangeText={newTaskField.changeText}
+          onSubmit={form.addTypedTask}
+          value={newTaskField.text}
         />
         {!isNew && <DeleteButton label={t`Delete goal`} onPress={handleDelete} />}
       </ScrollBody>

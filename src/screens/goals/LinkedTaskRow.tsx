@@ -9,7 +9,9 @@ import { Touchable } from "@/components/basics/Touchable";
 import { getRowStyle } from "@/components/layout/row-style";
 import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
 import { defineStyles } from "@/hooks/use-styles";
+import { useTimeContext } from "@/hooks/use-time-context";
 import type { LinkedTask } from "@/lib/goals/goal";
+import { formatDue, isPastDue } from "@/lib/tasks/due";
 import { size, space } from "@/theme/tokens";
 
 /** A task can be ticked and opened once its link is saved. */
@@ -23,7 +25,19 @@ export function LinkedTaskRow({
   onUnlink(): void;
 }) {
   const styles = useStyles();
+  const timeContext = useTimeContext();
   const { id, title, completedAt, openSubtaskCount = 0 } = task;
+  const due = completedAt === null && formatDue(task, timeContext);
+  const summary = (
+    <>
+      <ThemedText>{title}</ThemedText>
+      {due && (
+        <ThemedText tone={isPastDue(task, timeContext) ? "danger" : "quietText"} variant="detail">
+          {due}
+        </ThemedText>
+      )}
+    </>
+  );
   return (
     <View style={styles.row}>
       {isSaved ? (
@@ -35,7 +49,7 @@ export function LinkedTaskRow({
             title={title}
           />
           <Touchable onPress={() => router.navigate(`/task/${id}`)} style={styles.title}>
-            <ThemedText>{title}</ThemedText>
+            {summary}
           </Touchable>
         </>
       ) : (
@@ -43,7 +57,7 @@ export function LinkedTaskRow({
           <View style={styles.icon}>
             <Icon name="link-outline" size={24} />
           </View>
-          <ThemedText style={styles.title}>{title}</ThemedText>
+          <View style={styles.title}>{summary}</View>
         </>
       )}
       <IconButton icon="close" label={t`Unlink ${title}`} onPress={onUnlink} />

@@ -1,9 +1,12 @@
 import { differenceBy, unionBy } from "es-toolkit";
 
+import { useEntryText } from "@/components/entry-bar/use-entry-text";
 import { useCommand } from "@/hooks/use-command";
 import { useDraft } from "@/hooks/use-draft";
 import { usePorts } from "@/hooks/use-services";
 import type { GoalDetail, LinkedTask } from "@/lib/goals/goal";
+import type { Entry } from "@/lib/quick-add/entry";
+import { buildNewTask } from "@/lib/quick-add/new-task";
 import { goalCommands } from "@/store/goals-api";
 
 const getId = (task: LinkedTask) => task.id;
@@ -15,8 +18,8 @@ export function useGoalForm({ tasks: savedTasks, ...savedFields }: GoalDetail) {
     ...savedFields,
     linked: [] as LinkedTask[],
     unlinked: [] as LinkedTask[],
-    newTitle: "",
   });
+  const newTaskField = useEntryText();
   const saveGoal = useCommand(goalCommands.saveGoal, setErrors);
   const tasks = differenceBy(unionBy(savedTasks, draft.linked, getId), draft.unlinked, getId);
 
@@ -27,17 +30,35 @@ export function useGoalForm({ tasks: savedTasks, ...savedFields }: GoalDetail) {
     });
   }
 
-  /** Links a new task with the typed title, and returns all the linked tasks. */
-  function addTypedTask(): LinkedTask[] {
-    const title = draft.newTitle.trim();
-    if (title === "") return tasks;
-    const nextTasks = [...tasks, { id: createId(), title, completedAt: null }];
+  /** Returns all the linked tasks. */
+  function linkNewTask(entry: Entry): LinkedTask[] {
+    const newTask = buildNewTask(entry, { defaults: {}, createId });
+    const nextTasks = [...tasks, { ...newTask.draft, completedAt: null, newTask }];
     setTasks(nextTasks);
-    updateDraft({ newTitle: "" });
     return nextTasks;
   }
 
-  const saveDraft = async () => (await saveGoal({ ...draft, tasks: addTypedTask() })).ok;
+  /** Resolves to all the linked tasks, or to null if the typed text is invalid. */
+  async function addTypedTask(): Promise<LinkedTask[] | null> {
+    return newTaskField.hasText ? newTaskField.submitText(linkNewTask) : tasks;
+  }
 
-  return { draft, tasks, errors, isDirty, updateDraft, setTasks, addTypedTask, saveDraft };
+  async function saveDraft(): Promise<boolean> {
+    const linkedTasks = await addTypedTask();
+    if (!linkedTasks) return false;
+    const newTasks = linkedTasks.flatMap(({ newTask }) => newTask ?? []);
+    return (await saveGoal({ ...draft, taskIds: linkedTasks.map(getId), newTasks })).ok;
+  }
+
+  return {
+    draft,
+    tasks,
+    errors,
+    isDirty: isDirty || newTaskField.hasText,
+    newTaskField,
+    updateDraft,
+    setTasks,
+    addTypedTask,
+    saveDraft,
+  };
 }

@@ -8,10 +8,12 @@ import { IconButton } from "@/components/basics/IconButton";
 import { Screen } from "@/components/layout/Screen";
 import { TopBar } from "@/components/layout/TopBar";
 import { useOverlay } from "@/hooks/use-overlay";
+import type { CalendarDate } from "@/lib/date/calendar-date";
 import { findRepeatRule } from "@/lib/reminders/reminder";
 import type { TaskDraft } from "@/lib/tasks/task";
 import { space } from "@/theme/tokens";
 
+import { ProjectedRepeatNotice } from "./ProjectedRepeatNotice";
 import { ShareSheet } from "./ShareSheet";
 import { SubtaskList } from "./SubtaskList";
 import { TaskFields } from "./TaskFields";
@@ -23,11 +25,19 @@ type TaskFormProps = {
   status: "new" | "open" | "completed";
   /** The task follows a completed or skipped occurrence. */
   continuesSeries?: boolean;
+  /** The coming repeat that was tapped in the calendar to open this task. */
+  projectedDate?: CalendarDate | null;
   /** Opens at the prompt about unticked subtasks, for Done on a notification or widget. */
   startsCompletion?: boolean;
 };
 
-export function TaskForm({ saved, status, continuesSeries, startsCompletion }: TaskFormProps) {
+export function TaskForm({
+  saved,
+  status,
+  continuesSeries,
+  projectedDate,
+  startsCompletion,
+}: TaskFormProps) {
   const isNew = status === "new";
   const form = useTaskForm(saved);
   const actions = useTaskFormActions(form, isNew);
@@ -89,6 +99,7 @@ export function TaskForm({ saved, status, continuesSeries, startsCompletion }: T
           />
         )}
       </TopBar>
+      {projectedDate && <ProjectedRepeatNotice date={projectedDate} />}
       <SubtaskList
         footer={footer}
         form={form}

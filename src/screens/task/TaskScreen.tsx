@@ -13,9 +13,13 @@ export function NewTaskScreen({ dueDate }: { dueDate: CalendarDate | null }) {
   return <TaskForm saved={createTaskDraft(id, { dueDate })} status="new" />;
 }
 
-type TaskScreenProps = { id: string; startsCompletion: boolean };
+type TaskScreenProps = {
+  id: string;
+  projectedDate: CalendarDate | null;
+  startsCompletion: boolean;
+};
 
-export function TaskScreen({ id, startsCompletion }: TaskScreenProps) {
+export function TaskScreen({ id, projectedDate, startsCompletion }: TaskScreenProps) {
   const query = useGetTaskQuery(id);
   const detail = query.currentData;
   if (!detail) return <ItemFallback query={query} title={t`Task`} />;
@@ -23,6 +27,7 @@ export function TaskScreen({ id, startsCompletion }: TaskScreenProps) {
     <TaskForm
       continuesSeries={detail.continuesSeries}
       key={id}
+      projectedDate={projectedDate}
       saved={detail.draft}
       startsCompletion={startsCompletion}
       status={detail.completedAt === null ? "open" : "completed"}

@@ -35,6 +35,7 @@ function buildEventRecords(item: ImportedEvent, context: RecordContext): ItemRec
     title,
     notes: notes.text,
     colour: SWATCHES.blue,
+    groupId: null,
     deletedAt: null,
   };
   return {

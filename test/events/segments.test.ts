@@ -1,0 +1,156 @@
+import fc from "fast-check";
+
+import { undoEventChange } from "@/commands/events/event-undo";
+import { purgeItem, restoreItem } from "@/commands/trash";
+import { selectDeletedItemPage } from "@/db/queries/deleted-items";
+import { addCalendarDays } from "@/lib/date/calendar-date";
+import { buildRule } from "@/lib/repeat/build-rule";
+
+import { readState } from "../support/backup";
+import { createTestCalendar, TUESDAYS } from "../support/events";
+import { listPendingTimes } from "../support/notifications";
+import { createReminder } from "../support/reminders";
+
+let calendar;
+
+const listTitles = async () => (await calendar.listItems()).map(({ title }) => title);
+const listDeletedItems = async () =>
+  (await calendar.services.database.read((reader) => selectDeletedItemPage(reader, 0))).items;
+
+describe("a series that was renamed from its third occurrence on", () => {
+  beforeEach(async () => {
+    calendar = createTestCalendar();
+    await calendar.addSeries();
+    await calendar.editOccurrence("2027-03-30", "following", { title: "Maths" });
+  });
+
+  test.each([
+    ["2027-03-16", "all", ["Art", "Art", "Art", "Art"]],
+    ["2027-04-06", "all", ["Art", "Art", "Art", "Art"]],
+    ["2027-03-23", "following", ["Stats", "Art", "Art", "Art"]],
+    ["2027-03-30", "following", ["Stats", "Stats", "Art", "Art"]],
+    ["2027-03-23", "this", ["Stats", "Art", "Maths", "Maths"]],
+  ])("is renamed on %s with scope %s", async (date, scope, expected) => {
+    await calendar.editOccurrence(date, scope, { title: "Art" });
+
+    expect(await listTitles()).toEqual(expected);
+  });
+
+  test.each([
+    ["2027-03-16", "all", []],
+    ["2027-04-06", "all", []],
+    ["2027-03-23", "following", ["Stats"]],
+    ["2027-03-30", "following", ["Stats", "Stats"]],
+  ])("is deleted on %s with scope %s", async (date, scope, expected) => {
+    await calendar.deleteOccurrence(date, scope);
+
+    expect(await listTitles()).toEqual(expected);
+  });
+
+  test("keeps both titles when all of it moves", async () => {
+    await calendar.moveOccurrence("2027-04-06", "all", "2027-04-07T14:00");
+
+    expect(await listTitles()).toEqual(["Stats", "Stats", "Maths", "Maths"]);
+  });
+
+  test("takes a new reminder for every occurrence", async () => {
+    const reminders = [createReminder({ offsetMinutes: 10 })];
+    await calendar.editOccurrence("2027-04-06", "all", { reminders });
+
+    expect(await listPendingTimes(calendar.services)).toHaveLength(4);
+  });
+
+  test("takes a new weekday from its start", async () => {
+    const rule = { ...TUESDAYS, weekdays: [2, 4], untilDate: "2027-04-08" };
+    await calendar.editOccurrence("2027-03-30", "all", { rule });
+
+    expect(await calendar.listStarts()).toHaveLength(8);
+  });
+
+  test("keeps one occurrence when it stops repeating", async () => {
+    await calendar.editOccurrence("2027-03-23", "all", { rule: null });
+
+    expect(await calendar.listStarts()).toEqual(["03-23 09:00"]);
+  });
+
+  test("is unchanged after undoing an edit of all of it", async () => {
+    const expectedState = await readState(calendar.services);
+    const undo = await calendar.editOccurrence("2027-04-06", "all", {
+      title: "Art",
+      reminders: [createReminder({ offsetMinutes: 10 })],
+    });
+    await undoEventChange(calendar.services, undo);
+
+    expect(await readState(calendar.services)).toEqual(expectedState);
+  });
+
+  describe("and then deleted with a moved occurrence", () => {
+    beforeEach(async () => {
+      await calendar.moveOccurrence("2027-04-06", "this", "2027-04-07T09:00");
+      await calendar.deleteOccurrence("2027-03-23", "all");
+    });
+
+    test("is one item in Recently deleted", async () => {
+      expect(await listDeletedItems()).toMatchObject([{ title: "Stats", date: "2027-03-16" }]);
+    });
+
+    test("is restored whole", async () => {
+      await restoreItem(calendar.services, (await listDeletedItems())[0]);
+
+      expect(await listTitles()).toEqual(["Stats", "Stats", "Maths", "Maths"]);
+    });
+
+    test("is purged whole", async () => {
+      await purgeItem(calendar.services, (await listDeletedItems())[0]);
+
+      expect((await readState(calendar.services)).events).toEqual([]);
+    });
+  });
+});
+
+test("a segment on another weekday takes a new time and keeps its day", async () => {
+  calendar = createTestCalendar();
+  await calendar.addSeries();
+  await calendar.moveOccurrence("2027-03-30", "following", "2027-04-01T11:00");
+  await calendar.moveOccurrence("2027-03-16", "all", "2027-03-17T14:00");
+
+  expect(await calendar.listStarts()).toEqual([
+    "03-17 14:00",
+    "03-24 14:00",
+    "04-01 14:00",
+    "04-08 14:00",
+  ]);
+});
+
+test("a divided series moves like an undivided one", async () => {
+  const rules = [
+    TUESDAYS,
+    { ...TUESDAYS, weekdays: [2, 4] },
+    { ...TUESDAYS, weekdays: [2, 3, 6], intervalWeeks: 2 },
+    { ...buildRule("interval", TUESDAYS), intervalDays: 10 },
+    buildRule("monthly", TUESDAYS),
+    buildRule("monthlyWeekday", TUESDAYS),
+  ];
+
+  async function listMovedStarts({ rule, movedIndex, dayCount }, splitIndex) {
+    calendar = createTestCalendar();
+    await calendar.addSeries({ rule });
+    const dates = (await calendar.listItems()).map(({ date }) => date);
+    await calendar.editOccurrence(dates[splitIndex], "following", { title: "Maths" });
+    const toDate = addCalendarDays(dates[movedIndex], dayCount);
+    await calendar.moveOccurrence(dates[movedIndex], "all", `${toDate}T14:00`);
+    return calendar.listStarts();
+  }
+
+  const anyMove = fc.record({
+    rule: fc.constantFrom(...rules),
+    movedIndex: fc.nat(3),
+    dayCount: fc.integer({ min: -7, max: 7 }),
+  });
+  await fc.assert(
+    fc.asyncProperty(anyMove, fc.integer({ min: 1, max: 3 }), async (move, splitIndex) => {
+      expect(await listMovedStarts(move, splitIndex)).toEqual(await listMovedStarts(move, 0));
+    }),
+    { numRuns: 40 },
+  );
+});
