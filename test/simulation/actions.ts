@@ -9,23 +9,18 @@ import { deleteItem, restoreItem } from "@/commands/trash";
 import { TIME_ZONES } from "../support/arbitrary-rules";
 import { addDays } from "../support/naive-calendar";
 
-import { drawStart, drawTiming, getTaskDue, saveItem } from "./items";
+import { drawStart, drawTiming, getTaskDue, pickActiveItem, saveItem } from "./items";
+import {
+  cancelEventOccurrence,
+  moveEventOccurrence,
+  postponeTask,
+  skipTask,
+} from "./occurrence-actions";
 import { applyCompletion, applyTimeZone, applyUndo, CLEARED_STATE } from "./oracle-changes";
 import { getToday, isItemActive, MINUTE_MS } from "./oracle-firings";
 
-/** Prefers an item that is about to fire, where a mistake shows. */
-function pickActiveItem({ world, phone, random }, type) {
-  const items = world.items.filter(
-    (item) => isItemActive(item) && item.reminders.length > 0 && (!type || item.type === type),
-  );
-  const pendingIds = phone.ports.notificationState.pendingNotifications.map(
-    ({ payload }) => payload.targetId,
-  );
-  const imminentItems = random.hasChance(70)
-    ? items.filter(({ id }) => pendingIds.includes(id))
-    : [];
-  return random.pickOne(imminentItems) ?? random.pickOne(items);
-}
+const isTask = ({ type }) => type === "task";
+const isHabit = ({ type }) => type === "habit";
 
 async function saveEditedItem(simulation, item) {
   item.isEdited = true;
@@ -57,7 +52,10 @@ async function toggleReminder(simulation) {
 
 async function moveTask(simulation) {
   const { timeZone } = simulation.world;
-  const task = pickActiveItem(simulation, "task");
+  const task = pickActiveItem(
+    simulation,
+    (item) => isTask(item) && !item.reminders.some(({ rule }) => rule?.movedFiring),
+  );
   const start = drawStart(simulation, task);
   if (isEqual(getTaskDue({ start }, timeZone), getTaskDue(task, timeZone))) return;
 
@@ -87,7 +85,7 @@ function recordCompletion({ world, phone, completedTasks }, task) {
 }
 
 async function tickTask(simulation) {
-  const task = pickActiveItem(simulation, "task");
+  const task = pickActiveItem(simulation, isTask);
   await completeTask(simulation.phone.services, { id: task.id, openSubtasks: "keep" });
   recordCompletion(simulation, task);
 }
@@ -109,15 +107,15 @@ async function toggleDeletion(simulation) {
 async function toggleArchive(simulation) {
   const habit =
     simulation.world.items.find(({ isArchived }) => isArchived) ??
-    pickActiveItem(simulation, "habit");
+    pickActiveItem(simulation, isHabit);
   habit.isArchived = !habit.isArchived;
   await setHabitArchived(simulation.phone.services, { id: habit.id, archived: habit.isArchived });
 }
 
 async function checkHabit(simulation) {
-  const habit = pickActiveItem(simulation, "habit");
+  const habit = pickActiveItem(simulation, isHabit);
   const date = getToday(simulation.world);
-  habit.checkedDates.push(date);
+  habit.closedDates.push(date);
   await setHabitDay(simulation.phone.services, { habitId: habit.id, date, mark: "checked" });
 }
 
@@ -136,7 +134,7 @@ async function pressButton(simulation) {
     const reminder = item.reminders.find(({ id }) => id === reminderId);
     reminder.snooze = { fireAt: world.now + 10 * MINUTE_MS, date };
   } else if (item.type === "habit") {
-    item.checkedDates.push(date);
+    item.closedDates.push(date);
   } else {
     recordCompletion(simulation, item);
   }
@@ -161,6 +159,10 @@ export const ACTIONS = [
   changeTiming,
   toggleReminder,
   moveTask,
+  skipTask,
+  postponeTask,
+  cancelEventOccurrence,
+  moveEventOccurrence,
   tickTask,
   tickTask,
   undoLastCompletion,

@@ -17,7 +17,7 @@ import { addTask } from "../support/tasks";
 import { createTestId } from "../support/test-services";
 
 import { CLEARED_STATE } from "./oracle-changes";
-import { getToday, MINUTE_MS } from "./oracle-firings";
+import { getToday, isItemActive, MINUTE_MS } from "./oracle-firings";
 
 /** Each entry is an item's type and the kinds of its reminders. */
 const ITEM_SHAPES = [
@@ -77,7 +77,7 @@ export function getTaskDue({ start }, deviceZone) {
     : { dueAt: findInstant(start, start.timeZone ?? deviceZone), dueDate: null };
 }
 
-function getEventSpan({ date, time, timeZone }) {
+export function getEventSpan({ date, time, timeZone }) {
   if (time === null) return { allDay: true, startDate: date, endDate: date };
   const startAt = findInstant({ date, time }, timeZone);
   return { allDay: false, startAt, endAt: startAt, timeZone };
@@ -112,7 +112,7 @@ export async function addRandomItem(simulation) {
     ...drawTiming(simulation, type, kind),
   }));
   const start = drawStart(simulation, { type, reminders });
-  const item = { id, type, reminders, start, rule: null, checkedDates: [] };
+  const item = { id, type, reminders, start, rule: null, closedDates: [] };
 
   if (type === "event") {
     if (random.hasChance(70)) item.rule = { ...drawRule(simulation, type), startDate: start.date };
@@ -122,4 +122,18 @@ export async function addRandomItem(simulation) {
   }
   world.items.push(item);
   await saveItem(simulation, item);
+}
+
+/** Prefers an item that is about to fire, where a mistake shows. */
+export function pickActiveItem({ world, phone, random }, isEligible = (_item) => true) {
+  const items = world.items.filter(
+    (item) => isItemActive(item) && item.reminders.length > 0 && isEligible(item),
+  );
+  const pendingIds = phone.ports.notificationState.pendingNotifications.map(
+    ({ payload }) => payload.targetId,
+  );
+  const imminentItems = random.hasChance(70)
+    ? items.filter(({ id }) => pendingIds.includes(id))
+    : [];
+  return random.pickOne(imminentItems) ?? random.pickOne(items);
 }

@@ -1,5 +1,5 @@
 // How each user action changes the oracle's world. It must import nothing from src/.
-import { partition, pick } from "es-toolkit";
+import { omit, partition, pick } from "es-toolkit";
 
 import { addDays, findInstant, listMatchingDates } from "../support/naive-calendar";
 
@@ -17,8 +17,9 @@ const MAX_GAP_DAYS = 5 * 365;
 
 export const CLEARED_STATE = { snooze: null, silentThrough: null, firedDates: [] };
 
-function findNextDueDate(world, { date: dueDate, time }, rule) {
-  if (rule.afterCompletion) return addDays(getToday(world), rule.intervalDays);
+/** An interval after completion counts from `lastDate`. */
+function findNextDueDate(world, { date: dueDate, time }, rule, lastDate) {
+  if (rule.afterCompletion) return addDays(lastDate, rule.intervalDays);
 
   const isAhead = (date) =>
     time === null
@@ -29,6 +30,11 @@ function findNextDueDate(world, { date: dueDate, time }, rule) {
   );
 }
 
+function getNextRule(rule, nextDate) {
+  const startDate = rule.afterCompletion ? nextDate : rule.startDate;
+  return { ...omit(rule, ["movedFiring", "resumeTime"]), startDate };
+}
+
 /** Returns the next occurrence, which has no id yet, or null if there is none. */
 export function applyCompletion(world, task) {
   task.isCompleted = true;
@@ -37,14 +43,13 @@ export function applyCompletion(world, task) {
     ({ fireAt }) => fireAt !== null,
   );
   const rule = seriesReminders.find((reminder) => reminder.rule)?.rule;
-  const date = rule && findNextDueDate(world, task.start, rule);
+  const date = rule && findNextDueDate(world, task.start, rule, getToday(world));
   if (!date) return null;
 
-  const nextRule = rule.afterCompletion ? { ...rule, startDate: date } : rule;
   const reminders = seriesReminders.map((reminder) => ({
     ...reminder,
     ...CLEARED_STATE,
-    rule: reminder.rule && nextRule,
+    rule: reminder.rule && getNextRule(rule, date),
     silentThrough: rule.afterCompletion ? getToday(world) : task.start.date,
     beforeCompletion: reminder,
   }));
@@ -62,15 +67,51 @@ export function applyCompletion(world, task) {
   return copy;
 }
 
+/** Nothing fires for the skipped occurrence. Returns false if the task has no later date. */
+export function applySkip(world, task) {
+  const { rule } = task.reminders.find((reminder) => reminder.rule);
+  const lastDate = rule.afterCompletion
+    ? [getToday(world), task.start.date].sort()[1]
+    : task.start.date;
+  const date = findNextDueDate(world, task.start, rule, lastDate);
+  if (!date) return false;
+
+  for (const reminder of task.reminders.filter(({ fireAt }) => fireAt === null)) {
+    Object.assign(reminder, CLEARED_STATE, {
+      rule: reminder.rule && getNextRule(rule, date),
+      silentThrough: reminder.rule ? addDays(date, -1) : lastDate,
+    });
+  }
+  task.start = { ...task.start, date };
+  return true;
+}
+
+/** The current occurrence's firings move to `date`, and the series is silent in between. */
+export function applyPostponement(task, date) {
+  for (const reminder of task.reminders) {
+    const { rule, offsetMinutes } = reminder;
+    if (offsetMinutes !== null) Object.assign(reminder, CLEARED_STATE);
+    if (!rule) continue;
+    const movedFiring = {
+      originalDate: task.start.date,
+      time: rule.time,
+      ...rule.movedFiring,
+      date,
+    };
+    reminder.rule = { ...rule, movedFiring, resumeTime: task.start.time };
+  }
+  task.start = { ...task.start, date };
+}
+
 export function applyUndo(world, task) {
   task.isCompleted = false;
   const copy = world.items.find(({ previousTask }) => previousTask === task);
-  if (!copy || copy.isEdited || !isItemActive(copy)) return;
+  if (!copy || copy.isCompleted || (copy.isEdited && !copy.isDeleted)) return;
 
   world.items = world.items.filter((item) => item !== copy);
   const returnedReminders = copy.reminders.map((reminder) => ({
     ...reminder.beforeCompletion,
-    ...pick(reminder, ["snooze"]),
+    ...pick(reminder, ["snooze", "enabled", "offsetMinutes"]),
   }));
   task.reminders = [...task.reminders, ...returnedReminders];
 }
@@ -100,7 +141,7 @@ export function dropSilentSnoozes({ items }) {
       const isSilent =
         !isItemActive(item) ||
         !reminder.enabled ||
-        item.checkedDates.includes(reminder.snooze?.date);
+        item.closedDates.includes(reminder.snooze?.date);
       if (isSilent) reminder.snooze = null;
     }
   }

@@ -2,7 +2,7 @@
 //
 // Its `world` is `{ now, timeZone, items }`. An item's `start` is a task's due time or an event's
 // start, as `{ date, time, timeZone }`: a null `time` is all-day, and a null `timeZone` follows
-// the device.
+// the device. Its `closedDates` are a habit's checked days or an event's cancelled occurrences.
 import { memoize, sortBy, uniqBy } from "es-toolkit";
 
 import { addDays, findInstant, listMatchingDates, readWallClock } from "../support/naive-calendar";
@@ -14,12 +14,16 @@ const MARGIN_DAYS = 3;
 
 const getRuleDates = memoize((rule) => new Set(listMatchingDates(rule, HORIZON_DATE)));
 
+export function findRuleDate(rule, firstDate) {
+  return [...getRuleDates(rule)].find((date) => date >= firstDate);
+}
+
 export function getToday({ now, timeZone }) {
   return readWallClock(now, timeZone).date;
 }
 
 export function isItemActive(item) {
-  return !item.isDeleted && !item.isCompleted && !item.isArchived;
+  return !item.isDeleted && !item.series?.isDeleted && !item.isCompleted && !item.isArchived;
 }
 
 export function listActiveReminders({ items }) {
@@ -43,6 +47,9 @@ function resolveStart({ type, start }, deviceZone) {
 function findOccurrenceInstant({ item, reminder }, date, deviceZone) {
   const { rule, offsetMinutes } = reminder;
   if (rule) {
+    const { movedFiring } = rule;
+    if (date === movedFiring?.date) return findInstant(movedFiring, deviceZone);
+    if (date >= movedFiring?.originalDate && date < movedFiring.date) return null;
     const occurs =
       getRuleDates(rule).has(date) && (!rule.afterCompletion || date === rule.startDate);
     return occurs ? findInstant({ date, time: rule.time }, deviceZone) : null;
@@ -59,7 +66,7 @@ function findOccurrenceInstant({ item, reminder }, date, deviceZone) {
 /** When a repeating or relative reminder fires for `date`, or null if it does not. */
 export function findFiringInstant(activeReminder, date, deviceZone) {
   const { item, reminder } = activeReminder;
-  if (item.checkedDates.includes(date) || reminder.firedDates.includes(date)) return null;
+  if (item.closedDates.includes(date) || reminder.firedDates.includes(date)) return null;
 
   const instant = findOccurrenceInstant(activeReminder, date, deviceZone);
   if (instant === null || reminder.silentThrough === null) return instant;
