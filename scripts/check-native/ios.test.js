@@ -37,12 +37,10 @@ describe("the iOS project", () => {
     assert.equal(info.CFBundleURLTypes[0].CFBundleURLSchemes[0], "dolistdiary");
   });
 
-  test("has a usage description for each protected API that it links", () => {
+  test("has usage descriptions for Face ID and photos only", () => {
     const descriptions = Object.entries(info).filter(([key]) => key.endsWith("UsageDescription"));
 
     assert.deepEqual(Object.fromEntries(descriptions), {
-      NSCameraUsageDescription:
-        "Do List Diary would use the camera only to take a photo for a note or diary entry.",
       NSFaceIDUsageDescription: "Do List Diary uses Face ID to unlock your diary.",
       NSPhotoLibraryUsageDescription:
         "Do List Diary adds the photos you choose to your notes and diary entries.",
