@@ -3,6 +3,8 @@ const iosPreset = require("jest-expo/ios/jest-preset");
 
 const moduleNameMapper = {
   "^@/(.*)$": "<rootDir>/src/$1",
+  // Metro takes this package's source. Its CommonJS build uses the outdated JSX transform.
+  "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
   // Jest 29 cannot resolve this package's export pattern.
   "^chrono-node/en$": require.resolve("chrono-node/en"),
 };

@@ -1,10 +1,14 @@
 import { expect, test } from "./support/fixtures";
 
-test("the first frame after a reload has the saved dark mode", async ({ app, page }) => {
+test("the first frame after a reload has the saved dark mode", async ({
+  addInitScript,
+  app,
+  page,
+}) => {
   await page.goto("/settings");
   await app.chooseOption("Dark");
   await expect(app.getByRole("radio", "Dark")).toBeChecked();
-  await page.addInitScript(() => {
+  await addInitScript(() => {
     new MutationObserver(() => {
       const heading = document.querySelector("main [role=heading]");
       if (heading) window.firstHeadingColour ??= getComputedStyle(heading).color;

@@ -18,8 +18,8 @@ async function countStatements(page, action) {
   return takeSettledCount();
 }
 
-test.beforeEach(async ({ app, page }) => {
-  await page.addInitScript(() => {
+test.beforeEach(async ({ addInitScript, app, page }) => {
+  await addInitScript(() => {
     const { postMessage } = Worker.prototype;
     window.statements = [];
     Worker.prototype.postMessage = function recordStatement(message) {

@@ -19,7 +19,7 @@ export function createDeviceDriver(page) {
     },
     /** The pending notifications' times, as UTC to the minute. */
     async listPendingTimes() {
-      const { pendingNotifications } = await page.evaluate(() =>
+      const { pendingNotifications = [] } = await page.evaluate(() =>
         JSON.parse(localStorage["simulated-device"]),
       );
       return pendingNotifications

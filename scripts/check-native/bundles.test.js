@@ -1,5 +1,6 @@
 const assert = require("node:assert/strict");
 const fs = require("node:fs");
+const os = require("node:os");
 const path = require("node:path");
 const { before, describe, test } = require("node:test");
 
@@ -9,28 +10,35 @@ const HERMES_MAGIC_HEX = "c61fbc03c103191f";
 // The Hermes compiler has no binary for Linux on Arm.
 const HAS_HERMES_COMPILER = process.platform !== "linux" || process.arch === "x64";
 
-describe("release bundles", () => {
+const PLATFORMS = ["android", "ios"];
+
+/** Resolves to the bundle's path. */
+async function exportBundle(platform) {
   const outputDirectory = createScratchDirectory();
-  const readOutput = (name) => fs.readFileSync(path.join(outputDirectory, name));
-  const getBundleName = (platform) =>
-    JSON.parse(readOutput("metadata.json")).fileMetadata[platform].bundle;
+  const workerCount = Math.ceil(os.availableParallelism() / PLATFORMS.length);
+  const options = ["--output-dir", outputDirectory, "--max-workers", String(workerCount)];
+  if (!HAS_HERMES_COMPILER) options.push("--no-bytecode");
+  await runExpo(["export", "--source-maps", "--platform", platform, ...options], PROJECT_ROOT);
+
+  const metadata = JSON.parse(fs.readFileSync(path.join(outputDirectory, "metadata.json")));
+  return path.join(outputDirectory, metadata.fileMetadata[platform].bundle);
+}
+
+describe("release bundles", () => {
+  let bundlePaths;
 
   before(async () => {
-    const options = ["--source-maps", "--output-dir", outputDirectory];
-    if (!HAS_HERMES_COMPILER) options.push("--no-bytecode");
-    await runExpo(
-      ["export", "--platform", "android", "--platform", "ios", ...options],
-      PROJECT_ROOT,
-    );
+    // One export of both platforms would run the single-threaded Hermes compiler twice in turn.
+    bundlePaths = await Promise.all(PLATFORMS.map(exportBundle));
   });
 
-  for (const platform of ["android", "ios"]) {
+  for (const [index, platform] of PLATFORMS.entries()) {
     test(`${platform} compiles to Hermes bytecode`, { skip: !HAS_HERMES_COMPILER }, () => {
-      assert.equal(readOutput(getBundleName(platform)).toString("hex", 0, 8), HERMES_MAGIC_HEX);
+      assert.equal(fs.readFileSync(bundlePaths[index]).toString("hex", 0, 8), HERMES_MAGIC_HEX);
     });
 
     test(`${platform} holds the app and nothing from dev, test, e2e or bench`, () => {
-      const { sources } = JSON.parse(readOutput(`${getBundleName(platform)}.map`));
+      const { sources } = JSON.parse(fs.readFileSync(`${bundlePaths[index]}.map`));
 
       assert.ok(sources.includes("/src/device/index.ts"), "Expected paths relative to the root.");
       assert.deepEqual(
