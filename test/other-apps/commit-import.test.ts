@@ -1,3 +1,5 @@
+import { deleteEvent } from "@/commands/events/edit-event";
+import { setHabitDay } from "@/commands/habits";
 import { commitImport, undoImport } from "@/commands/other-apps";
 import { saveReminders } from "@/commands/reminders/save-reminders";
 import { saveLabel } from "@/commands/tags";
@@ -12,6 +14,7 @@ import { labels } from "@/db/schema/tags";
 import { tasks } from "@/db/schema/tasks";
 import { JobCancelledError } from "@/lib/jobs/job";
 
+import { exportText, importText } from "../support/backup";
 import { createReminder } from "../support/reminders";
 import { addTask, listTasks } from "../support/tasks";
 import { createTestId, createTestServices } from "../support/test-services";
@@ -241,6 +244,40 @@ describe("undo", () => {
       reminders: [createReminder({ offsetMinutes: 45 })],
     });
     expect(await undoLastImport()).toEqual({ removedCount: 0, keptCount: 1 });
+  });
+
+  test("keeps a habit whose earlier check-in was moved since", async () => {
+    await importFile(services, "loop.zip", createLoopZip({}, ["2027-01-05,2", "2027-01-02,2"]));
+    const [{ id: habitId }] = await selectRows(services, habits);
+    await setHabitDay(services, { habitId, date: "2027-01-02", mark: null });
+    await setHabitDay(services, { habitId, date: "2027-01-03", mark: "checked" });
+    expect(await undoLastImport()).toEqual({ removedCount: 0, keptCount: 1 });
+  });
+
+  test("keeps the note that holds the text of a kept habit", async () => {
+    await importFile(services, "loop.zip", createLoopZip({ Description: "Round the park" }, []));
+    const [{ id: habitId }] = await selectRows(services, habits);
+    await setHabitDay(services, { habitId, date: "2027-01-07", mark: "checked" });
+    await undoLastImport();
+    expect(await selectRows(services, notes)).toHaveLength(1);
+  });
+
+  test("keeps the moved occurrence of a kept series", async () => {
+    const createEvent = (...lines) => createComponent("VEVENT", "UID:a", "SUMMARY:Choir", ...lines);
+    const calendar = createCalendar(
+      createEvent("DTSTART:20270201T190000Z", "RRULE:FREQ=WEEKLY"),
+      createEvent("DTSTART:20270209T190000Z", "RECURRENCE-ID:20270208T190000Z"),
+    );
+    await importFile(services, "calendar.ics", calendar);
+    const [{ id }] = await selectRows(services, events);
+    await deleteEvent(services, { id, date: "2027-02-15", scope: "this" });
+    expect(await undoLastImport()).toEqual({ removedCount: 0, keptCount: 1 });
+  });
+
+  test("removes nothing once an export has replaced the data", async () => {
+    await importTasks([{}]);
+    await importText(services, await exportText(services));
+    expect(await undoLastImport()).toEqual({ removedCount: 0, keptCount: 0 });
   });
 
   test("keeps a habit that was checked since", async () => {

@@ -16,6 +16,7 @@ import { JobCancelledError, type JobControl } from "@/lib/jobs/job";
 import type { Settings } from "@/lib/settings/settings";
 
 import type { CommandContext } from "../context";
+import { removeImportReceipt } from "../other-apps/receipt-file";
 import { moveRepeatingTasks } from "../reminders/time-zone-change";
 
 /** Validated data from an export or a snapshot. */
@@ -82,6 +83,8 @@ export async function replaceData(
 
   // The data has been replaced, so a failure from here on must not be reported as the command's.
   await markRecoveryFinished(ports.files).catch(errorLog.recordError);
+  // Undoing an earlier import from another app would now delete rows of the new data.
+  await removeImportReceipt(ports).catch(errorLog.recordError);
   await pruneSnapshots(ports.files).catch(errorLog.recordError);
   return undoSnapshot;
 }

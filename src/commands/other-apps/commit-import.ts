@@ -106,6 +106,7 @@ function writeImport(
       sourceName: request.plan.sourceName,
       importedAt: ports.clock.now(),
       items,
+      ownerIdByItemId: request.plan.ownerIdByItemId,
       tagIds: listIds(labels, members, categories),
     });
   });

@@ -1,7 +1,6 @@
-import { partition } from "es-toolkit";
-
 import { selectItemRevisions } from "@/db/queries/imported-items";
 import { deleteItems, deleteUnusedTags } from "@/db/writes/remove-import";
+import type { ItemRevision } from "@/lib/import/receipt";
 import { type JobControl, yieldProgress } from "@/lib/jobs/job";
 
 import type { CommandContext } from "../context";
@@ -15,16 +14,23 @@ export async function undoImport(
 ) {
   await diaryGate.assertOpen();
   return runFileJob(async () => {
-    const { items = [], tagIds = [] } = (await readImportReceipt(ports)) ?? {};
+    const {
+      items = [],
+      tagIds = [],
+      ownerIdByItemId = {},
+    } = (await readImportReceipt(ports)) ?? {};
+    const getOwnerId = ({ id }: ItemRevision) => ownerIdByItemId[id] ?? id;
     const revisionById = new Map(items.map(({ id, revision }) => [id, revision]));
     await yieldProgress(control, 0);
 
     const counts = await database.write(async (transaction) => {
       const currentItems = await selectItemRevisions(transaction, [...revisionById.keys()]);
-      const [unedited, edited] = partition(
-        currentItems,
-        ({ id, revision }) => revisionById.get(id) === revision,
+      const keptOwnerIds = new Set(
+        currentItems
+          .filter(({ id, revision }) => revisionById.get(id) !== revision)
+          .map(getOwnerId),
       );
+      const unedited = currentItems.filter((item) => !keptOwnerIds.has(getOwnerId(item)));
       control.reportProgress(0.5);
       await deleteItems(
         transaction,
@@ -32,7 +38,7 @@ export async function undoImport(
       );
       await deleteUnusedTags(transaction, tagIds);
       control.throwIfCancelled();
-      return { removedCount: unedited.length, keptCount: edited.length };
+      return { removedCount: unedited.length, keptCount: keptOwnerIds.size };
     });
 
     await removeImportReceipt(ports);

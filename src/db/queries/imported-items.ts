@@ -27,7 +27,7 @@ const REVISION_SOURCES: { type: ItemType; state: SQL; isHashed?: boolean }[] = [
   {
     type: "habit",
     state: sql`json_array(${habits.name}, ${habits.weekdays}, ${habits.archived}, (
-      select json_array(count(*), max(${habitChecks.date}), sum(${habitChecks.skipped}))
+      select group_concat(${habitChecks.date} || ${habitChecks.skipped} order by ${habitChecks.date})
       from ${habitChecks} where ${habitChecks.habitId} = ${habits.id}
     ))`,
     isHashed: true,

@@ -29,6 +29,8 @@ export type ImportPlan = {
   dataset: Dataset;
   images: { ownerId: string; ownerTitle: string; file: SourceFile }[];
   customMoodByEntryId: Map<string, string>;
+  /** A changed occurrence belongs to its series, and a note of overflowing text to its item. */
+  ownerIdByItemId: Record<string, string>;
   warnings: ImportWarning[];
   /** The number of the file's items that the app already has. */
   duplicateCount: number;
@@ -65,6 +67,10 @@ function addRecords(plan: ImportPlan, item: ImportedItem, records: Partial<Datas
     const target: unknown[] = plan.dataset[name];
     for (const record of collection) target.push(record);
   }
+  const ownerId = (item.type === "event" && item.seriesId) || item.id;
+  for (const { id } of [item, ...(records.notes ?? [])]) {
+    if (id !== ownerId) plan.ownerIdByItemId[id] = ownerId;
+  }
   for (const file of "images" in item ? item.images : []) {
     plan.images.push({ ownerId: item.id, ownerTitle: describeItem(item), file });
   }
@@ -84,6 +90,7 @@ export async function createImportPlan(
     dataset,
     images: [],
     customMoodByEntryId: new Map(),
+    ownerIdByItemId: {},
     warnings: [],
     duplicateCount: 0,
   };

@@ -9,6 +9,8 @@ export const importReceiptSchema = z.object({
   importedAt: instantSchema,
   /** `revision` changes when the item is edited. */
   items: z.array(z.object({ type: z.enum(ITEM_TYPES), id: z.string(), revision: z.string() })),
+  /** An item is kept or removed together with its owner. */
+  ownerIdByItemId: z.record(z.string(), z.string()),
   tagIds: z.array(z.string()),
 });
 
