@@ -32,6 +32,16 @@ test.each([
   expect(deriveBody(html).bodyHtml).toBe(expected);
 });
 
+test("a line whose bullet was removed does not get it back", () => {
+  expect(deriveBody("<ul><li><p>Milk</p><h1>Later</h1></li></ul>").bodyHtml).toBe(
+    "<ul><li><p>Milk</p></li></ul><h1>Later</h1>",
+  );
+});
+
+test("two spaces on either side of a format change both survive", () => {
+  expect(deriveBody("<p>a <em> b</em></p>").bodyHtml).toBe("<p>a <em>\u00a0b</em></p>");
+});
+
 test("the text has no tags and one line per block", () => {
   expect(deriveBody("<h1>Plan</h1><p>Buy <strong>milk</strong></p>").bodyText).toBe(
     "Plan\nBuy milk",

@@ -17,6 +17,8 @@ type Format = Pick<Block, "tag" | "listDepth"> & {
   isItalic: boolean;
   isHidden: boolean;
   isPreformatted: boolean;
+  /** The enclosing `li`. Only its first block has a bullet. */
+  listItem: { hasBlock: boolean } | null;
 };
 
 const ROOT_FORMAT: Format = {
@@ -26,6 +28,7 @@ const ROOT_FORMAT: Format = {
   isItalic: false,
   isHidden: false,
   isPreformatted: false,
+  listItem: null,
 };
 
 function getStyleValue(style: string, property: string): string | undefined {
@@ -41,6 +44,11 @@ function getBlockTag(parent: Format, tagName: string): Block["tag"] {
   return SUBHEADING_TAGS.has(tagName) ? "h2" : parent.tag;
 }
 
+function getListItem(parent: Format, tagName: string): Format["listItem"] {
+  if (tagName === "li") return { hasBlock: false };
+  return LIST_TAGS.has(tagName) ? null : parent.listItem;
+}
+
 function deriveFormat(parent: Format, tagName: string, style = ""): Format {
   const weight = getStyleValue(style, "font-weight");
   const slant = getStyleValue(style, "font-style");
@@ -53,6 +61,7 @@ function deriveFormat(parent: Format, tagName: string, style = ""): Format {
     isItalic: slant ? slant === "italic" : parent.isItalic || tagName === "i" || tagName === "em",
     isHidden: parent.isHidden || HIDDEN_TAGS.has(tagName),
     isPreformatted: parent.isPreformatted || tagName === "pre",
+    listItem: getListItem(parent, tagName),
   };
 }
 
@@ -67,12 +76,13 @@ export function parseHtml(html: string): Block[] {
     if (!openBlock) {
       // A list nests one level at a time, and its items hold no headings.
       const listDepth = Math.min(
-        format.listDepth,
+        format.listItem?.hasBlock ? 0 : format.listDepth,
         (blocks.at(-1)?.listDepth ?? 0) + 1,
         MAX_LIST_DEPTH,
       );
       openBlock = { tag: listDepth > 0 ? "p" : format.tag, listDepth, spans: [] };
       blocks.push(openBlock);
+      if (format.listItem) format.listItem.hasBlock = true;
     }
     return openBlock;
   }

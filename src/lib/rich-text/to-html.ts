@@ -4,9 +4,10 @@ function escapeText(text: string): string {
   return text.replaceAll("&", "&amp;").replaceAll("<", "&lt;").replaceAll(">", "&gt;");
 }
 
-function formatSpan({ text, isBold, isItalic }: Span, index: number): string {
+function formatSpan({ text, isBold, isItalic }: Span, index: number, spans: Span[]): string {
+  const followsWord = /[^ \n]$/.test(spans[index - 1]?.text ?? "");
   // The editor collapses leading and repeated spaces on load, but keeps no-break spaces.
-  const spacedText = text.replace(index === 0 ? /(^|[ \n]) /g : /([ \n]) /g, "$1\u00a0");
+  const spacedText = text.replace(followsWord ? /([ \n]) /g : /(^|[ \n]) /g, "$1\u00a0");
   const html = escapeText(spacedText).replaceAll("\n", "<br>");
   const emphasized = isItalic ? `<em>${html}</em>` : html;
   return isBold ? `<strong>${emphasized}</strong>` : emphasized;
