@@ -51,6 +51,15 @@ test("the copy has a new id, the same fields and unticked subtasks", async () =>
   });
 });
 
+test("a completed task that was given a new repeat can be reopened", async () => {
+  const task = await addWeeklyTask();
+  await markDone(task);
+  await addTask(services, { ...task, reminders: [createRepeatReminder({ freq: "daily" })] });
+  await reopenTask(services, task);
+
+  expect(await listOpenDues()).toEqual(["2027-01-04T09:00", "2027-01-11T09:00"]);
+});
+
 test("the copy does not join the goal", async () => {
   const goal = { id: createTestId(), title: "Tidy", searchText: "tidy", createdAt: 0 };
   await services.database.write((transaction) => transaction.insert(goals).values(goal));

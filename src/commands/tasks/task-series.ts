@@ -1,5 +1,6 @@
 import { and, eq, gte, isNull } from "drizzle-orm";
 
+import { selectReminderDrafts } from "@/db/queries/reminder-drafts";
 import { selectLiveTask, selectTaskDraft, type TaskRecord } from "@/db/queries/task-detail";
 import { reminders } from "@/db/schema/reminders";
 import { tasks } from "@/db/schema/tasks";
@@ -9,6 +10,7 @@ import { writeTask } from "@/db/writes/tasks";
 import { addCalendarDays } from "@/lib/date/calendar-date";
 import { readTimeContext } from "@/lib/date/time-context";
 import { toInstant, toWallClock } from "@/lib/date/time-zone";
+import { findRepeatRule } from "@/lib/reminders/reminder";
 import { copyTaskDraft } from "@/lib/tasks/copy";
 import { getDueDate } from "@/lib/tasks/due";
 import { findNextOccurrence } from "@/lib/tasks/next-occurrence";
@@ -77,6 +79,8 @@ export async function removeNextOccurrence(
   if (!copy || copy.completedAt !== null) return;
   const isEdited = copy.updatedAt !== copy.createdAt;
   if (isEdited && copy.deletedAt === null) return;
+  // A task that was given a repeat after its completion is a series of its own.
+  if (findRepeatRule(await selectReminderDrafts(transaction, taskId))) return;
 
   // An edited copy stays in Recently deleted, as a one-off task.
   const isCopy = eq(tasks.id, copy.id);
