@@ -36,7 +36,10 @@ export function SegmentedControl<Value extends string>({
             role={role}
             style={styles.target}
           >
-            <View style={joinStyles(styles, "segment", { selected: isSelected })}>
+            <View
+              collapsable={false}
+              style={joinStyles(styles, "segment", { selected: isSelected })}
+            >
               <ThemedText
                 maxFontSizeMultiplier={1.4}
                 numberOfLines={1}

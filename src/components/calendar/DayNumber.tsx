@@ -11,7 +11,10 @@ type DayNumberProps = { date: CalendarDate; isSelected: boolean; isToday: boolea
 export function DayNumber({ date, isSelected, isToday }: DayNumberProps) {
   const styles = useStyles();
   return (
-    <View style={joinStyles(styles, "circle", { today: isToday, selected: isSelected })}>
+    <View
+      collapsable={false}
+      style={joinStyles(styles, "circle", { today: isToday, selected: isSelected })}
+    >
       <ThemedText
         maxFontSizeMultiplier={1.2}
         tone={isSelected ? "onAccent" : "text"}

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import { splitLines } from "@/lib/text/lines";
 
 import { TextField, type TextFieldProps } from "./TextField";
@@ -35,6 +37,8 @@ export function WrappingField({
       enterKeyHint="done"
       {...props}
       multiline
+      // When its value is cleared, iOS measures the previous text and keeps the field tall.
+      numberOfLines={Platform.OS === "ios" && value === "" ? 1 : undefined}
       onChangeText={handleChange}
       onSubmitEditing={() => onSubmit?.()}
       submitBehavior="submit"

@@ -44,7 +44,10 @@ export function DiaryCalendar({ selectedDate, onSelect }: DiaryCalendarProps) {
           isSelected={date === selectedDate}
           isToday={date === timeContext.today}
         />
-        <View style={[styles.dot, entryCount > 0 && { backgroundColor: palette.accent }]} />
+        <View
+          collapsable={false}
+          style={[styles.dot, entryCount > 0 && { backgroundColor: palette.accent }]}
+        />
       </Touchable>
     );
   }

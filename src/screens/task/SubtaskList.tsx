@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { type ReactNode, useRef } from "react";
-import { Platform, type ScrollView, StyleSheet } from "react-native";
+import { I18nManager, Platform, type ScrollView, StyleSheet } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import type { FlatList } from "react-native-gesture-handler";
 
@@ -8,10 +8,16 @@ import { playLightHaptic } from "@/components/basics/haptics";
 import { AddField } from "@/components/forms/AddField";
 import { SectionHeading } from "@/components/layout/SectionHeading";
 import type { SubtaskDraft } from "@/lib/tasks/task";
-import { space } from "@/theme/tokens";
+import { size, space } from "@/theme/tokens";
 
 import { SubtaskItem } from "./SubtaskItem";
 import type { TaskFormState } from "./use-task-form";
+
+/** The column of drag handles. Elsewhere, the list's pan gesture would block the swipe back on iOS. */
+const DRAG_AREA = {
+  ...(I18nManager.isRTL ? { left: 0 } : { right: 0 }),
+  width: size.touchTarget + space.lg,
+};
 
 type SubtaskListProps = { form: TaskFormState; header: ReactNode; footer: ReactNode };
 
@@ -44,6 +50,7 @@ export function SubtaskList({ form, header, footer }: SubtaskListProps) {
       containerStyle={styles.list}
       contentContainerStyle={styles.content}
       data={subtasks}
+      dragHitSlop={DRAG_AREA}
       keyboardShouldPersistTaps="handled"
       keyExtractor={(subtask) => subtask.id}
       ListFooterComponent={
