@@ -17,8 +17,18 @@ async function listTimesAfterCancelling(reminderRule) {
 test.each([
   ["the same day", { time: "08:45" }, ["03-16T08:45", "03-30T08:45", "04-06T08:45"]],
   [
+    "the same day from weeks earlier",
+    { startDate: "2027-03-01", time: "08:45" },
+    ["03-16T08:45", "03-30T08:45", "04-06T08:45"],
+  ],
+  [
+    "the same day, later",
+    { time: "10:00", count: 4 },
+    ["03-16T10:00", "03-30T10:00", "04-06T10:00"],
+  ],
+  [
     "the evening before",
-    { weekdays: [1], startDate: "2027-03-15", time: "20:00" },
+    { weekdays: [1], time: "20:00" },
     ["03-15T20:00", "03-29T20:00", "04-05T20:00"],
   ],
 ])(
@@ -37,6 +47,16 @@ test.each([
   expect(await listTimesAfterCancelling({ ...TUESDAYS, ...fields })).toEqual(
     expected.map((day) => `2027-${day}T09:00`),
   );
+});
+
+test("a repeating reminder keeps a distant end on an endless event", async () => {
+  const calendar = createTestCalendar();
+  await calendar.addSeries({
+    rule: TUESDAYS,
+    reminders: [createReminder({ rule: { ...TUESDAYS, count: 35 } })],
+  });
+
+  expect(await listPendingTimes(calendar.services)).toHaveLength(35);
 });
 
 test("splitting a series does not double its repeating reminder", async () => {

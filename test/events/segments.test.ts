@@ -3,13 +3,15 @@ import fc from "fast-check";
 import { undoEventChange } from "@/commands/events/event-undo";
 import { purgeItem, restoreItem } from "@/commands/trash";
 import { selectDeletedItemPage } from "@/db/queries/deleted-items";
+import { selectEventOccurrence } from "@/db/queries/events";
 import { addCalendarDays } from "@/lib/date/calendar-date";
 import { buildRule } from "@/lib/repeat/build-rule";
 
 import { readState } from "../support/backup";
-import { createTestCalendar, TUESDAYS } from "../support/events";
+import { createSpan, createTestCalendar, TUESDAYS } from "../support/events";
 import { listPendingTimes } from "../support/notifications";
 import { createReminder } from "../support/reminders";
+import { parseWallClock } from "../support/test-clock";
 
 let calendar;
 
@@ -106,6 +108,71 @@ describe("a series that was renamed from its third occurrence on", () => {
       expect((await readState(calendar.services)).events).toEqual([]);
     });
   });
+});
+
+describe("an endless series that moved to 14:00 from 6 April on", () => {
+  beforeEach(async () => {
+    calendar = createTestCalendar();
+    await calendar.addSeries({ rule: TUESDAYS });
+    await calendar.moveOccurrence("2027-04-06", "following", "2027-04-06T14:00");
+  });
+
+  test("shows no end on an earlier occurrence", async () => {
+    const [first] = await calendar.listItems();
+    const { draft } = await calendar.runQuery(selectEventOccurrence, first);
+
+    expect(draft.rule).toEqual(TUESDAYS);
+  });
+
+  test.each([
+    [{ untilDate: "2027-03-24" }, 2],
+    [{ untilDate: "2027-04-20" }, 6],
+    [{ count: 5 }, 5],
+  ])("ends with %j, set on an earlier occurrence", async (end, expectedCount) => {
+    await calendar.editOccurrence("2027-03-23", "all", { rule: { ...TUESDAYS, ...end } });
+
+    expect(await calendar.listStarts()).toHaveLength(expectedCount);
+  });
+
+  test("keeps both start times when it is lengthened", async () => {
+    const span = { ...createSpan("2027-03-16T09:00"), endAt: parseWallClock("2027-03-16T10:30") };
+    await calendar.editOccurrence("2027-03-16", "all", { span });
+
+    expect((await calendar.listItems())[3].span).toMatchObject({
+      startAt: parseWallClock("2027-04-06T14:00"),
+      endAt: parseWallClock("2027-04-06T15:30"),
+    });
+  });
+
+  test("stays in step when it becomes fortnightly", async () => {
+    await calendar.editOccurrence("2027-03-16", "all", { rule: { ...TUESDAYS, intervalWeeks: 2 } });
+
+    expect((await calendar.listStarts()).slice(0, 3)).toEqual([
+      "03-16 09:00",
+      "03-30 09:00",
+      "04-13 14:00",
+    ]);
+  });
+});
+
+test("deleting the following ones spares a segment that they have overtaken", async () => {
+  calendar = createTestCalendar();
+  await calendar.addSeries({ rule: { ...TUESDAYS, weekdays: [2, 4] } });
+  await calendar.moveOccurrence("2027-03-18", "following", "2027-03-15T09:00");
+  await calendar.deleteOccurrence("2027-03-29", "following");
+
+  expect(await calendar.listStarts()).toContain("03-16 09:00");
+});
+
+test("a repeating reminder is removed from every segment", async () => {
+  calendar = createTestCalendar();
+  await calendar.addSeries({
+    reminders: [createReminder({ rule: { ...TUESDAYS, weekdays: [1, 2] } })],
+  });
+  await calendar.editOccurrence("2027-03-30", "following", { title: "Maths" });
+  await calendar.editOccurrence("2027-03-16", "all", { reminders: [] });
+
+  expect(await listPendingTimes(calendar.services)).toEqual([]);
 });
 
 test("a segment on another weekday takes a new time and keeps its day", async () => {

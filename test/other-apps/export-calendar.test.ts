@@ -149,6 +149,18 @@ describe("a repeating task with a moved occurrence", () => {
   });
 });
 
+test("the dates that a task was postponed past are excluded", async () => {
+  const rule = buildRule("daily", createEndlessSeries({ date: "2027-01-08", time: "09:00" }));
+  const reminders = [createReminderDraft(createTestId(), { rule })];
+  const { id } = await addTask(services, { dueDate: "2027-01-08", reminders });
+  await rescheduleTask(services, { id, dueAt: null, dueDate: "2027-01-10" });
+
+  expect((await exportText()).match(/EXDATE.*/g)).toEqual([
+    "EXDATE;VALUE=DATE:20270109",
+    "EXDATE;VALUE=DATE:20270110",
+  ]);
+});
+
 test("the .ics file outlasts the cleanup that follows the share sheet", async () => {
   await addEvent(HOLIDAY);
   await exportCalendar(services, SILENT_CONTROL);

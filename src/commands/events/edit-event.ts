@@ -1,11 +1,15 @@
 import { t } from "@lingui/core/macro";
 
-import { selectEventOccurrence } from "@/db/queries/events";
+import { selectLiveEvent, selectSeriesDraft } from "@/db/queries/events";
 import type { Transaction } from "@/db/transaction";
-import type { CalendarDate } from "@/lib/date/calendar-date";
 import { readTimeContext } from "@/lib/date/time-context";
 import { canSeriesFollowMove, rescheduleDraft } from "@/lib/events/edit-event";
-import { type EventDraft, eventDraftSchema, type EventSpan } from "@/lib/events/event";
+import {
+  type CalendarEvent,
+  type EventDraft,
+  eventDraftSchema,
+  type EventSpan,
+} from "@/lib/events/event";
 import { attachReminderToSeries } from "@/lib/events/series-reminder";
 import { getSpanStart } from "@/lib/events/span";
 import { InputError, parseInput } from "@/lib/validation/input-error";
@@ -19,56 +23,56 @@ import { writeSeriesDeletion, writeSeriesEdit } from "./write-series";
 /** The result is the argument of `undoEventChange`. */
 export async function saveEvent(
   { database, ports }: CommandContext,
-  input: Selection & { draft: EventDraft },
+  { date, scope, ...input }: Selection & { draft: EventDraft },
 ) {
   // A detached occurrence may leave the dates of its series.
-  const rule = input.scope === "this" ? null : input.draft.rule;
+  const rule = scope === "this" ? null : input.draft.rule;
   const draft = parseInput(eventDraftSchema, { ...input.draft, rule });
   const reminders = draft.reminders.map((reminder) =>
     attachReminderToSeries(reminder, draft, readTimeContext(ports.clock)),
   );
+  const splitId = ports.createId();
   return database.write(async (transaction) => {
-    const undo = await captureEventUndo(transaction, draft.id, ports.createId());
-    await writeSeriesEdit(transaction, { ...draft, reminders }, input, undo.splitId, ports);
+    const undo = await captureEventUndo(transaction, draft.id, splitId);
+    await writeSeriesEdit(transaction, { ...draft, reminders }, { date, scope, splitId }, ports);
     return undo;
   });
 }
 
-/** Runs `change` on an occurrence's current values, and returns what `undoEventChange` needs. */
-function changeOccurrence(
+/** Runs `change` on the stored event `id`, and returns what `undoEventChange` needs. */
+function changeEvent(
   { database, ports }: CommandContext,
-  occurrence: { id: string; date: CalendarDate },
-  change: (transaction: Transaction, draft: EventDraft, splitId: string) => Promise<unknown>,
+  id: string,
+  change: (transaction: Transaction, event: CalendarEvent, splitId: string) => Promise<void>,
 ): Promise<EventUndo> {
   return database.write(async (transaction) => {
-    const current = await selectEventOccurrence(
-      transaction,
-      occurrence,
-      readTimeContext(ports.clock),
-    );
-    if (!current) throw new InputError({ id: t`This event is no longer here.` });
-    const undo = await captureEventUndo(transaction, occurrence.id, ports.createId());
-    await change(transaction, current.draft, undo.splitId);
+    const event = await selectLiveEvent(transaction, id);
+    if (!event) throw new InputError({ id: t`This event is no longer here.` });
+    const undo = await captureEventUndo(transaction, id, ports.createId());
+    await change(transaction, event, undo.splitId);
     return undo;
   });
 }
 
+/** If the series cannot follow the move, only the occurrence on `date` moves. */
 export function moveEvent(
   context: CommandContext,
-  input: Selection & { id: string; span: EventSpan },
+  { id, date, scope, span }: Selection & { id: string; span: EventSpan },
 ) {
-  return changeOccurrence(context, input, (transaction, draft, splitId) => {
-    const { date, span } = input;
-    const scope = canSeriesFollowMove(draft.rule, date, getSpanStart(span).date)
-      ? input.scope
-      : "this";
+  return changeEvent(context, id, async (transaction, event, splitId) => {
+    const draft = await selectSeriesDraft(transaction, event, date);
     const movedDraft = { ...draft, ...rescheduleDraft(draft, span) };
-    return writeSeriesEdit(transaction, movedDraft, { date, scope }, splitId, context.ports);
+    const canFollow = canSeriesFollowMove(draft.rule, date, getSpanStart(span).date);
+    const selection = { date, scope: canFollow ? scope : "this", splitId };
+    await writeSeriesEdit(transaction, movedDraft, selection, context.ports);
   });
 }
 
-export function deleteEvent(context: CommandContext, input: Selection & { id: string }) {
-  return changeOccurrence(context, input, (transaction, draft, splitId) =>
-    writeSeriesDeletion(transaction, draft, input, splitId, context.ports),
+export function deleteEvent(
+  context: CommandContext,
+  { id, date, scope }: Selection & { id: string },
+) {
+  return changeEvent(context, id, (transaction, event, splitId) =>
+    writeSeriesDeletion(transaction, event, { date, scope, splitId }, context.ports),
   );
 }

@@ -27,7 +27,7 @@ import type { Ports } from "@/ports";
 export type Selection = { date: CalendarDate; scope: SeriesScope };
 
 /** `splitId` is given to the selected occurrences if they become an event of their own. */
-type SegmentSelection = Selection & { splitId: string; hasLaterSegment?: boolean };
+export type SeriesSelection = Selection & { splitId: string };
 
 type EventVersion = { event: CalendarEvent; reminders: ReminderDraft[] };
 
@@ -96,7 +96,12 @@ function splitReminders(
 export async function writeSelection(
   transaction: Transaction,
   { id, reminders, ...draftFields }: EventDraft,
-  { date, scope, splitId, hasLaterSegment = false }: SegmentSelection,
+  {
+    date,
+    scope,
+    splitId,
+    hasLaterSegment = false,
+  }: SeriesSelection & { hasLaterSegment?: boolean },
   ports: Ports,
 ): Promise<string> {
   const fields = scope === "this" ? { ...draftFields, rule: null } : draftFields;

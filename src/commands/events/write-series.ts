@@ -1,67 +1,96 @@
-import { selectSegments } from "@/db/queries/event-series";
-import { selectEventDraft, selectLiveEvent } from "@/db/queries/events";
+import { selectEventDraft, selectSegments } from "@/db/queries/events";
 import type { Transaction } from "@/db/transaction";
-import { markEventDeleted } from "@/db/writes/events";
-import type { EventDraft } from "@/lib/events/event";
+import { markEventDeleted, writeEvent } from "@/db/writes/events";
+import type { CalendarEvent, EventDraft } from "@/lib/events/event";
 import {
   applyEditToSegment,
+  isEndEdited,
+  isPatternEdited,
+  keepSegmentEnd,
+} from "@/lib/events/segment-edit";
+import {
+  alignLaterSegments,
+  endSegmentOn,
   findMatchingOccurrence,
-  listOtherSegments,
+  listCoveredSegments,
+  showSeriesEnd,
 } from "@/lib/events/segments";
+import { getSpanStart } from "@/lib/events/span";
+import { getEndDate } from "@/lib/repeat/occurrences";
 import type { Ports } from "@/ports";
 
-import { type Selection, writeSelection } from "./write-selection";
+import { type SeriesSelection, writeSelection } from "./write-selection";
 
 /** Applies `draft` to the selected occurrences in every segment of its series. */
 export async function writeSeriesEdit(
   transaction: Transaction,
   draft: EventDraft,
-  { date, scope }: Selection,
-  splitId: string,
+  selection: SeriesSelection,
   ports: Ports,
 ): Promise<void> {
-  const stored = await selectLiveEvent(transaction, draft.id);
-  const before = stored ? await selectEventDraft(transaction, stored, date) : draft;
-  const segments = stored ? await selectSegments(transaction, stored) : [];
-  const earlierIds = segments.slice(0, -1).map(({ id }) => id);
+  const segments = await selectSegments(transaction, draft.id);
+  const stored = segments.find(({ id }) => id === draft.id);
+  const coveredSegments = listCoveredSegments(segments, draft.id, selection.scope);
+  if (!stored || coveredSegments.length === 1) {
+    await writeSelection(transaction, draft, selection, ports);
+    return;
+  }
 
-  function writeSegment(segmentDraft: EventDraft, selection: Selection) {
-    const hasLaterSegment = earlierIds.includes(segmentDraft.id);
+  const ownDraft = await selectEventDraft(transaction, stored, selection.date);
+  const edit = { before: showSeriesEnd(ownDraft, segments), after: draft };
+  const startDate = (selection.scope === "all" && segments[0]?.rule?.startDate) || selection.date;
+  // Undefined leaves each segment's end alone, and null makes the series endless.
+  const endDate =
+    draft.rule && stored !== segments.at(-1) && isEndEdited(edit)
+      ? getEndDate({ ...draft.rule, startDate })
+      : undefined;
+
+  function writeSegment(values: EventDraft, segmentSelection: SeriesSelection) {
+    const hasLaterSegment = values.id !== segments.at(-1)?.id;
+    const endedValues =
+      endDate === undefined ? values : endSegmentOn(values, endDate, hasLaterSegment);
     return writeSelection(
       transaction,
-      segmentDraft,
-      { ...selection, splitId, hasLaterSegment },
+      endedValues,
+      { ...segmentSelection, hasLaterSegment },
       ports,
     );
   }
 
-  await writeSegment(draft, { date, scope });
-  for (const segment of listOtherSegments(segments, draft.id, scope)) {
-    if (!draft.rule) {
-      await markEventDeleted(transaction, segment.id, ports.clock.now());
-      continue;
+  const now = ports.clock.now();
+  const writtenIds: string[] = [];
+  for (const segment of coveredSegments) {
+    if (segment === stored) {
+      const rule = stored === segments.at(-1) ? draft.rule : keepSegmentEnd(draft.rule, ownDraft);
+      writtenIds.push(await writeSegment({ ...draft, rule }, selection));
+    } else if (!draft.rule || (endDate && getSpanStart(segment.span).date > endDate)) {
+      await markEventDeleted(transaction, segment.id, now);
+    } else {
+      const date = findMatchingOccurrence(segment, selection.date);
+      const current = await selectEventDraft(transaction, segment, date);
+      const values = applyEditToSegment(current, edit, ports.createId);
+      writtenIds.push(await writeSegment(values, { ...selection, date, scope: "all" }));
     }
-    const matchingDate = findMatchingOccurrence(segment, date);
-    const segmentDraft = await selectEventDraft(transaction, segment, matchingDate);
-    await writeSegment(applyEditToSegment(segmentDraft, { before, after: draft }, ports.createId), {
-      date: matchingDate,
-      scope: "all",
-    });
   }
+
+  if (!isPatternEdited(edit)) return;
+  const written = (await selectSegments(transaction, draft.id)).filter(({ id }) =>
+    writtenIds.includes(id),
+  );
+  for (const segment of alignLaterSegments(written)) await writeEvent(transaction, segment);
 }
 
 /** Recently deleted lists the selected occurrences as one event, and restores them together. */
 export async function writeSeriesDeletion(
   transaction: Transaction,
-  draft: EventDraft,
-  { date, scope }: Selection,
-  splitId: string,
+  event: CalendarEvent,
+  selection: SeriesSelection,
   ports: Ports,
 ): Promise<void> {
-  const stored = await selectLiveEvent(transaction, draft.id);
-  const segments = stored ? await selectSegments(transaction, stored) : [];
-  const selectedId = await writeSelection(transaction, draft, { date, scope, splitId }, ports);
-  const otherIds = listOtherSegments(segments, draft.id, scope).map(({ id }) => id);
   const now = ports.clock.now();
-  for (const id of [selectedId, ...otherIds]) await markEventDeleted(transaction, id, now);
+  const segments = await selectSegments(transaction, event.id);
+  const draft = await selectEventDraft(transaction, event, selection.date);
+  const selectedId = await writeSelection(transaction, draft, selection, ports);
+  for (const { id } of listCoveredSegments(segments, event.id, selection.scope))
+    await markEventDeleted(transaction, id === event.id ? selectedId : id, now);
 }

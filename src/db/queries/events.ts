@@ -6,6 +6,7 @@ import type { CalendarDate, DateRange } from "@/lib/date/calendar-date";
 import type { TimeContext } from "@/lib/date/time-context";
 import type { CalendarEvent, EventDraft } from "@/lib/events/event";
 import { alignRuleToSpan, listEventOccurrences } from "@/lib/events/occurrences";
+import { showSeriesEnd, sortSegments } from "@/lib/events/segments";
 import { findNearestOccurrence } from "@/lib/events/series";
 import { moveSpanToDate } from "@/lib/events/span";
 
@@ -13,6 +14,7 @@ import { pickColumns } from "../columns";
 import { events } from "../schema/events";
 import type { Reader } from "../transaction";
 
+import { isSegmentOf } from "./event-series";
 import { selectReminderDrafts } from "./reminder-drafts";
 
 export function selectLiveEvent(reader: Reader, id: string) {
@@ -21,6 +23,15 @@ export function selectLiveEvent(reader: Reader, id: string) {
     .from(events)
     .where(and(eq(events.id, id), isNull(events.deletedAt)))
     .get();
+}
+
+/** The live segments of the series of event `id`, earliest first. An undivided event is its only one. */
+export async function selectSegments(reader: Reader, id: string): Promise<CalendarEvent[]> {
+  const segments = await reader
+    .select()
+    .from(events)
+    .where(and(isSegmentOf(reader, id), isNull(events.deletedAt)));
+  return sortSegments(segments);
 }
 
 /** The values of the occurrence of `event` on `date`. */
@@ -38,6 +49,12 @@ export async function selectEventDraft(
   };
 }
 
+/** Like `selectEventDraft`, but the rule ends when the whole series does. */
+export async function selectSeriesDraft(reader: Reader, event: CalendarEvent, date: CalendarDate) {
+  const draft = await selectEventDraft(reader, event, date);
+  return event.groupId ? showSeriesEnd(draft, await selectSegments(reader, event.id)) : draft;
+}
+
 /** The form values of the occurrence nearest to `date`, or to today without one. */
 export async function selectEventOccurrence(
   reader: Reader,
@@ -48,7 +65,7 @@ export async function selectEventOccurrence(
   if (!event) return null;
 
   const occurrenceDate = findNearestOccurrence(event, date ?? today);
-  const draft = await selectEventDraft(reader, event, occurrenceDate);
+  const draft = await selectSeriesDraft(reader, event, occurrenceDate);
   // A one-off event is a pair of instants, so it is edited in the device's zone.
   const span = draft.span.allDay || draft.rule ? draft.span : { ...draft.span, timeZone };
   return { date: occurrenceDate, draft: { ...draft, span } };

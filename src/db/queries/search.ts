@@ -74,7 +74,6 @@ async function selectLabelMatches(reader: Reader, { query, limit }: SearchReques
   return reader
     .select({
       ...pickColumns(tasks, ["id", "title", "dueAt", "dueDate"]),
-      key: sql<string>`${tasks.id} || ${labels.id}`,
       body: sql<string>`'#' || ${labels.name}`,
       isCompleted: isNotNull(tasks.completedAt).mapWith(Boolean),
     })
@@ -90,7 +89,8 @@ async function selectLabelMatches(reader: Reader, { query, limit }: SearchReques
         sql`not ${matchesSearch(tasks.searchText, query) ?? 1}`,
       ),
     )
-    .orderBy(desc(sql`${taskLabels}.rowid`))
+    .groupBy(sql`${tasks}.rowid`)
+    .orderBy(desc(sql`${tasks}.rowid`))
     .limit(limit);
 }
 

@@ -1,26 +1,61 @@
-import { isEqual, pick } from "es-toolkit";
+import { sortBy } from "es-toolkit";
 
-import { addCalendarDays, type CalendarDate, getWeekday } from "../date/calendar-date";
-import { getInterval, haveSamePattern } from "../repeat/build-rule";
-import { findOccurrenceOnOrAfter, listOccurrences } from "../repeat/occurrences";
+import { addCalendarDays, type CalendarDate, getWeekday, MAX_DATE } from "../date/calendar-date";
+import { getInterval, removeRuleEnd } from "../repeat/build-rule";
+import {
+  findLastOccurrence,
+  findOccurrenceOnOrAfter,
+  getEndDate,
+  listOccurrences,
+} from "../repeat/occurrences";
 
-import { canSeriesFollowMove, rescheduleDraft } from "./edit-event";
 import type { CalendarEvent, EventDraft } from "./event";
-import { haveSameRelativeReminders, replaceRelativeReminders } from "./inherit";
 import type { SeriesScope } from "./series";
-import { createOccurrenceShift } from "./series-move";
 import { getSpanStart, moveSpanToDate } from "./span";
 
 // "This and following" divides a series into segments. Each is an event with its own rule.
 
-/** The values of one occurrence before and after an edit. */
-type DraftEdit = { before: EventDraft; after: EventDraft };
+/** Earliest first. A moved segment can start before the previous one, but it ends after it. */
+export function sortSegments(segments: CalendarEvent[]): CalendarEvent[] {
+  return sortBy(segments, [
+    ({ span, rule }) => (rule && findLastOccurrence(rule)) ?? getSpanStart(span).date,
+  ]);
+}
 
-/** Of `segments`, earliest first, those that `scope` covers besides the segment `id`. */
-export function listOtherSegments(segments: CalendarEvent[], id: string, scope: SeriesScope) {
-  if (scope === "this") return [];
+/** The segments that `scope` covers, when it is chosen on an occurrence of the segment `id`. */
+export function listCoveredSegments(segments: CalendarEvent[], id: string, scope: SeriesScope) {
+  if (scope === "all") return segments;
   const index = segments.findIndex((segment) => segment.id === id);
-  return [...(scope === "all" ? segments.slice(0, index) : []), ...segments.slice(index + 1)];
+  return segments.slice(index, scope === "this" ? index + 1 : undefined);
+}
+
+/** Gives the draft of an earlier segment the end of the whole series, which is the one the user set. */
+export function showSeriesEnd(draft: EventDraft, segments: CalendarEvent[]): EventDraft {
+  const lastSegment = segments.at(-1);
+  if (!draft.rule || !lastSegment?.rule || lastSegment.id === draft.id) return draft;
+  const untilDate = getEndDate(lastSegment.rule);
+  return { ...draft, rule: { ...draft.rule, count: null, untilDate } };
+}
+
+/** Applies the series' new end to a segment. Only the last segment can be lengthened. */
+export function endSegmentOn(
+  segment: EventDraft,
+  untilDate: CalendarDate | null,
+  hasLaterSegment: boolean,
+): EventDraft {
+  const { rule } = segment;
+  const isShortened = (untilDate ?? MAX_DATE) < (rule?.untilDate ?? MAX_DATE);
+  if (!rule || (hasLaterSegment && !isShortened)) return segment;
+  return { ...segment, rule: { ...rule, count: null, untilDate } };
+}
+
+/** Starts each later segment on a date of the first one's rule, so that an interval stays in step. */
+export function alignLaterSegments([first, ...laterSegments]: CalendarEvent[]): CalendarEvent[] {
+  const rule = first?.rule && removeRuleEnd(first.rule);
+  return laterSegments.flatMap((segment) => {
+    const date = rule && findOccurrenceOnOrAfter(rule, getSpanStart(segment.span).date);
+    return date ? { ...segment, span: moveSpanToDate(segment.span, date) } : [];
+  });
 }
 
 /** The segment's occurrence that corresponds to the one on `date` in another segment. */
@@ -38,63 +73,4 @@ export function findMatchingOccurrence(
     findOccurrenceOnOrAfter(rule, rule.startDate) ??
     rule.startDate
   );
-}
-
-/** A segment that the user has put on other days stays on them. */
-function followsDateChange(
-  segment: EventDraft,
-  before: EventDraft,
-  movedDate: CalendarDate,
-): boolean {
-  if (segment.rule?.freq !== "weekly" || before.rule?.freq !== "weekly")
-    return haveSamePattern(segment.rule, before.rule);
-
-  const ownDate = getSpanStart(segment.span).date;
-  const fromWeekday = getWeekday(getSpanStart(before.span).date);
-  return (
-    getWeekday(ownDate) === getWeekday(movedDate) ||
-    (fromWeekday === getWeekday(ownDate) && canSeriesFollowMove(segment.rule, ownDate, movedDate))
-  );
-}
-
-/** The segment keeps its own end. */
-function applyScheduleEdit(segment: EventDraft, { before, after }: DraftEdit) {
-  if (!segment.rule || !after.rule) return segment;
-
-  const toDate = getSpanStart(after.span).date;
-  const ownDate = getSpanStart(segment.span).date;
-  const shiftDate = createOccurrenceShift(after.rule, getSpanStart(before.span).date, toDate);
-  const movedDate = shiftDate(ownDate);
-  const followsDate = followsDateChange(segment, before, movedDate);
-  const isTimeEdited = !isEqual(moveSpanToDate(before.span, toDate), after.span);
-  const span = moveSpanToDate(
-    isTimeEdited ? after.span : segment.span,
-    followsDate ? movedDate : ownDate,
-  );
-
-  const isPatternEdited = !haveSamePattern(rescheduleDraft(before, after.span).rule, after.rule);
-  return isPatternEdited || (followsDate && haveSamePattern(segment.rule, before.rule))
-    ? { span, rule: { ...after.rule, ...pick(segment.rule, ["untilDate", "count"]) } }
-    : rescheduleDraft(segment, span);
-}
-
-/** Gives `segment` the values that `edit` changes in another segment. It keeps its other values. */
-export function applyEditToSegment(
-  segment: EventDraft,
-  edit: DraftEdit,
-  createId: () => string,
-): EventDraft {
-  const { before, after } = edit;
-  const resolveField = (field: "title" | "notes" | "colour") =>
-    before[field] === after[field] ? segment[field] : after[field];
-  return {
-    ...applyScheduleEdit(segment, edit),
-    id: segment.id,
-    title: resolveField("title"),
-    notes: resolveField("notes"),
-    colour: resolveField("colour"),
-    reminders: haveSameRelativeReminders(before.reminders, after.reminders)
-      ? segment.reminders
-      : replaceRelativeReminders(segment.reminders, after.reminders, createId),
-  };
 }

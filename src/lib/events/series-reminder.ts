@@ -1,15 +1,18 @@
 import { isEqual, minBy } from "es-toolkit";
 
-import { MINUTE_MS } from "../date/calendar-date";
+import { takeItems } from "../collections/take-items";
+import { getLaterDate, MINUTE_MS } from "../date/calendar-date";
 import type { TimeContext } from "../date/time-context";
+import { getDayEnd, getDayStart, type Instant } from "../date/time-zone";
+import { iterateFiringTimes } from "../reminders/firing-times";
 import {
   createReminderDraft,
   type ReminderDraft,
+  reminderDraftSchema,
   type ReminderTiming,
 } from "../reminders/reminder";
-import { listNextFiringInstants } from "../reminders/reminder-form";
 import { removeRuleEnd } from "../repeat/build-rule";
-import type { RepeatRule } from "../repeat/rule";
+import { findLastOccurrence, getEndDate } from "../repeat/occurrences";
 
 import type { EventDraft } from "./event";
 
@@ -23,31 +26,38 @@ const COMPARED_FIRING_COUNT = 30;
 export function attachReminderToSeries(
   reminder: ReminderDraft,
   { span, rule }: Pick<EventDraft, "span" | "rule">,
-  timeContext: TimeContext,
+  { timeZone }: TimeContext,
 ): ReminderDraft {
   if (!rule || !reminder.rule) return reminder;
 
-  function listInstants(timing: Partial<ReminderTiming>, eventRule: RepeatRule) {
-    return listNextFiringInstants(
+  const anchor = { span, rule: removeRuleEnd(rule), excludedDates: [] };
+  function listInstants(timing: Partial<ReminderTiming>, after: Instant) {
+    const firingTimes = iterateFiringTimes(
       createReminderDraft(reminder.id, timing),
-      { type: "event", anchor: { span, rule: eventRule, excludedDates: [] } },
-      COMPARED_FIRING_COUNT,
-      timeContext,
+      anchor,
+      after,
+      timeZone,
     );
+    return takeItems(firingTimes, COMPARED_FIRING_COUNT).map(({ fireAt }) => fireAt);
   }
 
-  const endlessRule = removeRuleEnd(rule);
-  const firings = listInstants({ rule: removeRuleEnd(reminder.rule) }, endlessRule);
-  const [firstFiring = Infinity] = firings;
-  const nearestStart = minBy(listInstants({ offsetMinutes: 0 }, endlessRule), (startAt) =>
-    Math.abs(startAt - firstFiring),
-  );
-  if (firings.length === 0 || nearestStart === undefined) return reminder;
+  // Once both rules have begun, the event's second start has a firing on either side.
+  const bothBegunAt = getDayStart(getLaterDate(rule.startDate, reminder.rule.startDate), timeZone);
+  const firings = listInstants({ rule: removeRuleEnd(reminder.rule) }, bothBegunAt);
+  const [, startAt] = listInstants({ offsetMinutes: 0 }, bothBegunAt);
+  if (startAt === undefined) return reminder;
+  const offsets = firings.map((fireAt) => (startAt - fireAt) / MINUTE_MS);
+  const offsetMinutes = minBy(offsets, Math.abs) ?? 0;
+  if (!isEqual(firings, listInstants({ offsetMinutes }, bothBegunAt))) return reminder;
 
-  const offsetMinutes = (nearestStart - firstFiring) / MINUTE_MS;
-  const isInStep = isEqual(firings, listInstants({ offsetMinutes }, endlessRule));
-  const endsEarlier =
-    listInstants({ rule: reminder.rule }, rule).length <
-    listInstants({ offsetMinutes }, rule).length;
-  return isInStep && !endsEarlier ? { ...reminder, rule: null, offsetMinutes } : reminder;
+  const lastDate = findLastOccurrence(reminder.rule) ?? reminder.rule.startDate;
+  const relative = { ...reminder, rule: null, offsetMinutes };
+  const [laterFiring] = iterateFiringTimes(
+    relative,
+    { ...anchor, rule },
+    getDayEnd(lastDate, timeZone),
+    timeZone,
+  );
+  const endsEarlier = getEndDate(reminder.rule) !== null && laterFiring !== undefined;
+  return endsEarlier ? reminder : (reminderDraftSchema.safeParse(relative).data ?? reminder);
 }

@@ -11,7 +11,6 @@ import type { JobControl } from "../jobs/job";
 import { ALL_DAY_ANCHOR_MINUTES, formatUtcValue, toMinuteOfDay } from "./date-value";
 import { formatRrule } from "./format-rrule";
 import {
-  type ExportedEvent,
   type ExportedItem,
   type ExportedReminder,
   type ExportedTask,
@@ -69,15 +68,12 @@ function createTrigger(
   return ["trigger", isTask ? { related: "END" } : {}, "duration", duration];
 }
 
-function listEventProperties({ excludedDates }: ExportedEvent, schedule: Schedule): JcalProperty[] {
-  const { span, rule } = schedule;
+function listEventProperties(schedule: Schedule): JcalProperty[] {
+  const { span } = schedule;
   const tzid = getSeriesZone(schedule);
   return [
     createStartProperty("dtstart", schedule),
     createTimeProperty("dtend", span.allDay ? addCalendarDays(span.endDate, 1) : span.endAt, tzid),
-    ...(rule ? excludedDates : []).map((date) =>
-      createStartProperty("exdate", { span: moveSpanToDate(span, date), rule }),
-    ),
   ];
 }
 
@@ -101,7 +97,10 @@ function createItemComponent(
     ["uid", {}, "text", formatUid(item.id)],
     createTimeProperty("dtstamp", now, null),
     ["summary", {}, "text", item.title],
-    ...(isTask ? listTaskProperties(item, schedule) : listEventProperties(item, schedule)),
+    ...(isTask ? listTaskProperties(item, schedule) : listEventProperties(schedule)),
+    ...schedule.excludedDates.map((date) =>
+      createStartProperty("exdate", { ...schedule, span: moveSpanToDate(schedule.span, date) }),
+    ),
   ];
   if (item.notes) properties.push(["description", {}, "text", item.notes.replace(/\r\n?/g, "\n")]);
   if (schedule.overrides) properties.push(createStartProperty("recurrence-id", schedule.overrides));

@@ -59,6 +59,11 @@ export function findLastOccurrence(rule: RepeatRule): CalendarDate | null {
   return endIndex > startIndex ? fromEpochDay(sequence.getDay(endIndex - 1)) : null;
 }
 
+/** The rule's end, whether it is set as a date or as a count. Returns null for an endless rule. */
+export function getEndDate(rule: RepeatRule): CalendarDate | null {
+  return rule.count === null ? rule.untilDate : findLastOccurrence(rule);
+}
+
 /** The rule without its occurrences before `date`, or null if none remain. */
 export function startRuleOn(rule: RepeatRule, date: CalendarDate): RepeatRule | null {
   const startDate = findOccurrenceOnOrAfter(rule, date);
