@@ -154,13 +154,16 @@ test("a task typed into a goal takes its date and reminder", async ({ app, devic
   await expect.poll(device.listPendingTimes).toEqual(["2027-01-07T17:00Z"]);
 });
 
-test("a coming repeat opens the current task and says so", async ({ app }) => {
+test("a coming repeat opens the current task, but cannot skip it", async ({ app }) => {
   await app.openTab("Tasks");
   await app.submitText("Add a task", "Stretch daily");
   await app.openTab("Calendar");
   await app.pressRow("Stretch, Coming repeat, Sat 9 Jan");
 
-  await expect(app.getByText("This is the current task. It repeats on Sat 9 Jan.")).toBeVisible();
+  await expect(
+    app.getByText("Sat 9 Jan is a coming repeat. You are editing the current task."),
+  ).toBeVisible();
+  await expect(app.getByRole("button", "Skip this time")).toBeHidden();
 });
 
 test.describe("with sample data", () => {

@@ -42,7 +42,7 @@ export function YearGrid({ range, legend, getMark, description }: YearGridProps)
   );
 
   return (
-    <View accessible aria-label={description} role="img">
+    <View accessible aria-label={description} role="img" style={styles.container}>
       <View style={styles.chart}>
         <Svg height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} width="100%">
           {months.map(([firstDate = ""], row) => (
@@ -88,7 +88,8 @@ export function YearGrid({ range, legend, getMark, description }: YearGridProps)
 }
 
 const styles = StyleSheet.create({
-  chart: { aspectRatio: WIDTH / HEIGHT, maxWidth: 520, width: "100%" },
+  container: { alignSelf: "center", maxWidth: 460, width: "100%" },
+  chart: { aspectRatio: WIDTH / HEIGHT, width: "100%" },
   legend: { columnGap: space.md, flexDirection: "row", flexWrap: "wrap", paddingTop: space.sm },
   legendItem: { alignItems: "center", flexDirection: "row", gap: space.xs },
   legendDot: { aspectRatio: 1, borderRadius: corner.round },

@@ -87,14 +87,12 @@ export function useEditorSession<Draft extends { id: string }>({
     if ((await finishEditing()) && (await deleteItem(owner, title))) leaveScreen();
   }
 
-  const statusText = { unchanged: "", saving: t`Saving…`, saved: t`Saved`, failed: t`Not saved` }[
-    status
-  ];
+  const statusTexts = { unchanged: "", saving: t`Saving…`, saved: t`Saved`, failed: t`Not saved` };
   return {
     owner,
     draft,
     updateDraft: autosaver.updateDraft,
-    statusText,
+    saveStatus: { text: statusTexts[status], isError: status === "failed" },
     editorRef,
     ensureSaved,
     addImages,

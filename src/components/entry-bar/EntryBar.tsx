@@ -28,7 +28,11 @@ export function EntryBar({ defaults, onAddTasks }: EntryFormOptions) {
   return (
     <View style={styles.container}>
       <FieldError message={form.error} />
-      {form.chips.length > 0 && <EntryChips chips={form.chips} onDismiss={dismissChip} />}
+      {form.chips.length > 0 && (
+        <View style={styles.chips}>
+          <EntryChips chips={form.chips} onDismiss={dismissChip} />
+        </View>
+      )}
       <View style={styles.bar}>
         <IconButton
           icon="add"
@@ -60,6 +64,7 @@ export function EntryBar({ defaults, onAddTasks }: EntryFormOptions) {
 
 const useStyles = defineStyles((palette) => ({
   container: { paddingBottom: space.sm, paddingHorizontal: space.md },
+  chips: { borderColor: palette.hairline, borderTopWidth: 1 },
   bar: {
     alignItems: "center",
     backgroundColor: palette.card,

@@ -1,7 +1,6 @@
 import { t } from "@lingui/core/macro";
-import { ScrollView } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
-import { defineStyles } from "@/hooks/use-styles";
 import type { EntryChip } from "@/lib/quick-add/entry";
 import { size } from "@/theme/tokens";
 
@@ -23,7 +22,6 @@ const ICONS: Record<EntryChip["kind"], IconName> = {
 type EntryChipsProps = { chips: EntryChip[]; onDismiss(key: string): void };
 
 export function EntryChips({ chips, onDismiss }: EntryChipsProps) {
-  const styles = useStyles();
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.scroller}>
       <ChipGroup>
@@ -43,12 +41,7 @@ export function EntryChips({ chips, onDismiss }: EntryChipsProps) {
   );
 }
 
-const useStyles = defineStyles((palette) => ({
-  scroller: {
-    borderColor: palette.hairline,
-    borderTopWidth: 1,
-    flexGrow: 0,
-    // Part of a fourth row shows that the chips scroll.
-    maxHeight: 3.4 * size.touchTarget,
-  },
-}));
+const styles = StyleSheet.create({
+  // Part of a fourth row shows that the chips scroll.
+  scroller: { flexGrow: 0, maxHeight: 3.4 * size.touchTarget },
+});

@@ -7,7 +7,8 @@ import { useDialog } from "../overlays/use-dialog";
 /** Returns a function that asks which occurrences of a repeating event a change applies to. */
 export function useSeriesScope() {
   const showDialog = useDialog();
-  return (title: string, { allowsSingle = true } = {}) => {
+  return (title: string, { allowsSingle = true, isDestructive = false } = {}) => {
+    const variant = isDestructive ? "danger" : "tinted";
     const choices: { value: SeriesScope; label: string }[] = [
       { value: "this", label: t`This one` },
       { value: "following", label: t`This and following` },
@@ -15,7 +16,9 @@ export function useSeriesScope() {
     ];
     return showDialog({
       title,
-      choices: choices.filter(({ value }) => allowsSingle || value !== "this"),
+      choices: choices
+        .filter(({ value }) => allowsSingle || value !== "this")
+        .map((choice) => ({ ...choice, variant })),
     });
   };
 }

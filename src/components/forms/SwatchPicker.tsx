@@ -1,9 +1,9 @@
 import { t } from "@lingui/core/macro";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { defineStyles, joinStyles } from "@/hooks/use-styles";
 import { SWATCHES, type Tone } from "@/theme/palette";
-import { corner, space } from "@/theme/tokens";
+import { corner, size, space } from "@/theme/tokens";
 
 import { Icon } from "../basics/Icon";
 import { Touchable } from "../basics/Touchable";
@@ -26,6 +26,8 @@ export function SwatchPicker<Value extends string>({
   onChange,
 }: SwatchPickerProps<Value>) {
   const styles = useStyles();
+  const fitsOneRow =
+    useWindowDimensions().width >= swatches.length * size.touchTarget + 2 * space.lg;
   return (
     <View aria-label={label} role="radiogroup" style={styles.group}>
       {swatches.map((swatch) => {
@@ -37,7 +39,7 @@ export function SwatchPicker<Value extends string>({
             key={swatch.value}
             onPress={() => onChange(swatch.value)}
             role="radio"
-            style={styles.target}
+            style={joinStyles(styles, "target", { quarterWidth: !fitsOneRow })}
           >
             <View
               style={[
@@ -72,6 +74,7 @@ export function ColourPicker(props: Pick<SwatchPickerProps<string>, "value" | "o
 const useStyles = defineStyles((palette) => ({
   group: { flexDirection: "row", flexWrap: "wrap", paddingVertical: space.sm },
   target: { alignItems: "center", flexGrow: 1, maxWidth: 60 },
+  quarterWidth: { flexBasis: "25%", maxWidth: "25%" },
   swatch: {
     alignItems: "center",
     borderColor: palette.hairline,

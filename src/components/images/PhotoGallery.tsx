@@ -56,7 +56,7 @@ export function PhotoStrip({ owner, images = [] }: { owner: ImageOwner; images?:
         keyboardShouldPersistTaps="always"
       >
         <PhotoButtons
-          height={isKeyboardVisible ? 48 : 148}
+          height={isKeyboardVisible ? 48 : 96}
           images={images}
           onRemove={(image) => removeImage({ owner, imageId: image.id })}
         />

@@ -11,8 +11,8 @@ import { NotificationBanner } from "../reminders/NotificationBanner";
 
 type TopBarProps = PropsWithChildren<{
   title?: string;
-  /** Quiet text, such as an editor's save state. */
-  status?: string;
+  /** Small text, such as an editor's save state. */
+  status?: { text: string; isError: boolean };
   /** Makes this a form's bar, with Close and Save buttons. */
   onSave?(): void;
 }>;
@@ -35,8 +35,12 @@ export function TopBar({ title, status, onSave, children }: TopBarProps) {
             </ThemedText>
           )}
           {status !== undefined && (
-            <ThemedText numberOfLines={1} tone="quietText" variant="caption">
-              {status}
+            <ThemedText
+              numberOfLines={1}
+              tone={status.isError ? "danger" : "quietText"}
+              variant={status.isError ? "label" : "caption"}
+            >
+              {status.text}
             </ThemedText>
           )}
         </View>

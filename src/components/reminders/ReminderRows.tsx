@@ -52,6 +52,7 @@ export function ReminderRows({ reminders, subject, onChange }: ReminderRowsProps
   if (reminders.length === 0) {
     return (
       <ButtonRow
+        description={subject.type === "task" ? t`Also sets how it repeats` : undefined}
         icon="notifications-outline"
         isUnset
         label={t`Reminder`}

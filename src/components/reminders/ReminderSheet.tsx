@@ -104,7 +104,7 @@ export function ReminderSheet({ reminder, subject, canRepeat, onChange }: Remind
       <SwitchRow
         description={
           form.kind === "repeat" && subject.type === "task"
-            ? t`On or off, completing the task creates the next one.`
+            ? t`The task repeats even with alerts off.`
             : undefined
         }
         icon="notifications-outline"

@@ -1,6 +1,7 @@
 import { useCloseOverlay } from "@/hooks/use-overlay";
 import type { TagKind } from "@/lib/tags/tag";
 
+import { Icon } from "../basics/Icon";
 import { ButtonRow } from "../forms/ButtonRow";
 import { ChoiceSheet } from "../overlays/ChoiceSheet";
 
@@ -31,6 +32,7 @@ export function TagChoiceSheet({
     label: tag.name,
     leading: renderTagMark(kind, tag),
   }));
+  const noneMark = kind === "member" && <Icon name="person-circle-outline" size={28} />;
 
   function selectCreatedTag(id: string) {
     closeOverlay();
@@ -40,7 +42,7 @@ export function TagChoiceSheet({
   return (
     <ChoiceSheet
       {...props}
-      choices={[{ value: null, label: noneLabel }, ...choices]}
+      choices={[{ value: null, label: noneLabel, leading: noneMark }, ...choices]}
       onChange={onChange}
     >
       {canCreate && (

@@ -47,7 +47,7 @@ export function ReplacementDialog({ source, current, incoming, onResult }: Repla
     <DialogFrame
       buttons={
         <>
-          <Button label={t`Replace my data`} onPress={confirmReplacement} variant="filled" />
+          <Button label={t`Replace my data`} onPress={confirmReplacement} variant="danger" />
           <Button label={t`Cancel`} onPress={closeOverlay} />
         </>
       }

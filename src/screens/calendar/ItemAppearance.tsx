@@ -12,8 +12,8 @@ const TASK_ICONS = {
   completed: "checkmark-circle",
   projected: "repeat",
 } as const;
-/** In a narrower window, an icon would leave no room for a title in a column of the week. */
-const MIN_WIDTH_FOR_COMPACT_ICON = 375;
+/** In a narrower window, a day's column holds about one word, and has no room for an icon. */
+const WIDE_WINDOW_WIDTH = 600;
 /** Two hex digits of opacity. */
 const EVENT_FILL_ALPHA = { light: "2E", dark: "66" };
 
@@ -48,22 +48,22 @@ function splitIntoLines(title: string, lineCount: number): string[] {
 
 type ItemTitleProps = { item: CalendarItem; lineCount: number; isCompact: boolean };
 
-/** A compact title is small and starts with its kind's icon. */
+/** A compact title is one in a day's column of a week or a month. */
 export function ItemTitle({ item, lineCount, isCompact }: ItemTitleProps) {
   const styles = useStyles();
   const status = item.type === "task" ? item.status : "open";
-  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_COMPACT_ICON;
+  const isNarrow = useWindowDimensions().width < WIDE_WINDOW_WIDTH && isCompact;
   const hasIcon = isCompact
-    ? item.type === "goal" || (item.type === "task" && hasRoomForIcon)
+    ? item.type === "goal" || (item.type === "task" && !isNarrow)
     : item.type === "goal" || status === "projected";
   // Wrapping in a narrow column would break inside words, so each line is clipped instead.
-  const lines = isCompact ? splitIntoLines(item.title, lineCount) : [item.title];
+  const lines = isNarrow ? splitIntoLines(item.title, lineCount) : [item.title];
   return lines.map((line, index) => (
     <ThemedText
-      ellipsizeMode={isCompact ? "clip" : "tail"}
+      ellipsizeMode={isNarrow ? "clip" : "tail"}
       key={index}
       maxFontSizeMultiplier={1.3}
-      numberOfLines={isCompact ? 1 : lineCount}
+      numberOfLines={isNarrow ? 1 : lineCount}
       style={joinStyles(styles, "title", {
         compactTitle: isCompact,
         completedTitle: status === "completed",

@@ -26,7 +26,7 @@ function TraySearchSheet({ onSelect }: { onSelect(task: TaskChoice): void }) {
   const { data: tasks } = useListUnscheduledTasksQuery(searchQuery);
   return (
     <Sheet title={t`Schedule a task`}>
-      <SearchField label={t`Search overdue and undated tasks`} onSearch={setSearchQuery} />
+      <SearchField label={t`Search tasks`} onSearch={setSearchQuery} />
       {tasks?.map((task) => (
         <ButtonRow
           description={formatDue(task, timeContext) ?? t`No date`}

@@ -12,18 +12,20 @@ import { useListEntriesInfiniteQuery } from "@/store/diary-api";
 
 import { EntryRow } from "./EntryRow";
 import { MoodChart } from "./MoodChart";
-import { OnThisDay } from "./OnThisDay";
+import { OnThisDay, useAnniversaryQuery } from "./OnThisDay";
 
 export function EntryList() {
   const region = useTimeContext();
   const query = useListEntriesInfiniteQuery();
+  // The list waits for its header, which would otherwise push it down.
+  const { isLoading: isHeaderLoading } = useAnniversaryQuery();
   const entries = listLoadedItems(query.data);
   const rows = entries.map((entry, index) => ({
     entry,
     startsMonth: entry.date.slice(0, 7) !== entries[index - 1]?.date.slice(0, 7),
   }));
 
-  if (!query.data) return <LoadFailure query={query} />;
+  if (!query.data || isHeaderLoading) return <LoadFailure query={query} />;
   if (rows.length === 0)
     return (
       <EmptyState

@@ -51,7 +51,7 @@ function MoodYear({ range }: { range: DateRange }) {
 function HabitMoods({ range }: { range: DateRange }) {
   const query = useListHabitMoodsQuery(range);
   return (
-    <Card detail={t`On a scale of 1 to 5`} title={t`Mood and habits`}>
+    <Card detail={t`Average, from 1 to 5`} title={t`Mood and habits`}>
       <LoadFailure query={query} />
       {query.currentData?.map(({ id, name, checked, other }) => {
         const checkedMood = checked.meanMood.toFixed(1);

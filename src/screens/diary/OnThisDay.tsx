@@ -17,15 +17,21 @@ import { corner, space } from "@/theme/tokens";
 
 const MAX_YEARS_AGO = 100;
 
-export function OnThisDay() {
-  const styles = useStyles();
+/** The entries from today's date in earlier years. */
+export function useAnniversaryQuery() {
   const { today } = useTimeContext();
-  const [isExpanded, setIsExpanded] = useState(false);
   const { year } = splitDate(today);
   const anniversaries = range(year - MAX_YEARS_AGO, year).map(
     (pastYear) => `${pastYear}${today.slice(4)}`,
   );
-  const { data: entries = [] } = useListEntriesOnQuery(anniversaries);
+  return useListEntriesOnQuery(anniversaries);
+}
+
+export function OnThisDay() {
+  const styles = useStyles();
+  const { year } = splitDate(useTimeContext().today);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { data: entries = [] } = useAnniversaryQuery();
   const shownEntries = isExpanded ? entries : entries.slice(0, 1);
   const hiddenCount = entries.length - shownEntries.length;
 

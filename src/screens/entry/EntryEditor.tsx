@@ -38,7 +38,7 @@ export function EntryEditor({
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <Screen avoidsKeyboard>
-      <TopBar status={session.statusText}>
+      <TopBar status={session.saveStatus}>
         {isKeyboardVisible && (
           <IconButton
             icon="happy-outline"

@@ -76,7 +76,9 @@ export function EventForm({ saved, date, isNew }: EventFormProps) {
   }
 
   async function handleDelete() {
-    const scope = saved.rule ? await askForScope(t`Delete which events?`) : "all";
+    const scope = saved.rule
+      ? await askForScope(t`Delete which events?`, { isDestructive: true })
+      : "all";
     const result = scope && (await deleteEvent({ id: saved.id, date, scope }));
     if (!result?.ok) return;
     showDeletionToast({ id: `${saved.id} ${date}`, title: saved.title }, () =>

@@ -22,6 +22,7 @@ import type { NoteDraft } from "@/lib/notes/note";
 import { MAX_TITLE_LENGTH } from "@/lib/validation/fields";
 import { useListNoteImagesQuery } from "@/store/notes-api";
 import { writingCommands } from "@/store/writing-api";
+import { font } from "@/theme/tokens";
 
 import { listNoteSwatches } from "./note-colours";
 
@@ -40,7 +41,7 @@ export function NoteEditor({ initialDraft, isNew }: { initialDraft: NoteDraft; i
       avoidsKeyboard
       backgroundColor={draft.colour === "plain" ? undefined : palette.note[draft.colour]}
     >
-      <TopBar status={session.statusText}>
+      <TopBar status={session.saveStatus}>
         <IconButton
           icon={draft.pinned ? "bookmark" : "bookmark-outline"}
           label={draft.pinned ? t`Unpin` : t`Pin`}
@@ -107,4 +108,6 @@ export function NoteEditor({ initialDraft, isNew }: { initialDraft: NoteDraft; i
   );
 }
 
-const styles = StyleSheet.create({ title: { maxHeight: 100 } });
+const styles = StyleSheet.create({
+  title: { fontFamily: font.bold, fontSize: 24, lineHeight: 32, maxHeight: 108 },
+});

@@ -52,7 +52,7 @@ export function useSearchGroups(query: string) {
   const groups = [
     { kind: "task", title: t`Tasks`, result: useSearchQuery(getRequest("task")) },
     { kind: "subtask", title: t`Subtasks`, result: useSearchQuery(getRequest("subtask")) },
-    { kind: "label", title: t`Labels`, result: useSearchQuery(getRequest("label")) },
+    { kind: "label", title: t`Tasks by label`, result: useSearchQuery(getRequest("label")) },
     { kind: "event", title: t`Events`, result: useSearchQuery(getRequest("event")) },
     { kind: "goal", title: t`Goals`, result: useSearchQuery(getRequest("goal")) },
     { kind: "habit", title: t`Habits`, result: useSearchQuery(getRequest("habit")) },

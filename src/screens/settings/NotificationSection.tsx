@@ -23,6 +23,7 @@ export function NotificationSection() {
 
   function describeSchedule(): string {
     if (hasError) return t`Some reminders couldn't be scheduled. The app keeps trying.`;
+    if (!permission) return t`Checking…`;
     if (scheduledThrough === null) return t`No reminders are ahead.`;
     const date = formatInstant(scheduledThrough, timeContext);
     return hasMore ? t`${date}. Opening the app schedules the next ones.` : date;

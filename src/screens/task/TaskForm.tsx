@@ -53,16 +53,19 @@ export function TaskForm({
     if (startsCompletion) startCompletion();
   }, [startsCompletion]);
 
+  // Completing or skipping would act on the current occurrence, not on the one that was tapped.
+  const isActionable = status === "open" && !projectedDate;
   const footer = !isNew && (
     <View style={styles.actions}>
-      {status === "open" ? (
+      {isActionable && (
         <Button
           icon="checkmark"
           label={t`Mark complete`}
           onPress={actions.completeTask}
           variant="tinted"
         />
-      ) : (
+      )}
+      {status === "completed" && (
         <Button
           icon="arrow-undo-outline"
           label={t`Reopen task`}
@@ -70,7 +73,7 @@ export function TaskForm({
           variant="tinted"
         />
       )}
-      {status === "open" && findRepeatRule(draft.reminders) && (
+      {isActionable && findRepeatRule(draft.reminders) && (
         <Button
           icon="play-skip-forward-outline"
           label={t`Skip this time`}
