@@ -1,5 +1,7 @@
 import { moveEvent } from "@/commands/events/edit-event";
 import { undoEventChange } from "@/commands/events/event-undo";
+import { selectEventOccurrence } from "@/db/queries/events";
+import { rescheduleDraft } from "@/lib/events/edit-event";
 import { buildRule, createEndlessSeries } from "@/lib/repeat/build-rule";
 
 import { createSpan, createTestCalendar, FOUR_TUESDAYS, TUESDAYS } from "../support/events";
@@ -108,3 +110,13 @@ test.each([
     expect(await calendar.listStarts()).toEqual(expected.map((day) => `${day} 09:00`));
   },
 );
+
+test("the form moves a series from its last occurrence past the end date", async () => {
+  await calendar.addSeries({ rule: { ...TUESDAYS, untilDate: "2027-03-23" } });
+  const lastItem = (await calendar.listItems()).at(-1);
+  const { draft } = await calendar.runQuery(selectEventOccurrence, lastItem);
+  const fields = rescheduleDraft(draft, createSpan("2027-03-24T09:00"));
+  await calendar.editOccurrence("2027-03-23", "all", fields);
+
+  expect(await calendar.listStarts()).toEqual(["03-17 09:00", "03-24 09:00"]);
+});

@@ -1,7 +1,9 @@
 import { t } from "@lingui/core/macro";
+import { isEqual } from "es-toolkit";
 
 import { selectLiveEvent, selectSeriesDraft } from "@/db/queries/events";
-import type { Transaction } from "@/db/transaction";
+import type { Reader, Transaction } from "@/db/transaction";
+import type { CalendarDate } from "@/lib/date/calendar-date";
 import { readTimeContext } from "@/lib/date/time-context";
 import { canSeriesFollowMove, rescheduleDraft } from "@/lib/events/edit-event";
 import {
@@ -12,6 +14,7 @@ import {
 } from "@/lib/events/event";
 import { attachReminderToSeries } from "@/lib/events/series-reminder";
 import { getSpanStart } from "@/lib/events/span";
+import { findLastOccurrence } from "@/lib/repeat/occurrences";
 import { InputError, parseInput } from "@/lib/validation/input-error";
 
 import type { CommandContext } from "../context";
@@ -19,6 +22,15 @@ import type { CommandContext } from "../context";
 import { captureEventUndo, type EventUndo } from "./event-undo";
 import type { Selection } from "./write-selection";
 import { writeSeriesDeletion, writeSeriesEdit } from "./write-series";
+
+/** An unedited rule is exempt, because its end moves with the occurrence on `date`. */
+async function assertRuleHasOccurrence(reader: Reader, draft: EventDraft, date: CalendarDate) {
+  if (!draft.rule || findLastOccurrence(draft.rule)) return;
+  const event = await selectLiveEvent(reader, draft.id);
+  const saved = event && (await selectSeriesDraft(reader, event, date));
+  if (saved && isEqual(draft.rule, rescheduleDraft(saved, draft.span).rule)) return;
+  throw new InputError({ rule: t`The repeat ends before the event starts.` });
+}
 
 /** The result is the argument of `undoEventChange`. */
 export async function saveEvent(
@@ -33,6 +45,7 @@ export async function saveEvent(
   );
   const splitId = ports.createId();
   return database.write(async (transaction) => {
+    await assertRuleHasOccurrence(transaction, draft, date);
     const undo = await captureEventUndo(transaction, draft.id, splitId);
     await writeSeriesEdit(transaction, { ...draft, reminders }, { date, scope, splitId }, ports);
     return undo;

@@ -3,7 +3,6 @@ import * as z from "zod";
 
 import { isKnownTimeZone } from "../date/time-zone";
 import { reminderListSchema } from "../reminders/reminder";
-import { findLastOccurrence } from "../repeat/occurrences";
 import { repeatRuleSchema } from "../repeat/rule";
 import { MAX_NOTES_LENGTH } from "../tasks/task";
 import {
@@ -58,13 +57,7 @@ export const eventSchema = eventFieldsSchema.extend({
   deletedAt: instantSchema.nullable().default(null),
 });
 
-export const eventDraftSchema = eventFieldsSchema
-  .extend({ reminders: reminderListSchema })
-  .refine(({ rule }) => !rule || findLastOccurrence(rule) !== null, {
-    error: () => t`The repeat ends before the event starts.`,
-    path: ["rule"],
-    when: ({ issues }) => issues.length === 0,
-  });
+export const eventDraftSchema = eventFieldsSchema.extend({ reminders: reminderListSchema });
 
 export type EventSpan = z.output<typeof eventSpanSchema>;
 export type CalendarEvent = z.output<typeof eventSchema>;
