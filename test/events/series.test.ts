@@ -120,3 +120,22 @@ test("the form moves a series from its last occurrence past the end date", async
 
   expect(await calendar.listStarts()).toEqual(["03-17 09:00", "03-24 09:00"]);
 });
+
+describe("in a Tuesday and Thursday series with an end date", () => {
+  const rule = { ...TUESDAYS, weekdays: [2, 4], untilDate: "2027-03-25" };
+
+  beforeEach(() => calendar.addSeries({ rule }));
+
+  test("the last Thursday moves past the end date with the others", async () => {
+    await calendar.moveOccurrence("2027-03-18", "all", "2027-03-19T09:00");
+
+    expect((await calendar.listStarts()).at(-1)).toBe("03-26 09:00");
+  });
+
+  test("a deleted last Thursday stays deleted when the Thursdays move earlier", async () => {
+    await calendar.deleteOccurrence("2027-03-25", "following");
+    await calendar.moveOccurrence("2027-03-18", "all", "2027-03-17T09:00");
+
+    expect(await calendar.listStarts()).toEqual(["03-16 09:00", "03-17 09:00", "03-23 09:00"]);
+  });
+});

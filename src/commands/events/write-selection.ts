@@ -96,12 +96,7 @@ function splitReminders(
 export async function writeSelection(
   transaction: Transaction,
   { id, reminders, ...draftFields }: EventDraft,
-  {
-    date,
-    scope,
-    splitId,
-    hasLaterSegment = false,
-  }: SeriesSelection & { hasLaterSegment?: boolean },
+  { date, scope, splitId }: SeriesSelection,
   ports: Ports,
 ): Promise<string> {
   const fields = scope === "this" ? { ...draftFields, rule: null } : draftFields;
@@ -118,12 +113,7 @@ export async function writeSelection(
   const { selected, remainder } = splitSeries(stored, date, scope, splitId);
   const before = { event: selected, reminders: await selectReminderDrafts(transaction, id) };
   const after = {
-    event: applyOccurrenceEdit(selected, {
-      fields,
-      date,
-      originalRule: stored.rule,
-      hasLaterSegment,
-    }),
+    event: applyOccurrenceEdit(selected, { fields, date, originalRule: stored.rule }),
     reminders,
   };
 

@@ -49,12 +49,7 @@ export async function writeSeriesEdit(
     const hasLaterSegment = values.id !== segments.at(-1)?.id;
     const endedValues =
       endDate === undefined ? values : endSegmentOn(values, endDate, hasLaterSegment);
-    return writeSelection(
-      transaction,
-      endedValues,
-      { ...segmentSelection, hasLaterSegment },
-      ports,
-    );
+    return writeSelection(transaction, endedValues, segmentSelection, ports);
   }
 
   const now = ports.clock.now();

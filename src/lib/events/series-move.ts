@@ -39,7 +39,7 @@ export function createOccurrenceShift(
   };
 }
 
-type OccurrenceMove = { fromDate: CalendarDate; toDate: CalendarDate; hasLaterSegment: boolean };
+type OccurrenceMove = { fromDate: CalendarDate; toDate: CalendarDate };
 
 type SeriesMove = {
   startDate: CalendarDate;
@@ -53,7 +53,7 @@ type SeriesMove = {
 function resolveWeekdayMove(
   rule: RuleOf<"weekly">,
   newRule: RepeatRule,
-  { fromDate, toDate, hasLaterSegment }: OccurrenceMove,
+  { fromDate, toDate }: OccurrenceMove,
 ): SeriesMove {
   const shiftUntilDate = (untilDate: CalendarDate) => getLaterDate(untilDate, toDate);
   if (rule.weekdays.includes(getWeekday(toDate))) {
@@ -82,18 +82,20 @@ function resolveWeekdayMove(
   const surplusDates = listDatesAround(rule.startDate).filter(
     (date) => unshiftDate(date) < rule.startDate,
   );
-  const boundaryDate = hasLaterSegment && rule.untilDate;
-  if (!boundaryDate) return { startDate, surplusDates, shiftDate, shiftUntilDate };
+  const { untilDate } = rule;
+  if (!untilDate) return { startDate, surplusDates, shiftDate, shiftUntilDate };
 
-  // Occurrences can move across the boundary, and each must stay in exactly one segment.
-  const laterDates = listDatesAround(boundaryDate).filter(
-    (date) => unshiftDate(date) > boundaryDate,
-  );
+  // Occurrences can move across `untilDate`, and the rule must neither lose nor gain one.
+  const lastDate = findLastOccurrence(rule) ?? fromDate;
+  const lastWeek = { firstDate: addCalendarDays(lastDate, -6), lastDate };
+  const movedLastDate = listOccurrences(rule, lastWeek).map(shiftDate).reduce(getLaterDate, toDate);
+  const laterDates = listDatesAround(untilDate).filter((date) => unshiftDate(date) > untilDate);
+  const keepsUntilDate = movedLastDate <= untilDate && laterDates.every((date) => date > untilDate);
   return {
     startDate,
-    surplusDates: [...surplusDates, ...laterDates],
+    surplusDates: [...surplusDates, ...laterDates.filter((date) => date < movedLastDate)],
     shiftDate,
-    shiftUntilDate: (untilDate) => addCalendarDays(untilDate, Math.max(0, dayCount)),
+    shiftUntilDate: () => (keepsUntilDate ? untilDate : movedLastDate),
   };
 }
 

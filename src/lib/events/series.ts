@@ -76,13 +76,12 @@ type OccurrenceEdit = {
   date: CalendarDate;
   /** The rule before the series was split. */
   originalRule: CalendarEvent["rule"];
-  hasLaterSegment: boolean;
 };
 
 /** Applies an edit of one occurrence to every occurrence of `event`. */
 export function applyOccurrenceEdit(
   event: CalendarEvent,
-  { fields, date, originalRule, hasLaterSegment }: OccurrenceEdit,
+  { fields, date, originalRule }: OccurrenceEdit,
 ): CalendarEvent {
   if (!event.rule || !fields.rule) return { ...event, ...fields, excludedDates: [], groupId: null };
 
@@ -90,7 +89,7 @@ export function applyOccurrenceEdit(
   const { shiftDate, shiftUntilDate, startDate, surplusDates } = resolveSeriesMove(
     alignRuleToSpan(event.rule, event.span),
     fields.rule,
-    { fromDate: date, toDate: editedDate, hasLaterSegment },
+    { fromDate: date, toDate: editedDate },
   );
   const isSpanEdited = !isEqual(fields.span, moveSpanToDate(event.span, date));
   const { count, untilDate } = fields.rule;
