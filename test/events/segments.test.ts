@@ -221,3 +221,26 @@ test("a divided series moves like an undivided one", async () => {
     { numRuns: 40 },
   );
 });
+
+describe("a series whose last segment has a reminder of its own", () => {
+  beforeEach(async () => {
+    calendar = createTestCalendar();
+    await calendar.addSeries();
+    const reminders = [createReminder({ offsetMinutes: 60 })];
+    await calendar.editOccurrence("2027-04-06", "following", { reminders });
+  });
+
+  test("keeps it when another is added to all", async () => {
+    const reminders = [createReminder({ offsetMinutes: 10 })];
+    await calendar.editOccurrence("2027-03-16", "all", { reminders });
+
+    expect(await listPendingTimes(calendar.services)).toContain("2027-04-06T08:00");
+  });
+
+  test("does not pass it on with another that is added to all", async () => {
+    const reminders = [60, 10].map((offsetMinutes) => createReminder({ offsetMinutes }));
+    await calendar.editOccurrence("2027-04-06", "all", { reminders });
+
+    expect(await listPendingTimes(calendar.services)).not.toContain("2027-03-16T08:00");
+  });
+});
