@@ -244,3 +244,17 @@ describe("a series whose last segment has a reminder of its own", () => {
     expect(await listPendingTimes(calendar.services)).not.toContain("2027-03-16T08:00");
   });
 });
+
+test.each([
+  ["first", 0],
+  ["last", 2],
+])("a new count set on the %s segment counts every segment", async (_name, index) => {
+  calendar = createTestCalendar();
+  await calendar.addSeries({ rule: TUESDAYS });
+  await calendar.moveOccurrence("2027-03-30", "following", "2027-03-31T09:00");
+  const item = (await calendar.listItems())[index];
+  const { date, draft } = await calendar.runQuery(selectEventOccurrence, item);
+  await calendar.editOccurrence(date, "all", { rule: { ...draft.rule, count: 5 } });
+
+  expect(await calendar.listStarts()).toHaveLength(5);
+});

@@ -1,9 +1,11 @@
 import { selectEventDraft, selectSegments } from "@/db/queries/events";
 import type { Transaction } from "@/db/transaction";
 import { markEventDeleted, writeEvent } from "@/db/writes/events";
+import type { CalendarDate } from "@/lib/date/calendar-date";
 import type { CalendarEvent, EventDraft } from "@/lib/events/event";
 import {
   applyEditToSegment,
+  type DraftEdit,
   isEndEdited,
   isPatternEdited,
   keepSegmentEnd,
@@ -11,6 +13,7 @@ import {
 import {
   alignLaterSegments,
   endSegmentOn,
+  findCountedEndDate,
   findMatchingOccurrence,
   listCoveredSegments,
   showSeriesEnd,
@@ -20,6 +23,14 @@ import { getEndDate } from "@/lib/repeat/occurrences";
 import type { Ports } from "@/ports";
 
 import { type SeriesSelection, writeSelection } from "./write-selection";
+
+function resolveEndDate(edit: DraftEdit, segments: CalendarEvent[], startDate: CalendarDate) {
+  const { rule } = edit.after;
+  const isMoved = getSpanStart(edit.before.span).date !== getSpanStart(edit.after.span).date;
+  return rule?.count && !isMoved && !isPatternEdited(edit)
+    ? findCountedEndDate(segments, startDate, rule.count)
+    : rule && getEndDate({ ...rule, startDate });
+}
 
 /** Applies `draft` to the selected occurrences in every segment of its series. */
 export async function writeSeriesEdit(
@@ -39,11 +50,11 @@ export async function writeSeriesEdit(
   const ownDraft = await selectEventDraft(transaction, stored, selection.date);
   const edit = { before: showSeriesEnd(ownDraft, segments), after: draft };
   const startDate = (selection.scope === "all" && segments[0]?.rule?.startDate) || selection.date;
+  // A count that the last segment already shows covers only that segment.
+  const isCountAdded = !stored.rule?.count && Boolean(draft.rule?.count);
+  const isSeriesEndEdited = isEndEdited(edit) && (stored !== segments.at(-1) || isCountAdded);
   // Undefined leaves each segment's end alone, and null makes the series endless.
-  const endDate =
-    draft.rule && stored !== segments.at(-1) && isEndEdited(edit)
-      ? getEndDate({ ...draft.rule, startDate })
-      : undefined;
+  const endDate = isSeriesEndEdited ? resolveEndDate(edit, coveredSegments, startDate) : undefined;
 
   function writeSegment(values: EventDraft, segmentSelection: SeriesSelection) {
     const hasLaterSegment = values.id !== segments.at(-1)?.id;

@@ -12,7 +12,7 @@ import { createOccurrenceShift } from "./series-move";
 import { getSpanStart } from "./span";
 
 /** The values of one occurrence before and after an edit. */
-type DraftEdit = { before: EventDraft; after: EventDraft };
+export type DraftEdit = { before: EventDraft; after: EventDraft };
 
 /** Whether the user chose other days, beyond those that moving the occurrence gives. */
 export function isPatternEdited({ before, after }: DraftEdit): boolean {

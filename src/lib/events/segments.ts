@@ -1,11 +1,13 @@
 import { sortBy } from "es-toolkit";
 
+import { takeItems } from "../collections/take-items";
 import { addCalendarDays, type CalendarDate, getWeekday, MAX_DATE } from "../date/calendar-date";
 import { getInterval, removeRuleEnd } from "../repeat/build-rule";
 import {
   findLastOccurrence,
   findOccurrenceOnOrAfter,
   getEndDate,
+  iterateOccurrences,
   listOccurrences,
 } from "../repeat/occurrences";
 
@@ -35,6 +37,20 @@ export function showSeriesEnd(draft: EventDraft, segments: CalendarEvent[]): Eve
   if (!draft.rule || !lastSegment?.rule || lastSegment.id === draft.id) return draft;
   const untilDate = getEndDate(lastSegment.rule);
   return { ...draft, rule: { ...draft.rule, count: null, untilDate } };
+}
+
+/** The date of occurrence number `count` from `startDate`, with the last segment taken as endless. */
+export function findCountedEndDate(
+  segments: CalendarEvent[],
+  startDate: CalendarDate,
+  count: number,
+): CalendarDate {
+  const dates = segments.flatMap(({ rule }, index) => {
+    if (!rule) return [];
+    const countedRule = index === segments.length - 1 ? removeRuleEnd(rule) : rule;
+    return takeItems(iterateOccurrences(countedRule, startDate), count);
+  });
+  return dates.sort()[count - 1] ?? MAX_DATE;
 }
 
 /** Applies the series' new end to a segment. Only the last segment can be lengthened. */
