@@ -69,6 +69,12 @@ describe("a series that was renamed from its third occurrence on", () => {
     expect(await calendar.listStarts()).toHaveLength(8);
   });
 
+  test("counts a new count from its first occurrence", async () => {
+    await calendar.editOccurrence("2027-03-30", "all", { rule: { ...TUESDAYS, count: 7 } });
+
+    expect(await calendar.listStarts()).toHaveLength(7);
+  });
+
   test("keeps one occurrence when it stops repeating", async () => {
     await calendar.editOccurrence("2027-03-23", "all", { rule: null });
 

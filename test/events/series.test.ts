@@ -63,6 +63,14 @@ test("a monthly series that moves into the next month keeps its last occurrence"
   expect((await calendar.listStarts()).at(-1)).toBe("06-01 09:00");
 });
 
+test("an occurrence that was moved past later ones is not deleted with them", async () => {
+  await calendar.addSeries();
+  await calendar.moveOccurrence("2027-03-23", "this", "2027-04-01T09:00");
+  await calendar.deleteOccurrence("2027-03-30", "following");
+
+  expect(await calendar.listStarts()).toEqual(["03-16 09:00", "04-01 09:00"]);
+});
+
 test("removing the repeat of a series can be undone", async () => {
   await calendar.addSeries();
   const undo = await calendar.editOccurrence("2027-03-16", "all", { rule: null });

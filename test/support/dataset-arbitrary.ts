@@ -152,6 +152,7 @@ function createItems({ labels, members, categories, goals }) {
       span,
       rule: fc.option(rule),
       excludedDates: fc.array(date),
+      originalDate: fc.option(date),
       reminders,
     }),
     habits: createRecordList({

@@ -92,6 +92,7 @@ export function createSampleDataset() {
         colour,
         span: createSpan("2027-01-12"),
         seriesId: ids.event,
+        originalDate: "2027-01-11",
       },
       {
         id: ids.allDayEvent,

@@ -12,6 +12,7 @@ import type { CalendarEvent, EventDraft } from "@/lib/events/event";
 import {
   copyReminders,
   endReminderBefore,
+  getOriginalDate,
   haveSameRelativeReminders,
   inheritSeriesEdit,
   isRelativeReminder,
@@ -19,7 +20,6 @@ import {
   startReminderOn,
 } from "@/lib/events/inherit";
 import { applyOccurrenceEdit, type SeriesScope, splitSeries } from "@/lib/events/series";
-import { getSpanStart } from "@/lib/events/span";
 import type { ReminderDraft } from "@/lib/reminders/reminder";
 import type { Ports } from "@/ports";
 
@@ -106,6 +106,7 @@ export async function writeSelection(
     rule: null,
     excludedDates: [],
     seriesId: null,
+    originalDate: null,
     groupId: null,
     deletedAt: null,
   };
@@ -132,8 +133,7 @@ export async function writeSelection(
     await resetRelativeReminders(transaction, [selected.id]);
 
   for (const detached of await transaction.select().from(events).where(eq(events.seriesId, id))) {
-    const isSelected =
-      !remainder || (scope === "following" && getSpanStart(detached.span).date >= date);
+    const isSelected = !remainder || (scope === "following" && getOriginalDate(detached) >= date);
     if (isSelected) await updateDetachedOccurrence(transaction, detached, before, after, ports);
   }
   return selected.id;

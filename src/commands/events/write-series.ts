@@ -42,7 +42,7 @@ export async function writeSeriesEdit(
   const segments = await selectSegments(transaction, draft.id);
   const stored = segments.find(({ id }) => id === draft.id);
   const coveredSegments = listCoveredSegments(segments, draft.id, selection.scope);
-  if (!stored || coveredSegments.length === 1) {
+  if (!stored || segments.length === 1) {
     await writeSelection(transaction, draft, selection, ports);
     return;
   }
@@ -50,11 +50,8 @@ export async function writeSeriesEdit(
   const ownDraft = await selectEventDraft(transaction, stored, selection.date);
   const edit = { before: showSeriesEnd(ownDraft, segments), after: draft };
   const startDate = (selection.scope === "all" && segments[0]?.rule?.startDate) || selection.date;
-  // A count that the last segment already shows covers only that segment.
-  const isCountAdded = !stored.rule?.count && Boolean(draft.rule?.count);
-  const isSeriesEndEdited = isEndEdited(edit) && (stored !== segments.at(-1) || isCountAdded);
   // Undefined leaves each segment's end alone, and null makes the series endless.
-  const endDate = isSeriesEndEdited ? resolveEndDate(edit, coveredSegments, startDate) : undefined;
+  const endDate = isEndEdited(edit) ? resolveEndDate(edit, coveredSegments, startDate) : undefined;
 
   function writeSegment(values: EventDraft, segmentSelection: SeriesSelection) {
     const hasLaterSegment = values.id !== segments.at(-1)?.id;
@@ -67,7 +64,7 @@ export async function writeSeriesEdit(
   const writtenIds: string[] = [];
   for (const segment of coveredSegments) {
     if (segment === stored) {
-      const rule = stored === segments.at(-1) ? draft.rule : keepSegmentEnd(draft.rule, ownDraft);
+      const rule = keepSegmentEnd(draft.rule, ownDraft);
       writtenIds.push(await writeSegment({ ...draft, rule }, selection));
     } else if (!draft.rule || (endDate && getSpanStart(segment.span).date > endDate)) {
       await markEventDeleted(transaction, segment.id, now);

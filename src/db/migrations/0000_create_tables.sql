@@ -22,6 +22,7 @@ CREATE TABLE `events` (
 	`span` text NOT NULL,
 	`rule` text,
 	`series_id` text,
+	`original_date` text,
 	`group_id` text,
 	`first_date` text NOT NULL,
 	`last_date` text NOT NULL,

@@ -23,6 +23,7 @@ export const events = sqliteTable(
     span: text({ mode: "json" }).$type<EventSpan>().notNull(),
     rule: text({ mode: "json" }).$type<RepeatRule>(),
     seriesId: text().references((): AnySQLiteColumn => events.id, { onDelete: "set null" }),
+    originalDate: text(),
     groupId: text(),
     // Bounds on the dates that any occurrence touches in any time zone, for range queries.
     firstDate: text().notNull(),

@@ -52,6 +52,8 @@ export const eventSchema = eventFieldsSchema.extend({
   excludedDates: z.array(calendarDateSchema).default([]),
   /** The repeating event that this one was detached from. */
   seriesId: idSchema.nullable().default(null),
+  /** The date in that event's `excludedDates` that this one replaces. */
+  originalDate: calendarDateSchema.nullable().default(null),
   /** Shared by the segments that "This and following" has divided a series into. */
   groupId: idSchema.nullable().default(null),
   deletedAt: instantSchema.nullable().default(null),

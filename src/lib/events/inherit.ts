@@ -7,6 +7,11 @@ import { findOccurrenceOnOrAfter, startRuleOn } from "../repeat/occurrences";
 import type { CalendarEvent } from "./event";
 import { getSpanStart, moveSpanToDate } from "./span";
 
+/** A detached occurrence's position in its series. One that an import added replaces no date. */
+export function getOriginalDate({ originalDate, span }: CalendarEvent): CalendarDate {
+  return originalDate ?? getSpanStart(span).date;
+}
+
 /** A detached occurrence follows its series in each field that it has not changed itself. */
 export function inheritSeriesEdit(
   detached: CalendarEvent,
@@ -15,7 +20,7 @@ export function inheritSeriesEdit(
 ): CalendarEvent {
   const inheritField = (field: "title" | "notes" | "colour") =>
     detached[field] === before[field] ? after[field] : detached[field];
-  const { date } = getSpanStart(detached.span);
+  const date = getOriginalDate(detached);
   // An edit keeps the order of `excludedDates`, which hold the detached occurrences' dates.
   const nextDate = after.excludedDates[before.excludedDates.indexOf(date)];
   const followsSpan = nextDate && isEqual(detached.span, moveSpanToDate(before.span, date));
@@ -24,6 +29,7 @@ export function inheritSeriesEdit(
     title: inheritField("title"),
     notes: inheritField("notes"),
     colour: inheritField("colour"),
+    originalDate: nextDate ?? null,
     span: followsSpan ? moveSpanToDate(after.span, nextDate) : detached.span,
   };
 }

@@ -31,10 +31,10 @@ export function listCoveredSegments(segments: CalendarEvent[], id: string, scope
   return segments.slice(index, scope === "this" ? index + 1 : undefined);
 }
 
-/** Gives the draft of an earlier segment the end of the whole series, which is the one the user set. */
+/** Gives a segment's draft the end of the whole series. It is a date, as a count would be ambiguous. */
 export function showSeriesEnd(draft: EventDraft, segments: CalendarEvent[]): EventDraft {
   const lastSegment = segments.at(-1);
-  if (!draft.rule || !lastSegment?.rule || lastSegment.id === draft.id) return draft;
+  if (!draft.rule || !lastSegment?.rule || segments.length === 1) return draft;
   const untilDate = getEndDate(lastSegment.rule);
   return { ...draft, rule: { ...draft.rule, count: null, untilDate } };
 }

@@ -42,7 +42,14 @@ export function splitSeries(
   const copy = { ...event, id: newId, span: moveSpanToDate(event.span, date) };
   if (scope === "this") {
     return {
-      selected: { ...copy, rule: null, excludedDates: [], seriesId: event.id, groupId: null },
+      selected: {
+        ...copy,
+        rule: null,
+        excludedDates: [],
+        seriesId: event.id,
+        originalDate: date,
+        groupId: null,
+      },
       remainder: { ...event, excludedDates: [...excludedDates, date] },
     };
   }

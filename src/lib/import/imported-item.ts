@@ -33,7 +33,7 @@ export type ImportedTask = ItemFields &
   };
 
 export type ImportedEvent = ItemFields &
-  Pick<CalendarEvent, "notes" | "span" | "rule" | "excludedDates" | "seriesId"> & {
+  Pick<CalendarEvent, "notes" | "span" | "rule" | "excludedDates" | "seriesId" | "originalDate"> & {
     type: "event";
     alarms: ImportedAlarm[];
   };

@@ -31,7 +31,7 @@ function buildEventRecords(item: ImportedEvent, context: RecordContext): ItemRec
     context,
   );
   const event = {
-    ...pick(item, ["id", "span", "rule", "excludedDates", "seriesId"]),
+    ...pick(item, ["id", "span", "rule", "excludedDates", "seriesId", "originalDate"]),
     title,
     notes: notes.text,
     colour: SWATCHES.blue,

@@ -144,6 +144,7 @@ export function readEvent(component: ICAL.Component, context: CalendarContext): 
     rule: repeat.rule,
     excludedDates: compact(exclusions).map((time) => getOccurrenceDate(time, span)),
     seriesId: null,
+    originalDate: null,
     alarms: alarms.alarms,
     warnings: [
       ...[repeat, text, alarms].flatMap(({ warnings }) => warnings),
@@ -195,8 +196,10 @@ export function linkEvents(records: EventRecord[], context: CalendarContext): Re
   for (const { uid, recurrenceId, item } of records) {
     const series = seriesByUid.get(uid);
     if (!recurrenceId || series?.type !== "event") continue;
-    series.excludedDates.push(getOccurrenceDate(recurrenceId, series.span));
-    if (item.type === "event" && series.rule) item.seriesId = series.id;
+    const originalDate = getOccurrenceDate(recurrenceId, series.span);
+    series.excludedDates.push(originalDate);
+    if (item.type === "event" && series.rule)
+      Object.assign(item, { seriesId: series.id, originalDate });
   }
   return records.flatMap<ReadItem>(({ item, extraStarts }) =>
     item.type === "event" ? expandEvent(item, extraStarts, context) : item,
