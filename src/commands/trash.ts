@@ -2,11 +2,13 @@ import { and, eq, inArray, isNotNull, isNull, lte, type SQL } from "drizzle-orm"
 
 import { getItemTable } from "@/db/item-tables";
 import { isInSeriesOf } from "@/db/queries/event-series";
+import { selectSegments } from "@/db/queries/events";
 import { events } from "@/db/schema/events";
 import { reminders } from "@/db/schema/reminders";
 import type { Transaction } from "@/db/transaction";
-import { markEventDeleted } from "@/db/writes/events";
+import { markEventDeleted, writeEvent } from "@/db/writes/events";
 import { DAY_MS } from "@/lib/date/calendar-date";
+import { separateRestoredSegment } from "@/lib/events/segments";
 import {
   DELETED_ITEM_RETENTION_DAYS,
   ITEM_TYPES,
@@ -46,6 +48,10 @@ export async function restoreItem({ database }: CommandContext, item: ItemRef) {
       .update(getItemTable(item.type))
       .set({ deletedAt: null })
       .where(isDeletedItem(transaction, item));
+    if (item.type !== "event") return;
+    const segments = await selectSegments(transaction, item.id);
+    for (const segment of separateRestoredSegment(segments, item.id))
+      await writeEvent(transaction, segment);
   });
 }
 

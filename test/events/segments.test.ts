@@ -170,6 +170,17 @@ test("deleting the following ones spares a segment that they have overtaken", as
   expect(await calendar.listStarts()).toContain("03-16 09:00");
 });
 
+test("restoring occurrences that the series was lengthened over does not double them", async () => {
+  calendar = createTestCalendar();
+  await calendar.addSeries();
+  const { splitId } = await calendar.deleteOccurrence("2027-03-30", "following");
+  await calendar.editOccurrence("2027-03-16", "all", { rule: { ...TUESDAYS, count: 6 } });
+  const expectedStarts = await calendar.listStarts();
+  await restoreItem(calendar.services, { type: "event", id: splitId });
+
+  expect(await calendar.listStarts()).toEqual(expectedStarts);
+});
+
 test("a repeating reminder is removed from every segment", async () => {
   calendar = createTestCalendar();
   await calendar.addSeries({

@@ -35,6 +35,17 @@ describe("an occurrence with its own notes", () => {
     expect(await listPendingTimes(calendar.services)).toContain("2027-03-23T08:50");
   });
 
+  test("keeps its own reminder beside the series' new one", async () => {
+    const createFields = (offsetMinutes) => ({ reminders: [createReminder({ offsetMinutes })] });
+    await calendar.editOccurrence("2027-03-23", "all", createFields(60));
+    await calendar.editOccurrence("2027-03-16", "all", createFields(10));
+
+    expect((await listPendingTimes(calendar.services)).slice(1, 3)).toEqual([
+      "2027-03-23T08:00",
+      "2027-03-23T08:50",
+    ]);
+  });
+
   test("stays when later occurrences are deleted", async () => {
     await calendar.deleteOccurrence("2027-03-30", "following");
 

@@ -10,13 +10,12 @@ import { copySnoozes, resetRelativeReminders, writeReminders } from "@/db/writes
 import type { CalendarDate } from "@/lib/date/calendar-date";
 import type { CalendarEvent, EventDraft } from "@/lib/events/event";
 import {
+  applyRelativeReminderEdit,
   copyReminders,
   endReminderBefore,
   getOriginalDate,
-  haveSameRelativeReminders,
   inheritSeriesEdit,
   isRelativeReminder,
-  replaceRelativeReminders,
   startReminderOn,
 } from "@/lib/events/inherit";
 import { applyOccurrenceEdit, type SeriesScope, splitSeries } from "@/lib/events/series";
@@ -53,12 +52,7 @@ async function updateDetachedOccurrence(
   ports: Ports,
 ) {
   const ownReminders = await selectReminderDrafts(transaction, detached.id);
-  const inheritsReminders =
-    haveSameRelativeReminders(ownReminders, before.reminders) &&
-    !haveSameRelativeReminders(ownReminders, after.reminders);
-  const reminders = inheritsReminders
-    ? replaceRelativeReminders(ownReminders, after.reminders, ports.createId)
-    : ownReminders;
+  const reminders = applyRelativeReminderEdit(ownReminders, { before, after }, ports.createId);
   const event = {
     ...inheritSeriesEdit(detached, before.event, after.event),
     seriesId: after.event.id,

@@ -63,11 +63,14 @@ export async function writeSeriesEdit(
   const now = ports.clock.now();
   const writtenIds: string[] = [];
   for (const segment of coveredSegments) {
-    if (segment === stored) {
+    // The edited occurrence can have moved to before the start of its segment.
+    const spans = segment === stored ? [segment.span, draft.span] : [segment.span];
+    const isPastEnd = endDate && spans.every((span) => getSpanStart(span).date > endDate);
+    if (isPastEnd || (!draft.rule && segment !== stored)) {
+      await markEventDeleted(transaction, segment.id, now);
+    } else if (segment === stored) {
       const rule = keepSegmentEnd(draft.rule, ownDraft);
       writtenIds.push(await writeSegment({ ...draft, rule }, selection));
-    } else if (!draft.rule || (endDate && getSpanStart(segment.span).date > endDate)) {
-      await markEventDeleted(transaction, segment.id, now);
     } else {
       const date = findMatchingOccurrence(segment, selection.date);
       const current = await selectEventDraft(transaction, segment, date);

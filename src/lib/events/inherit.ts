@@ -1,7 +1,8 @@
-import { isEqual } from "es-toolkit";
+import { differenceBy, isEqual } from "es-toolkit";
 
 import { addCalendarDays, type CalendarDate } from "../date/calendar-date";
 import type { ReminderDraft } from "../reminders/reminder";
+import { endRuleOn } from "../repeat/build-rule";
 import { findOccurrenceOnOrAfter, startRuleOn } from "../repeat/occurrences";
 
 import type { CalendarEvent } from "./event";
@@ -38,39 +39,34 @@ export function isRelativeReminder({ offsetMinutes }: ReminderDraft): boolean {
   return offsetMinutes !== null;
 }
 
-export function haveSameRelativeReminders(
-  first: ReminderDraft[],
-  second: ReminderDraft[],
-): boolean {
-  const listKeys = (reminders: ReminderDraft[]) =>
-    reminders
-      .filter(isRelativeReminder)
-      .map(({ offsetMinutes, enabled }) => `${offsetMinutes} ${enabled}`)
-      .sort();
-  return isEqual(listKeys(first), listKeys(second));
-}
-
 export function copyReminders(reminders: ReminderDraft[], createId: () => string): ReminderDraft[] {
   return reminders.map((reminder) => ({ ...reminder, id: createId() }));
 }
 
-/** Returns `reminders` with copies of the relative ones of `source` in place of its own. */
-export function replaceRelativeReminders(
+/** Passes on only the relative reminders that the edit adds, removes, enables or disables. */
+export function applyRelativeReminderEdit(
   reminders: ReminderDraft[],
-  source: ReminderDraft[],
+  { before, after }: Record<"before" | "after", { reminders: ReminderDraft[] }>,
   createId: () => string,
-): ReminderDraft[] {
-  return [
-    ...reminders.filter((reminder) => !isRelativeReminder(reminder)),
-    ...copyReminders(source.filter(isRelativeReminder), createId),
-  ];
+) {
+  const getKey = ({ offsetMinutes, enabled }: ReminderDraft) => `${offsetMinutes} ${enabled}`;
+  const added = differenceBy(after.reminders, before.reminders, getKey).filter(isRelativeReminder);
+  const removed = differenceBy(before.reminders, after.reminders, getKey).filter(
+    isRelativeReminder,
+  );
+  const kept = differenceBy(
+    reminders,
+    [...added, ...removed],
+    ({ offsetMinutes }) => offsetMinutes,
+  );
+  return [...kept, ...copyReminders(added, createId)];
 }
 
 /** A repeating reminder keeps only its firings before `date`. */
 export function endReminderBefore(reminder: ReminderDraft, date: CalendarDate): ReminderDraft {
   const { rule } = reminder;
   if (!rule || !findOccurrenceOnOrAfter(rule, date)) return reminder;
-  return { ...reminder, rule: { ...rule, count: null, untilDate: addCalendarDays(date, -1) } };
+  return { ...reminder, rule: endRuleOn(rule, addCalendarDays(date, -1)) };
 }
 
 /** A repeating reminder keeps only its firings from `date` on. Without any, it is dropped. */

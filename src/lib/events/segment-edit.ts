@@ -1,4 +1,4 @@
-import { differenceBy, isEqual, pick } from "es-toolkit";
+import { isEqual, pick } from "es-toolkit";
 
 import { type CalendarDate, getWeekday } from "../date/calendar-date";
 import type { ReminderDraft } from "../reminders/reminder";
@@ -7,7 +7,7 @@ import type { RepeatRule } from "../repeat/rule";
 
 import { canSeriesFollowMove, changeSpanStart, rescheduleDraft } from "./edit-event";
 import type { EventDraft, EventSpan } from "./event";
-import { copyReminders, isRelativeReminder } from "./inherit";
+import { applyRelativeReminderEdit } from "./inherit";
 import { createOccurrenceShift } from "./series-move";
 import { getSpanStart } from "./span";
 
@@ -81,25 +81,6 @@ function applyRepeatingReminderEdit(reminder: ReminderDraft, { before, after }: 
   if (!edited?.rule) return [];
   const dates = pick(reminder.rule, ["startDate", "untilDate", "count"]);
   return [{ ...edited, id: reminder.id, rule: { ...edited.rule, ...dates } }];
-}
-
-/** Passes on only the relative reminders that the edit adds, removes, enables or disables. */
-function applyRelativeReminderEdit(
-  reminders: ReminderDraft[],
-  { before, after }: DraftEdit,
-  createId: () => string,
-) {
-  const getKey = ({ offsetMinutes, enabled }: ReminderDraft) => `${offsetMinutes} ${enabled}`;
-  const added = differenceBy(after.reminders, before.reminders, getKey).filter(isRelativeReminder);
-  const removed = differenceBy(before.reminders, after.reminders, getKey).filter(
-    isRelativeReminder,
-  );
-  const kept = differenceBy(
-    reminders,
-    [...added, ...removed],
-    ({ offsetMinutes }) => offsetMinutes,
-  );
-  return [...kept, ...copyReminders(added, createId)];
 }
 
 /** Gives `segment` the values that `edit` changes in another segment. It keeps its other values. */

@@ -1,8 +1,8 @@
-import { sortBy } from "es-toolkit";
+import { isEqual, sortBy } from "es-toolkit";
 
 import { takeItems } from "../collections/take-items";
 import { addCalendarDays, type CalendarDate, getWeekday, MAX_DATE } from "../date/calendar-date";
-import { getInterval, removeRuleEnd } from "../repeat/build-rule";
+import { endRuleOn, getInterval, removeRuleEnd } from "../repeat/build-rule";
 import {
   findLastOccurrence,
   findOccurrenceOnOrAfter,
@@ -12,7 +12,7 @@ import {
 } from "../repeat/occurrences";
 
 import type { CalendarEvent, EventDraft } from "./event";
-import type { SeriesScope } from "./series";
+import { findNearestOccurrence, type SeriesScope } from "./series";
 import { getSpanStart, moveSpanToDate } from "./span";
 
 // "This and following" divides a series into segments. Each is an event with its own rule.
@@ -35,8 +35,7 @@ export function listCoveredSegments(segments: CalendarEvent[], id: string, scope
 export function showSeriesEnd(draft: EventDraft, segments: CalendarEvent[]): EventDraft {
   const lastSegment = segments.at(-1);
   if (!draft.rule || !lastSegment?.rule || segments.length === 1) return draft;
-  const untilDate = getEndDate(lastSegment.rule);
-  return { ...draft, rule: { ...draft.rule, count: null, untilDate } };
+  return { ...draft, rule: endRuleOn(draft.rule, getEndDate(lastSegment.rule)) };
 }
 
 /** The date of occurrence number `count` from `startDate`, with the last segment taken as endless. */
@@ -62,7 +61,7 @@ export function endSegmentOn(
   const { rule } = segment;
   const isShortened = (untilDate ?? MAX_DATE) < (rule?.untilDate ?? MAX_DATE);
   if (!rule || (hasLaterSegment && !isShortened)) return segment;
-  return { ...segment, rule: { ...rule, count: null, untilDate } };
+  return { ...segment, rule: endRuleOn(rule, untilDate) };
 }
 
 /** Starts each later segment on a date of the first one's rule, so that an interval stays in step. */
@@ -72,6 +71,34 @@ export function alignLaterSegments([first, ...laterSegments]: CalendarEvent[]): 
     const date = rule && findOccurrenceOnOrAfter(rule, getSpanStart(segment.span).date);
     return date ? { ...segment, span: moveSpanToDate(segment.span, date) } : [];
   });
+}
+
+/** Whether `earlier` also has the first occurrence of `later`. */
+function overlapsSegment(earlier: CalendarEvent, later: CalendarEvent): boolean {
+  const { date } = getSpanStart(later.span);
+  return (
+    !earlier.excludedDates.includes(date) &&
+    isEqual(moveSpanToDate(earlier.span, findNearestOccurrence(earlier, date)), later.span)
+  );
+}
+
+/**
+ * A series can be lengthened over the segment `id`, which is then restored. Returns the changes
+ * that give that segment its dates back, and keep the series' later end.
+ */
+export function separateRestoredSegment(segments: CalendarEvent[], id: string): CalendarEvent[] {
+  const ordered = sortBy(segments, [({ span }) => getSpanStart(span).date]);
+  const index = ordered.findIndex((segment) => segment.id === id);
+  const [earlier, restored, last] = [ordered[index - 1], ordered[index], ordered.at(-1)];
+  if (!earlier?.rule || !restored?.rule || !last?.rule) return [];
+  if (!overlapsSegment(earlier, restored)) return [];
+
+  const endDate = getEndDate(earlier.rule);
+  const isLengthened = (endDate ?? MAX_DATE) > (getEndDate(last.rule) ?? MAX_DATE);
+  return [
+    { ...earlier, rule: endRuleOn(earlier.rule, addCalendarDays(restored.rule.startDate, -1)) },
+    { ...last, rule: isLengthened ? endRuleOn(last.rule, endDate) : last.rule },
+  ];
 }
 
 /** The segment's occurrence that corresponds to the one on `date` in another segment. */

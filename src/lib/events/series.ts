@@ -1,6 +1,7 @@
 import { isEqual, partition } from "es-toolkit";
 
 import { addCalendarDays, type CalendarDate } from "../date/calendar-date";
+import { endRuleOn } from "../repeat/build-rule";
 import {
   countOccurrencesBefore,
   findLastOccurrence,
@@ -71,7 +72,7 @@ export function splitSeries(
     remainder: {
       ...event,
       groupId,
-      rule: { ...rule, count: null, untilDate: addCalendarDays(date, -1) },
+      rule: endRuleOn(rule, addCalendarDays(date, -1)),
       excludedDates: earlierDates,
     },
   };

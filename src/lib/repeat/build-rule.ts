@@ -41,8 +41,13 @@ export function omitOccurrenceMove({ resumeTime, movedFiring, ...rule }: RepeatR
   return rule;
 }
 
+/** A null `untilDate` makes the rule endless. */
+export function endRuleOn(rule: RepeatRule, untilDate: CalendarDate | null): RepeatRule {
+  return { ...rule, untilDate, count: null };
+}
+
 export function removeRuleEnd(rule: RepeatRule): RepeatRule {
-  return { ...rule, untilDate: null, count: null };
+  return endRuleOn(rule, null);
 }
 
 /** Whether two rules select the same days, whatever their start, time and end. */
