@@ -1,6 +1,12 @@
 const which = require("which");
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell is the same engine without the browser's interface, so it starts pages faster.
+const EXECUTABLE_NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 function getChromiumLaunchOptions(extraArgs = []) {
   const executablePath =
