@@ -1,11 +1,10 @@
 import { t } from "@lingui/core/macro";
-import { isEqual } from "es-toolkit";
 
 import { selectLiveEvent, selectSeriesDraft } from "@/db/queries/events";
 import type { Reader, Transaction } from "@/db/transaction";
 import type { CalendarDate } from "@/lib/date/calendar-date";
 import { readTimeContext } from "@/lib/date/time-context";
-import { canSeriesFollowMove, rescheduleDraft } from "@/lib/events/edit-event";
+import { canSeriesFollowMove, isRuleEdited, rescheduleDraft } from "@/lib/events/edit-event";
 import {
   type CalendarEvent,
   type EventDraft,
@@ -28,7 +27,7 @@ async function assertRuleHasOccurrence(reader: Reader, draft: EventDraft, date: 
   if (!draft.rule || findLastOccurrence(draft.rule)) return;
   const event = await selectLiveEvent(reader, draft.id);
   const saved = event && (await selectSeriesDraft(reader, event, date));
-  if (saved && isEqual(draft.rule, rescheduleDraft(saved, draft.span).rule)) return;
+  if (saved && !isRuleEdited(saved, draft)) return;
   throw new InputError({ rule: t`The repeat ends before the event starts.` });
 }
 

@@ -71,6 +71,8 @@ async function selectLabelMatches(reader: Reader, { query, limit }: SearchReques
   const labelIds = (await selectTags(reader, "label"))
     .filter(({ name }) => findSnippet(`#${name}`, query))
     .map(({ id }) => id);
+  if (labelIds.length === 0) return [];
+
   return reader
     .select({
       ...pickColumns(tasks, ["id", "title", "dueAt", "dueDate"]),

@@ -1,3 +1,5 @@
+import { isEqual } from "es-toolkit";
+
 import {
   addCalendarDays,
   type CalendarDate,
@@ -100,4 +102,9 @@ export function rescheduleDraft(
   const shiftedRule =
     rule && moveRuleDay(rule, getSpanStart(previousSpan).date, getSpanStart(span).date);
   return { span, rule: shiftedRule && alignRuleToSpan(shiftedRule, span) };
+}
+
+/** Whether the rule of `draft` differs from that of `saved` by more than following the span. */
+export function isRuleEdited(saved: EventDraft, draft: EventDraft): boolean {
+  return !isEqual(draft.rule, rescheduleDraft(saved, draft.span).rule);
 }

@@ -1,5 +1,4 @@
 import { t } from "@lingui/core/macro";
-import { isEqual } from "es-toolkit";
 import { useState } from "react";
 
 import { useSeriesScope } from "@/components/events/use-series-scope";
@@ -22,7 +21,7 @@ import { useAppDispatch } from "@/hooks/use-store";
 import { useTimeContext } from "@/hooks/use-time-context";
 import { useToast } from "@/hooks/use-toast";
 import type { CalendarDate } from "@/lib/date/calendar-date";
-import { canSeriesFollowMove, rescheduleDraft } from "@/lib/events/edit-event";
+import { canSeriesFollowMove, isRuleEdited, rescheduleDraft } from "@/lib/events/edit-event";
 import type { EventDraft } from "@/lib/events/event";
 import { getSpanStart } from "@/lib/events/span";
 import { describeRule } from "@/lib/repeat/describe-rule";
@@ -56,7 +55,7 @@ export function EventForm({ saved, date, isNew }: EventFormProps) {
 
   function chooseSaveScope(startDate: CalendarDate) {
     if (!saved.rule) return "all";
-    const allowsSingle = isEqual(draft.rule, rescheduleDraft(saved, draft.span).rule);
+    const allowsSingle = !isRuleEdited(saved, draft);
     if (allowsSingle && !canSeriesFollowMove(saved.rule, date, startDate)) return "this";
     return askForScope(t`Change which events?`, { allowsSingle });
   }
